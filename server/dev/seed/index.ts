@@ -1,0 +1,10 @@
+import type { DevContext } from '../devContext.js';
+
+/** Run in order at every start, so each step is idempotent. */
+const seedSteps: Array<(context: DevContext) => Promise<void>> = [];
+
+export async function seedDatabase(context: DevContext): Promise<void> {
+  for (const seedStep of seedSteps) {
+    await seedStep(context);
+  }
+}

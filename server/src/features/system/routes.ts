@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { defineRoute } from '../../http/route.js';
+
+const capabilitiesSchema = z
+  .object({
+    hasSms: z.boolean(),
+    hasConnectedCar: z.boolean(),
+    hasCardPayment: z.boolean(),
+    customerCenterPhone: z.string(),
+  })
+  .meta({ id: 'Capabilities' });
+
+export const systemRoutes = [
+  defineRoute({
+    operationId: 'getHealth',
+    method: 'get',
+    path: '/health',
+    summary: 'Report that the process is serving requests',
+    tags: ['System'],
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+    handle: () => ({ status: 'ok' as const }),
+  }),
+  defineRoute({
+    operationId: 'getCapabilities',
+    method: 'get',
+    path: '/capabilities',
+    summary: 'List the optional services that this deployment provides',
+    tags: ['System'],
+    access: 'public',
+    response: capabilitiesSchema,
+    handle: ({ context }) => ({
+      hasSms: context.smsGateway !== null,
+      hasConnectedCar: context.connectedCarService !== null,
+      hasCardPayment: context.paymentGateway !== null,
+      customerCenterPhone: context.settings.customerCenterPhone,
+    }),
+  }),
+];

@@ -1,0 +1,28 @@
+import nodemailer from 'nodemailer';
+
+// Shorter than the app's 15 s request timeout, so the user receives the server's message.
+const SMTP_TIMEOUT_MS = 8000;
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(message: MailMessage): Promise<void>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(message) {
+      await transport.sendMail({ ...message, from });
+    },
+  };
+}
