@@ -1,0 +1,45 @@
+import react from '@vitejs/plugin-react';
+import { fileURLToPath } from 'node:url';
+import { defineConfig, loadEnv } from 'vite';
+
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+const resolvePath = (relativePath: string) =>
+  fileURLToPath(new URL(relativePath, import.meta.url));
+const apiPort =
+  loadEnv('development', resolvePath('../server'), 'PORT').PORT ?? 4000;
+
+export default defineConfig({
+  root: resolvePath('.'),
+  plugins: [react()],
+  // The preview is a development build also when bundled, so the tests see React's warnings.
+  define: {
+    __DEV__: 'true',
+    global: 'globalThis',
+    'process.env.NODE_ENV': '"development"',
+  },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  server: {
+    proxy: {
+      '/api/': {
+        target: `http://localhost:${apiPort}`,
+        rewrite: path => path.slice('/api'.length),
+      },
+    },
+  },
+  build: {
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+  },
+});

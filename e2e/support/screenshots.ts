@@ -1,0 +1,54 @@
+import path from 'node:path';
+import { PROJECT_DIRECTORY } from './baseConfig';
+
+const DEVICES = [
+  { name: '320', width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { name: '430', width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+  { name: '390', width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+];
+const MAXIMUM_EXTRA_HEIGHT = 2400;
+const SETTLE_DELAY_MS = 350;
+
+function measureScrollOverflow() {
+  const scrollers = [...document.querySelectorAll('div')].filter(
+    element => getComputedStyle(element).overflowY === 'auto',
+  );
+  return Math.max(
+    0,
+    ...scrollers.map(element => element.scrollHeight - element.clientHeight),
+  );
+}
+
+/** Saves `<name>.<language>.<width>.png` for each device, and `.full.png` with all of a scrolling screen. */
+export async function captureScreenshots(page, name, language) {
+  const session = await page.context().newCDPSession(page);
+
+  async function captureViewport(suffix, width, height) {
+    await page.setViewportSize({ width, height });
+    await page.evaluate(() => document.fonts.ready);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({
+      path: path.join(
+        PROJECT_DIRECTORY,
+        'screenshots',
+        `${name}.${language}.${suffix}.png`,
+      ),
+    });
+  }
+
+  for (const device of DEVICES) {
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: device.insets,
+    });
+    await captureViewport(device.name, device.width, device.height);
+  }
+  const overflowHeight = await page.evaluate(measureScrollOverflow);
+  if (overflowHeight > 0) {
+    await captureViewport(
+      'full',
+      390,
+      844 + Math.min(overflowHeight, MAXIMUM_EXTRA_HEIGHT),
+    );
+    await page.setViewportSize({ width: 390, height: 844 });
+  }
+}

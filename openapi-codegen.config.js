@@ -1,0 +1,10 @@
+module.exports = {
+  schemaFile: './server/openapi.json',
+  apiFile: './src/services/api/baseApi.ts',
+  apiImport: 'baseApi',
+  outputFile: './src/services/api/generated.ts',
+  exportName: 'api',
+  hooks: { queries: true, lazyQueries: true, mutations: true },
+  tag: true,
+  encodePathParams: true,
+};

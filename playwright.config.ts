@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from './e2e/support/baseConfig';
+
+export default defineConfig(baseConfig);

@@ -1,0 +1,2 @@
+export type BodyType =
+  'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';

@@ -1,0 +1,93 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../constants/theme';
+import {
+  useBottomInset,
+  useBottomPadding,
+  useIsTabScreen,
+} from '../../hooks/useContentPadding';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Replaces the back button and title. Tab screens have no header by default. */
+  header?: ReactNode;
+  /** Pinned above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** False when the child is a list, which scrolls itself and applies `useBottomPadding`. */
+  isScrollable?: boolean;
+  onRefresh?(): unknown;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  scrollRef,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const bottomPadding = useBottomPadding();
+  const isTabScreen = useIsTabScreen();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    // Android does not resize an edge-to-edge window for the keyboard, so both platforms use padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: top }]}
+    >
+      <OfflineBanner />
+      {header ?? (!isTabScreen && <ScreenHeader {...headerProps} />)}
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          indicatorStyle="white"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: footer ? spacing.section : bottomPadding },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    gap: spacing.section,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -1,0 +1,13 @@
+import { useDispatch, useSelector } from 'react-redux';
+import type { AppDispatch, RootState } from '../store/store';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export function useIsOffline(): boolean {
+  return useAppSelector(state => state.network.isOffline);
+}
+
+export function useIsSignedIn(): boolean {
+  return useAppSelector(state => state.session.token !== null);
+}

@@ -1,0 +1,28 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootStackParamList } from '../types';
+import { stackRoutes } from './stackRoutes';
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['carchi://'],
+  config: {
+    // Keeps the tabs beneath a linked screen, so that Back stays in the app.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Buy: { path: 'buy', parse: { year: Number } },
+          Jobs: 'jobs',
+          Insights: 'insights',
+          MyPage: 'my',
+        },
+      },
+      ...Object.fromEntries(
+        Object.entries(stackRoutes).map(([name, { path }]) => [
+          name,
+          { path, parse: { year: Number } },
+        ]),
+      ),
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Buy: { model?: string; year?: number; query?: string } | undefined;
+  Jobs: undefined;
+  Insights: undefined;
+  MyPage: undefined;
+};
+
+/** A `model` parameter is the English catalogue name, such as "Santa Fe". */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  SignIn: undefined;
+  ConnectedCar: { state?: string; code?: string; error?: string } | undefined;
+
+  PlateEntry: undefined;
+  ManualEstimate:
+    | {
+        plate?: string;
+        model?: string;
+        year?: number;
+        trimId?: string;
+        reason?: 'unlinked' | 'linkUnavailable' | 'otherCar';
+      }
+    | undefined;
+  Estimate: { estimateId: string };
+
+  BookInspection: { estimateId: string };
+  SaleRequests: undefined;
+  SaleRequestDetail: { saleRequestId: string };
+
+  Trends: undefined;
+  ModelTrend: { model: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import { baseApi } from '../services/api/baseApi';
+import { networkSlice } from './networkSlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { toastSlice } from './toastSlice';
+
+/** Stores the slice's fields (all, unless `whitelist` names them) in AsyncStorage. */
+function persistSlice<State>(
+  slice: { name: string; reducer: Reducer<State> },
+  whitelist?: string[],
+) {
+  return persistReducer(
+    {
+      key: slice.name,
+      version: 1,
+      storage: AsyncStorage,
+      timeout: 0,
+      whitelist,
+    },
+    slice.reducer,
+  );
+}
+
+export function createRootReducer() {
+  return combineReducers({
+    api: baseApi.reducer,
+    network: networkSlice.reducer,
+    session: persistSlice(sessionSlice, ['userId']),
+    settings: persistSlice(settingsSlice),
+    toast: toastSlice.reducer,
+  });
+}

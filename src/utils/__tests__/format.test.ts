@@ -1,0 +1,23 @@
+import { formatDate } from '../formatDates';
+import { formatPrice } from '../formatNumbers';
+
+it.each([
+  [28_800_000, 'en', '₩28,800,000'],
+  [28_800_000, 'ko', '2,880만 원'],
+  [123_400_000, 'ko', '1억 2,340만 원'],
+  [100_000_000, 'ko', '1억 원'],
+  [547_595, 'ko', '547,595원'],
+  [-300_000, 'ko', '−30만 원'],
+])('formats %d won in %s as %s', (amountKrw, language, expected) => {
+  expect(formatPrice(amountKrw, language)).toBe(expected);
+});
+
+it('formats an instant in Korea time', () => {
+  expect(formatDate('2026-12-31T16:00:00.000Z', 'dayTime', 'en')).toBe(
+    'Fri 1 Jan, 01:00',
+  );
+});
+
+it('formats a month without shifting it', () => {
+  expect(formatDate('2023-09', 'month', 'ko')).toBe('2023년 9월');
+});

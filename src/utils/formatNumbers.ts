@@ -1,0 +1,43 @@
+import type { Language } from '../locales';
+
+const WON_PER_MAN = 10_000;
+const WON_PER_EOK = 100_000_000;
+
+export function formatInteger(value: number): string {
+  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** Every digit: ₩547,595 or 547,595원. For payments and receipts. */
+export function formatExactPrice(
+  amountKrw: number,
+  language: Language,
+): string {
+  const sign = amountKrw < 0 ? '−' : '';
+  const digits = formatInteger(Math.abs(amountKrw));
+  return language === 'ko' ? `${sign}${digits}원` : `${sign}₩${digits}`;
+}
+
+/** ₩28,800,000 or 2,880만 원. An amount that is not a multiple of 10,000 keeps every digit. */
+export function formatPrice(amountKrw: number, language: Language): string {
+  if (language === 'en' || amountKrw === 0 || amountKrw % WON_PER_MAN !== 0) {
+    return formatExactPrice(amountKrw, language);
+  }
+  const eokCount = Math.floor(Math.abs(amountKrw) / WON_PER_EOK);
+  const manCount = (Math.abs(amountKrw) % WON_PER_EOK) / WON_PER_MAN;
+  const parts = [
+    eokCount > 0 && `${formatInteger(eokCount)}억`,
+    manCount > 0 && `${formatInteger(manCount)}만`,
+  ];
+  return `${amountKrw < 0 ? '−' : ''}${parts.filter(Boolean).join(' ')} 원`;
+}
+
+export function formatSignedPrice(
+  amountKrw: number,
+  language: Language,
+): string {
+  return (amountKrw > 0 ? '+' : '') + formatPrice(amountKrw, language);
+}
+
+export function formatMileage(mileageKm: number, language: Language): string {
+  return `${formatInteger(mileageKm)}${language === 'ko' ? '' : ' '}km`;
+}

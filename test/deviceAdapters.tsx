@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+export function createTestDeviceAdapters(overrides = {}) {
+  let storedToken = null;
+  return {
+    secureStorage: {
+      getToken: async () => storedToken,
+      setToken: async token => {
+        storedToken = token;
+      },
+      clearToken: async () => {
+        storedToken = null;
+      },
+    },
+    permissions: {
+      checkPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      openSettings: jest.fn(),
+    },
+    location: { getCurrentPosition: async () => null },
+    photoPicker: {
+      pickPhotos: async () => [],
+      createUploadBody: async () => new FormData(),
+    },
+    contacts: { pickContact: async () => null },
+    speech: { startRecognition: () => () => undefined },
+    audio: { loadClip: jest.fn() },
+    MapView: View,
+    RemoteImage: View,
+    ...overrides,
+  };
+}
