@@ -1,7 +1,8 @@
 import type { Feature } from './feature.js';
 import { systemFeature } from './system/index.js';
+import { vehiclesFeature } from './vehicles/index.js';
 
-export const features: Feature[] = [systemFeature];
+export const features: Feature[] = [systemFeature, vehiclesFeature];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);
 export const jobs = features.flatMap(feature => feature.jobs ?? []);

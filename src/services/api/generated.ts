@@ -1,5 +1,5 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['System'] as const;
+export const addTagTypes = ['System', 'Estimates'] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -17,6 +17,12 @@ const injectedRtkApi = api
         query: () => ({ url: `/capabilities` }),
         providesTags: ['System'],
       }),
+      getEstimate: build.query<GetEstimateApiResponse, GetEstimateApiArg>({
+        query: queryArg => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Estimates'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -27,6 +33,10 @@ export type GetHealthApiResponse = /** status 200 Success */ {
 export type GetHealthApiArg = void;
 export type GetCapabilitiesApiResponse = /** status 200 Success */ Capabilities;
 export type GetCapabilitiesApiArg = void;
+export type GetEstimateApiResponse = /** status 200 Success */ Estimate;
+export type GetEstimateApiArg = {
+  id: string;
+};
 export type ErrorBody = {
   code: string;
   message: string;
@@ -41,9 +51,50 @@ export type Capabilities = {
   hasCardPayment: boolean;
   customerCenterPhone: string;
 };
+export type LocalizedText = {
+  en: string;
+  ko: string;
+};
+export type Vehicle = {
+  id: string;
+  plate: string | null;
+  brand: 'main' | 'premium';
+  model: string;
+  modelName: LocalizedText;
+  bodyType:
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
+  year: number;
+  trimId: string | null;
+  trimName: {
+    en: string;
+    ko: string;
+  } | null;
+  mileageKm: number;
+  options: string[];
+  source: 'connected' | 'manual';
+};
+export type Estimate = {
+  id: string;
+  vehicle: Vehicle;
+  modelValueKrw: number;
+  optionLines: {
+    option: string;
+    name: LocalizedText;
+    valueKrw: number;
+  }[];
+  baseKrw: number;
+  lowKrw: number;
+  highKrw: number;
+  listingCount: number;
+  dataMonth: string;
+  modelVersion: string;
+  createdAt: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetCapabilitiesQuery,
   useLazyGetCapabilitiesQuery,
+  useGetEstimateQuery,
+  useLazyGetEstimateQuery,
 } = injectedRtkApi;

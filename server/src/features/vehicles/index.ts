@@ -1,0 +1,4 @@
+import type { Feature } from '../feature.js';
+import { vehicleRoutes } from './routes.js';
+
+export const vehiclesFeature: Feature = { routes: vehicleRoutes };

@@ -1,0 +1,95 @@
+import type { Database } from '../../db/pool.js';
+import { getSingleRow } from '../../db/results.js';
+import type {
+  Estimate,
+  EstimatePrice,
+  Vehicle,
+  VehicleDetails,
+} from './schemas.js';
+
+const ESTIMATE_COLUMNS = `estimates.id, vehicle_snapshot AS vehicle,
+  model_value_krw AS "modelValueKrw", option_lines AS "optionLines",
+  base_krw AS "baseKrw", low_krw AS "lowKrw", high_krw AS "highKrw",
+  listing_count AS "listingCount", data_month AS "dataMonth",
+  model_version AS "modelVersion", estimates.created_at AS "createdAt"`;
+
+export async function upsertVehicle(
+  database: Database,
+  userId: string,
+  details: VehicleDetails,
+): Promise<string> {
+  const result = await database.query<{ id: string }>(
+    `INSERT INTO owned_vehicles (user_id, plate, brand, model, year, trim_id, mileage_km, options, source)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     ON CONFLICT (user_id, identity_key) DO UPDATE
+     SET brand = $3, model = $4, year = $5, trim_id = $6, mileage_km = $7,
+         options = $8, source = $9, is_listed = true
+     RETURNING id`,
+    [
+      userId,
+      details.plate,
+      details.brand,
+      details.model,
+      details.year,
+      details.trimId,
+      details.mileageKm,
+      details.options,
+      details.source,
+    ],
+  );
+  return getSingleRow(result).id;
+}
+
+export async function insertEstimate(
+  database: Database,
+  vehicle: Vehicle,
+  price: EstimatePrice,
+  createdAt: Date,
+): Promise<Estimate> {
+  const result = await database.query<Estimate>(
+    `INSERT INTO estimates (vehicle_id, vehicle_snapshot, model_value_krw, option_lines, base_krw,
+                            low_krw, high_krw, listing_count, data_month, model_version, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+     RETURNING ${ESTIMATE_COLUMNS}`,
+    [
+      vehicle.id,
+      JSON.stringify(vehicle),
+      price.modelValueKrw,
+      JSON.stringify(price.optionLines),
+      price.baseKrw,
+      price.lowKrw,
+      price.highKrw,
+      price.listingCount,
+      price.dataMonth,
+      price.modelVersion,
+      createdAt,
+    ],
+  );
+  return getSingleRow(result);
+}
+
+export async function selectOwnedEstimate(
+  database: Database,
+  userId: string,
+  estimateId: string,
+): Promise<Estimate | null> {
+  const { rows } = await database.query<Estimate>({
+    name: 'select-owned-estimate',
+    text: `SELECT ${ESTIMATE_COLUMNS}
+           FROM estimates JOIN owned_vehicles ON owned_vehicles.id = vehicle_id
+           WHERE estimates.id = $2 AND user_id = $1`,
+    values: [userId, estimateId],
+  });
+  return rows[0] ?? null;
+}
+
+export async function selectEstimates(
+  database: Database,
+  estimateIds: string[],
+): Promise<Estimate[]> {
+  const { rows } = await database.query<Estimate>(
+    `SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE id = ANY($1)`,
+    [estimateIds],
+  );
+  return rows;
+}
