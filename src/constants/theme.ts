@@ -9,6 +9,7 @@ export const colors = {
   textTertiary: 'rgba(246,247,251,0.52)',
   accent: '#4DA3FF',
   accentDeep: '#1C5FC4',
+  chartBar: '#44648F',
   onAccent: '#04101F',
   positive: '#67E8B6',
   negative: '#FF7A8E',

@@ -1,2 +1,3 @@
 export { common } from './common';
 export { home } from './home';
+export { insights } from './insights';

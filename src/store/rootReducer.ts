@@ -6,6 +6,7 @@ import { networkSlice } from './networkSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
+import { trendsSlice } from './trendsSlice';
 
 /** Stores the slice's fields (all, unless `whitelist` names them) in AsyncStorage. */
 function persistSlice<State>(
@@ -31,5 +32,6 @@ export function createRootReducer() {
     session: persistSlice(sessionSlice, ['userId']),
     settings: persistSlice(settingsSlice),
     toast: toastSlice.reducer,
+    trends: trendsSlice.reducer,
   });
 }

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { HomeScreen } from '../../screens/home/HomeScreen';
+import { InsightsScreen } from '../../screens/insights/InsightsScreen';
 import type { TabParamList } from '../types';
 import { TabBar } from './TabBar';
 
@@ -16,6 +17,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,31 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type TrendMetric = 'views' | 'sales';
+export type TrendBrand = 'all' | 'main' | 'premium';
+
+export interface TrendSelection {
+  /** YYYY-MM. Undefined follows the latest month with data. */
+  month?: string;
+  metric: TrendMetric;
+  brand: TrendBrand;
+}
+
+export const DEFAULT_TREND_SELECTION: TrendSelection = {
+  metric: 'views',
+  brand: 'all',
+};
+
+export const trendsSlice = createSlice({
+  name: 'trends',
+  initialState: DEFAULT_TREND_SELECTION,
+  reducers: {
+    trendSelectionChanged(
+      state,
+      action: PayloadAction<Partial<TrendSelection>>,
+    ) {
+      return { ...state, ...action.payload };
+    },
+  },
+});
+
+export const { trendSelectionChanged } = trendsSlice.actions;
