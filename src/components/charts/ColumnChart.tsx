@@ -4,7 +4,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { colors, radii, spacing, type ColorName } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { formatInteger } from '../../utils/formatNumbers';
 import { Column, Row, Text, Touchable } from '../ui';
 import { useAnimatedNumber } from './motion';
@@ -20,7 +20,9 @@ const CORNER_RADIUS = 4;
 const SERIES_GAP = 2;
 const LABEL_FONT_SCALE = 1.3;
 
-export const SERIES_COLORS: ColorName[] = ['accent', 'premium'];
+export function getSeriesColor(seriesIndex: number): string {
+  return seriesIndex === 0 ? colors.accent : colors.premium;
+}
 
 export interface ChartColumn {
   label: string;
@@ -106,8 +108,8 @@ export function ColumnChart({
         key={`${index}-${seriesIndex}`}
         x={groupX + seriesIndex * seriesWidth}
         width={seriesWidth - SERIES_GAP}
-        fraction={value / ticks[0]}
-        color={colors[SERIES_COLORS[seriesIndex]]}
+        fraction={value / Math.max(...ticks)}
+        color={getSeriesColor(seriesIndex)}
         isSelected={index === selectedIndex}
         isPartial={isPartial}
       />
