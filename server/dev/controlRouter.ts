@@ -2,6 +2,7 @@ import express, { type Router } from 'express';
 import { createSignedInUser } from './createUser.js';
 import type { DevContext } from './devContext.js';
 import { runCommand, runJob } from './runCommand.js';
+import { testLogins } from './testLogins.js';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
@@ -21,6 +22,9 @@ export function createControlRouter(context: DevContext): Router {
 
   router.get('/messages', (_request, response) => {
     response.json(context.mailer.messages.slice(-50).reverse());
+  });
+  router.get('/logins', (_request, response) => {
+    response.json(testLogins);
   });
   router.post('/users', async (request, response) => {
     response.json(await createSignedInUser(context, request.body));

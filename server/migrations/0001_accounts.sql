@@ -10,7 +10,8 @@ CREATE TABLE users (
   email text UNIQUE CHECK (email = lower(email)),
   business_no text CHECK (business_no ~ '^[0-9]{10}$'),
   created_at timestamptz NOT NULL,
-  deletion_requested_at timestamptz
+  deletion_requested_at timestamptz,
+  CONSTRAINT users_sign_in_method_check CHECK (is_phone_verified OR email IS NOT NULL)
 );
 
 -- An unverified number is contact information: it neither opens nor blocks an account.
@@ -23,6 +24,23 @@ CREATE TABLE sessions (
 );
 
 CREATE INDEX sessions_user_id_index ON sessions (user_id);
+
+-- Both hashes are keyed, so a copy of this table reveals neither recipients nor codes.
+CREATE TABLE one_time_codes (
+  recipient_hash bytea PRIMARY KEY,
+  code_hash bytea NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  sent_at timestamptz NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+-- Proof that a recipient without an account was verified, until its sign-up form is submitted.
+CREATE TABLE sign_up_tokens (
+  token_hash bytea PRIMARY KEY,
+  channel text NOT NULL CHECK (channel IN ('sms', 'email')),
+  recipient text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
 
 -- Column names and order are those of rate-limiter-flexible's PostgreSQL store.
 CREATE TABLE rate_limits (

@@ -14,6 +14,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   SignIn: undefined;
+  EditProfile: undefined;
+  VerifyContact: { channel: 'sms' | 'email' };
   ConnectedCar: { state?: string; code?: string; error?: string } | undefined;
 
   PlateEntry: undefined;

@@ -1,7 +1,10 @@
 import type { DevContext } from '../devContext.js';
+import { seedTestLogins } from './accounts.js';
 
 /** Run in order at every start, so each step is idempotent. */
-const seedSteps: Array<(context: DevContext) => Promise<void>> = [];
+const seedSteps: Array<(context: DevContext) => Promise<void>> = [
+  seedTestLogins,
+];
 
 export async function seedDatabase(context: DevContext): Promise<void> {
   for (const seedStep of seedSteps) {

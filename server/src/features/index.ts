@@ -1,8 +1,13 @@
+import { accountsFeature } from './accounts/index.js';
 import type { Feature } from './feature.js';
 import { systemFeature } from './system/index.js';
 import { vehiclesFeature } from './vehicles/index.js';
 
-export const features: Feature[] = [systemFeature, vehiclesFeature];
+export const features: Feature[] = [
+  systemFeature,
+  accountsFeature,
+  vehiclesFeature,
+];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);
 export const jobs = features.flatMap(feature => feature.jobs ?? []);

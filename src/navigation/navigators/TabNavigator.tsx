@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { MyPageScreen } from '../../screens/accounts/MyPageScreen';
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import { InsightsScreen } from '../../screens/insights/InsightsScreen';
 import type { TabParamList } from '../types';
@@ -18,6 +19,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Insights" component={InsightsScreen} />
+      <Tab.Screen name="MyPage" component={MyPageScreen} />
     </Tab.Navigator>
   );
 }

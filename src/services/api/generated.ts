@@ -1,5 +1,5 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['System', 'Estimates'] as const;
+export const addTagTypes = ['System', 'Account', 'Estimates'] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -17,6 +17,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/capabilities` }),
         providesTags: ['System'],
       }),
+      getCurrentUser: build.query<
+        GetCurrentUserApiResponse,
+        GetCurrentUserApiArg
+      >({
+        query: () => ({ url: `/me` }),
+        providesTags: ['Account'],
+      }),
       getEstimate: build.query<GetEstimateApiResponse, GetEstimateApiArg>({
         query: queryArg => ({
           url: `/estimates/${encodeURIComponent(String(queryArg.id))}`,
@@ -33,6 +40,8 @@ export type GetHealthApiResponse = /** status 200 Success */ {
 export type GetHealthApiArg = void;
 export type GetCapabilitiesApiResponse = /** status 200 Success */ Capabilities;
 export type GetCapabilitiesApiArg = void;
+export type GetCurrentUserApiResponse = /** status 200 Success */ User;
+export type GetCurrentUserApiArg = void;
 export type GetEstimateApiResponse = /** status 200 Success */ Estimate;
 export type GetEstimateApiArg = {
   id: string;
@@ -50,6 +59,19 @@ export type Capabilities = {
   hasConnectedCar: boolean;
   hasCardPayment: boolean;
   customerCenterPhone: string;
+};
+export type AccountType = 'individual' | 'corporate';
+export type User = {
+  id: string;
+  role: 'member' | 'corporate' | 'appraiser';
+  accountType: AccountType;
+  name: string;
+  phone: string;
+  isPhoneVerified: boolean;
+  email: string | null;
+  businessNo: string | null;
+  createdAt: string;
+  deletionRequestedAt: string | null;
 };
 export type LocalizedText = {
   en: string;
@@ -95,6 +117,8 @@ export const {
   useLazyGetHealthQuery,
   useGetCapabilitiesQuery,
   useLazyGetCapabilitiesQuery,
+  useGetCurrentUserQuery,
+  useLazyGetCurrentUserQuery,
   useGetEstimateQuery,
   useLazyGetEstimateQuery,
 } = injectedRtkApi;

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/pool.js';
 import { getSingleRow } from '../../db/results.js';
-import type { NewUser, User } from './user.js';
+import type { ProfileChanges } from './schemas.js';
+import type { NewUser, Role, User } from './user.js';
 
 export const USER_COLUMNS = `
   users.id, users.role, users.account_type AS "accountType", users.name, users.phone,
@@ -26,6 +27,97 @@ export async function insertUser(
         user.email,
         createdAt,
       ],
+    ),
+  );
+}
+
+export async function selectUserById(
+  database: Database,
+  userId: string,
+): Promise<User | null> {
+  const { rows } = await database.query<User>(
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`,
+    [userId],
+  );
+  return rows[0] ?? null;
+}
+
+export async function selectUserByEmail(
+  database: Database,
+  email: string,
+): Promise<User | null> {
+  const { rows } = await database.query<User>(
+    `SELECT ${USER_COLUMNS} FROM users WHERE email = $1`,
+    [email],
+  );
+  return rows[0] ?? null;
+}
+
+export async function selectUserByVerifiedPhone(
+  database: Database,
+  phone: string,
+): Promise<User | null> {
+  const { rows } = await database.query<User>(
+    `SELECT ${USER_COLUMNS} FROM users WHERE phone = $1 AND is_phone_verified`,
+    [phone],
+  );
+  return rows[0] ?? null;
+}
+
+export async function updateRole(
+  database: Database,
+  userId: string,
+  role: Role,
+): Promise<User> {
+  return getSingleRow(
+    await database.query<User>(
+      `UPDATE users SET role = $2
+       WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+      [userId, role],
+    ),
+  );
+}
+
+/** A changed `phone` loses its verification. */
+export async function updateProfile(
+  database: Database,
+  userId: string,
+  { name, phone }: ProfileChanges,
+): Promise<User> {
+  return getSingleRow(
+    await database.query<User>(
+      `UPDATE users SET name = coalesce($2, name), phone = coalesce($3, phone),
+         is_phone_verified = is_phone_verified AND phone = coalesce($3, phone)
+       WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+      [userId, name, phone],
+    ),
+  );
+}
+
+export async function updateVerifiedPhone(
+  database: Database,
+  userId: string,
+  phone: string,
+): Promise<User> {
+  return getSingleRow(
+    await database.query<User>(
+      `UPDATE users SET phone = $2, is_phone_verified = true
+       WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+      [userId, phone],
+    ),
+  );
+}
+
+export async function updateEmail(
+  database: Database,
+  userId: string,
+  email: string,
+): Promise<User> {
+  return getSingleRow(
+    await database.query<User>(
+      `UPDATE users SET email = $2
+       WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+      [userId, email],
     ),
   );
 }

@@ -1,0 +1,61 @@
+import type { Database } from '../../db/pool.js';
+import type { Contact } from './schemas.js';
+import type { NewUser, Role, User } from './user.js';
+import {
+  insertUser,
+  selectUserByEmail,
+  selectUserById,
+  selectUserByVerifiedPhone,
+  updateRole,
+} from './userQueries.js';
+
+// Each function takes a pool or a transaction, so that other features can compose them.
+
+export function findUserById(
+  database: Database,
+  userId: string,
+): Promise<User | null> {
+  return selectUserById(database, userId);
+}
+
+/** `email` is the output of `emailSchema`. */
+export function findUserByEmail(
+  database: Database,
+  email: string,
+): Promise<User | null> {
+  return selectUserByEmail(database, email);
+}
+
+/** `phone` is in E.164 format. An unverified number identifies no account. */
+export function findUserByPhone(
+  database: Database,
+  phone: string,
+): Promise<User | null> {
+  return selectUserByVerifiedPhone(database, phone);
+}
+
+export function findUserByContact(
+  database: Database,
+  { channel, recipient }: Contact,
+): Promise<User | null> {
+  return channel === 'sms'
+    ? findUserByPhone(database, recipient)
+    : findUserByEmail(database, recipient);
+}
+
+/** `newUser` needs an `email` or a verified `phone`: the database rejects an account that cannot sign in. */
+export function createUser(
+  database: Database,
+  newUser: NewUser,
+  createdAt: Date,
+): Promise<User> {
+  return insertUser(database, newUser, createdAt);
+}
+
+export function setUserRole(
+  database: Database,
+  userId: string,
+  role: Role,
+): Promise<User> {
+  return updateRole(database, userId, role);
+}

@@ -1,0 +1,200 @@
+const en = {
+  roles: {
+    member: 'Member',
+    corporate: 'Corporate member',
+    appraiser: 'Appraiser',
+  },
+  myPage: {
+    title: 'My Page',
+    guestTitle: 'Your cars and deals,\nall in one place',
+    guestDetail:
+      'Sign in to price your car, book an inspection and follow every step.',
+    signIn: 'Sign in or sign up',
+    activity: 'My activity',
+    support: 'Support',
+    account: 'Account',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    detail:
+      'Your sales and orders stay in your account. Sign in again with a code at any time.',
+    done: 'You are signed out.',
+  },
+  phone: {
+    label: 'Phone number',
+    invalid: 'Enter a valid phone number.',
+    fillFromContacts: 'Fill from contacts',
+    chooseNumber: 'Choose a number',
+    denied: 'Access to contacts is off. Type the number instead.',
+    failed: 'Contacts did not open. Type the number instead.',
+    noNumber: 'That contact has no phone number.',
+  },
+  recipient: {
+    title: 'Sign in with\none code',
+    detail: 'No password. If you are new, the same code starts your account.',
+    expiredDetail:
+      'Your session has ended. Sign in again to carry on where you were.',
+    method: 'Sign-in method',
+    sms: {
+      tab: 'Phone',
+      label: 'Mobile number',
+      invalid: 'Enter a Korean mobile number that starts with 010.',
+    },
+    email: {
+      tab: 'E-mail',
+      label: 'E-mail address',
+      invalid: 'Enter a valid e-mail address.',
+    },
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Enter the\n6-digit code',
+    sentTo: 'We sent it to',
+    label: 'Verification code',
+    invalid: 'Enter the 6-digit code.',
+    expiresIn: 'Valid for {{time}}',
+    expired: 'This code has expired.',
+    resend: 'Send again',
+    resendIn: 'Send again in {{time}}',
+    resent: 'We sent a new code.',
+    submit: 'Verify',
+  },
+  signUp: {
+    overline: 'Last step',
+    title: 'Welcome to Carchi',
+    detail:
+      'Tell us who to ask for when we call about an inspection or a delivery.',
+    name: 'Name',
+    nameRequired: 'Enter your name.',
+    nameTooLong: 'Use {{maximum}} characters or fewer.',
+    accountType: 'Account type',
+    individual: { label: 'Individual', detail: 'I buy or sell my own car' },
+    corporate: {
+      label: 'Corporate',
+      detail: 'For a company. We verify the business number later',
+    },
+    submit: 'Create account',
+    restart: 'Get a new code',
+    done: 'Welcome, {{name}}.',
+  },
+  profile: {
+    title: 'Edit profile',
+    saved: 'Your profile is saved.',
+    phoneHint: 'We call this number about inspections and deliveries.',
+    phoneChangeHint: 'After this change the old number no longer signs you in.',
+    phoneLockedHint:
+      'You sign in with this number. Change it with a code below.',
+    methods: 'Ways to sign in',
+    verified: 'Verified',
+    notVerified: 'Not verified',
+    notAdded: 'Not added',
+    sms: {
+      title: 'Verify your\nmobile number',
+      detail: 'It becomes your contact number, and you can sign in with it.',
+      done: 'Your number is verified.',
+    },
+    email: {
+      title: 'Verify your\ne-mail address',
+      detail: 'From now on, sign-in codes by e-mail go to this address.',
+      done: 'Your e-mail address is verified.',
+    },
+  },
+};
+
+const ko: typeof en = {
+  roles: { member: '일반 회원', corporate: '법인 회원', appraiser: '평가사' },
+  myPage: {
+    title: '마이페이지',
+    guestTitle: '내 차 시세부터 거래까지\n한곳에서 관리해요',
+    guestDetail: '로그인하면 시세 조회와 방문 평가 예약을 바로 할 수 있어요.',
+    signIn: '로그인 / 회원가입',
+    activity: '나의 활동',
+    support: '고객 지원',
+    account: '계정',
+  },
+  signOut: {
+    action: '로그아웃',
+    title: '로그아웃할까요?',
+    detail:
+      '판매와 주문 내역은 그대로 남아요. 언제든 인증번호로 다시 로그인할 수 있어요.',
+    done: '로그아웃했어요.',
+  },
+  phone: {
+    label: '전화번호',
+    invalid: '전화번호를 정확히 입력해 주세요.',
+    fillFromContacts: '연락처에서 가져오기',
+    chooseNumber: '번호 선택',
+    denied: '연락처 접근이 꺼져 있어요. 번호를 직접 입력해 주세요.',
+    failed: '연락처를 열지 못했어요. 번호를 직접 입력해 주세요.',
+    noNumber: '전화번호가 없는 연락처예요.',
+  },
+  recipient: {
+    title: '인증번호 하나로\n바로 시작해요',
+    detail: '비밀번호는 필요 없어요. 처음이라면 가입까지 한 번에 끝나요.',
+    expiredDetail:
+      '로그인이 만료됐어요. 다시 로그인하면 하던 일을 이어갈 수 있어요.',
+    method: '로그인 방법',
+    sms: {
+      tab: '휴대폰',
+      label: '휴대폰 번호',
+      invalid: '010으로 시작하는 휴대폰 번호를 입력해 주세요.',
+    },
+    email: {
+      tab: '이메일',
+      label: '이메일 주소',
+      invalid: '이메일 주소를 정확히 입력해 주세요.',
+    },
+    submit: '인증번호 받기',
+  },
+  code: {
+    title: '인증번호 6자리를\n입력해 주세요',
+    sentTo: '받는 곳',
+    label: '인증번호',
+    invalid: '인증번호 6자리를 입력해 주세요.',
+    expiresIn: '남은 시간 {{time}}',
+    expired: '인증번호가 만료됐어요.',
+    resend: '다시 받기',
+    resendIn: '{{time}} 후 다시 받기',
+    resent: '새 인증번호를 보냈어요.',
+    submit: '확인',
+  },
+  signUp: {
+    overline: '마지막 단계',
+    title: '카치에 오신 걸\n환영해요',
+    detail: '방문 평가와 배송 안내에 필요한 정보만 받을게요.',
+    name: '이름',
+    nameRequired: '이름을 입력해 주세요.',
+    nameTooLong: '{{maximum}}자 이하로 입력해 주세요.',
+    accountType: '회원 유형',
+    individual: { label: '개인', detail: '내 차를 사고팔아요' },
+    corporate: { label: '법인', detail: '사업자등록번호는 가입 후에 확인해요' },
+    submit: '가입하기',
+    restart: '인증번호 다시 받기',
+    done: '{{name}}님, 환영해요.',
+  },
+  profile: {
+    title: '내 정보 수정',
+    saved: '내 정보를 저장했어요.',
+    phoneHint: '방문 평가와 배송 안내를 이 번호로 드려요.',
+    phoneChangeHint: '번호를 바꾸면 이전 번호로는 로그인할 수 없어요.',
+    phoneLockedHint:
+      '로그인에 쓰는 번호예요. 아래에서 인증하고 바꿀 수 있어요.',
+    methods: '로그인 방법',
+    verified: '인증 완료',
+    notVerified: '미인증',
+    notAdded: '등록 안 함',
+    sms: {
+      title: '휴대폰 번호를\n인증해 주세요',
+      detail: '인증한 번호로 연락드리고, 로그인도 할 수 있어요.',
+      done: '휴대폰 번호를 인증했어요.',
+    },
+    email: {
+      title: '이메일 주소를\n인증해 주세요',
+      detail: '앞으로 이 주소로 인증번호를 받아 로그인할 수 있어요.',
+      done: '이메일 주소를 인증했어요.',
+    },
+  },
+};
+
+export const accounts = { en, ko };

@@ -1,0 +1,35 @@
+import Headset from 'lucide-react-native/icons/headset';
+import { useTranslation } from 'react-i18next';
+import { ProfileHeader } from '../../components/accounts/ProfileHeader';
+import { SignOutRow } from '../../components/accounts/SignOutRow';
+import { ListGroup, ListRow, PageHeading, Screen } from '../../components/ui';
+import { useCurrentUserQuery } from '../../hooks/useCurrentUser';
+import { useCustomerCenter } from '../../hooks/useCustomerCenter';
+import { useIsSignedIn } from '../../hooks/useStore';
+
+export function MyPageScreen() {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const { refetch } = useCurrentUserQuery();
+  const { phone, callCustomerCenter } = useCustomerCenter();
+  return (
+    <Screen onRefresh={isSignedIn ? refetch : undefined}>
+      <PageHeading title={t('accounts.myPage.title')} />
+      <ProfileHeader />
+      <ListGroup title={t('accounts.myPage.support')}>
+        <ListRow
+          icon={Headset}
+          title={t('common.callCustomerCenter')}
+          detail={phone}
+          disabled={!phone}
+          onPress={callCustomerCenter}
+        />
+      </ListGroup>
+      {isSignedIn && (
+        <ListGroup title={t('accounts.myPage.account')}>
+          <SignOutRow />
+        </ListGroup>
+      )}
+    </Screen>
+  );
+}
