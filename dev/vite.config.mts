@@ -34,6 +34,14 @@ export default defineConfig({
       '/api/': {
         target: `http://localhost:${apiPort}`,
         rewrite: path => path.slice('/api'.length),
+        headers: { 'X-Forwarded-Prefix': '/api' },
+        // A browser cannot open the app's deep links, so they redirect to the preview's own paths.
+        configure: proxy =>
+          proxy.on('proxyRes', ({ headers }) => {
+            if (headers.location) {
+              headers.location = headers.location.replace('carchi://', '/');
+            }
+          }),
       },
     },
   },

@@ -1,6 +1,7 @@
 import express, { type Router } from 'express';
 import { createSignedInUser } from './createUser.js';
 import type { DevContext } from './devContext.js';
+import { linkConnectedCar } from './linkConnectedCar.js';
 import { runCommand, runJob } from './runCommand.js';
 import { testLogins } from './testLogins.js';
 
@@ -28,6 +29,14 @@ export function createControlRouter(context: DevContext): Router {
   });
   router.post('/users', async (request, response) => {
     response.json(await createSignedInUser(context, request.body));
+  });
+  router.post('/users/:id/connected-car', async (request, response) => {
+    await linkConnectedCar(context, request.params.id);
+    response.json({});
+  });
+  router.post('/connected-car/expire-latest-token', (_request, response) => {
+    context.connectedCarService.expireLatestToken();
+    response.json({});
   });
   router.post('/clock/advance', (request, response) => {
     context.clock.advance(request.body.durationMs);

@@ -4,6 +4,7 @@ import { createPool } from '../src/db/pool.js';
 import { createDiskStorage } from '../src/gateways/fileStorage.js';
 import { createKeyring } from '../src/security/keyring.js';
 import type { AdjustableClock } from './fakes/clock.js';
+import { createFakeConnectedCarService } from './fakes/connectedCar.js';
 import { createOutbox } from './fakes/outbox.js';
 
 interface DevContextOptions {
@@ -30,7 +31,7 @@ export function createDevContext(options: DevContextOptions) {
     fileStorage: createDiskStorage(options.mediaDirectory),
     mailer: outbox,
     smsGateway: outbox,
-    connectedCarService: null,
+    connectedCarService: createFakeConnectedCarService(publicUrl),
     paymentGateway: null,
     // One trusted proxy lets each test choose its client address with X-Forwarded-For.
     settings: {

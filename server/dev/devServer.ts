@@ -38,7 +38,10 @@ export async function startDevServer({
   });
   server.on(
     'request',
-    express().use('/dev', createControlRouter(context)).use(createApp(context)),
+    express()
+      .use('/dev', createControlRouter(context))
+      .use(context.connectedCarService.router)
+      .use(createApp(context)),
   );
   return { context, server };
 }

@@ -2,11 +2,13 @@ import { accountsFeature } from './accounts/index.js';
 import type { Feature } from './feature.js';
 import { systemFeature } from './system/index.js';
 import { vehiclesFeature } from './vehicles/index.js';
+import { connectedCarFeature } from './connected-car/index.js';
 
 export const features: Feature[] = [
   systemFeature,
   accountsFeature,
   vehiclesFeature,
+  connectedCarFeature,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

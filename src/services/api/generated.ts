@@ -1,5 +1,10 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['System', 'Account', 'Estimates'] as const;
+export const addTagTypes = [
+  'System',
+  'Account',
+  'Estimates',
+  'ConnectedCar',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -30,6 +35,52 @@ const injectedRtkApi = api
         }),
         providesTags: ['Estimates'],
       }),
+      getConnectedCar: build.query<
+        GetConnectedCarApiResponse,
+        GetConnectedCarApiArg
+      >({
+        query: () => ({ url: `/me/connected-car` }),
+        providesTags: ['ConnectedCar'],
+      }),
+      linkConnectedCar: build.mutation<
+        LinkConnectedCarApiResponse,
+        LinkConnectedCarApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/connected-car`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['ConnectedCar'],
+      }),
+      unlinkConnectedCar: build.mutation<
+        UnlinkConnectedCarApiResponse,
+        UnlinkConnectedCarApiArg
+      >({
+        query: () => ({ url: `/me/connected-car`, method: 'DELETE' }),
+        invalidatesTags: ['ConnectedCar'],
+      }),
+      startConnectedCarConsent: build.mutation<
+        StartConnectedCarConsentApiResponse,
+        StartConnectedCarConsentApiArg
+      >({
+        query: () => ({ url: `/me/connected-car/consents`, method: 'POST' }),
+        invalidatesTags: [],
+      }),
+      returnFromConnectedCarConsent: build.query<
+        ReturnFromConnectedCarConsentApiResponse,
+        ReturnFromConnectedCarConsentApiArg
+      >({
+        query: queryArg => ({
+          url: `/connected-car/callback`,
+          params: {
+            state: queryArg.state,
+            code: queryArg.code,
+            error: queryArg.error,
+          },
+        }),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -45,6 +96,29 @@ export type GetCurrentUserApiArg = void;
 export type GetEstimateApiResponse = /** status 200 Success */ Estimate;
 export type GetEstimateApiArg = {
   id: string;
+};
+export type GetConnectedCarApiResponse = /** status 200 Success */ {
+  link?: ConnectedCarLink;
+};
+export type GetConnectedCarApiArg = void;
+export type LinkConnectedCarApiResponse = unknown;
+export type LinkConnectedCarApiArg = {
+  body: {
+    state: string;
+    code: string;
+  };
+};
+export type UnlinkConnectedCarApiResponse = unknown;
+export type UnlinkConnectedCarApiArg = void;
+export type StartConnectedCarConsentApiResponse = /** status 201 Success */ {
+  consentUrl: string;
+};
+export type StartConnectedCarConsentApiArg = void;
+export type ReturnFromConnectedCarConsentApiResponse = unknown;
+export type ReturnFromConnectedCarConsentApiArg = {
+  state?: string;
+  code?: string;
+  error?: string;
 };
 export type ErrorBody = {
   code: string;
@@ -112,6 +186,15 @@ export type Estimate = {
   modelVersion: string;
   createdAt: string;
 };
+export type ConnectedCarLink = {
+  modelName: LocalizedText;
+  bodyType:
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
+  year: number;
+  plate: string;
+  linkedAt: string;
+  isExpired: boolean;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -121,4 +204,11 @@ export const {
   useLazyGetCurrentUserQuery,
   useGetEstimateQuery,
   useLazyGetEstimateQuery,
+  useGetConnectedCarQuery,
+  useLazyGetConnectedCarQuery,
+  useLinkConnectedCarMutation,
+  useUnlinkConnectedCarMutation,
+  useStartConnectedCarConsentMutation,
+  useReturnFromConnectedCarConsentQuery,
+  useLazyReturnFromConnectedCarConsentQuery,
 } = injectedRtkApi;

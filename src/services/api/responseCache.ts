@@ -14,6 +14,7 @@ const CACHE_GROUPS = [
     isPrivate: false,
   },
   { name: 'insights', pathPattern: /^\/insights\//, isPrivate: false },
+  { name: 'estimates', pathPattern: /^\/estimates\//, isPrivate: true },
   { name: 'tips', pathPattern: /^\/tips/, isPrivate: false },
   {
     name: 'account',
