@@ -1,6 +1,8 @@
-import type { PhotoPicker, PickedPhoto } from '../../src/services/device/types';
-
-const MAXIMUM_EDGE_PX = 1600;
+import {
+  MAXIMUM_PHOTO_EDGE_PX,
+  type PhotoPicker,
+  type PickedPhoto,
+} from '../../src/services/device/types';
 
 function chooseFiles(isMultiple: boolean): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
@@ -20,7 +22,7 @@ async function compressFile(file: File): Promise<PickedPhoto> {
   const bitmap = await createImageBitmap(file);
   const scale = Math.min(
     1,
-    MAXIMUM_EDGE_PX / Math.max(bitmap.width, bitmap.height),
+    MAXIMUM_PHOTO_EDGE_PX / Math.max(bitmap.width, bitmap.height),
   );
   const canvas = Object.assign(document.createElement('canvas'), {
     width: bitmap.width * scale,

@@ -56,7 +56,9 @@ export interface MapViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A JPEG of at most 1600 px on its longer side. */
+export const MAXIMUM_PHOTO_EDGE_PX = 1600;
+
+/** A JPEG of at most MAXIMUM_PHOTO_EDGE_PX on its longer side. */
 export interface PickedPhoto {
   uri: string;
 }
