@@ -1,6 +1,8 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'System',
+  'Districts',
+  'Photos',
   'Account',
   'Estimates',
   'ConnectedCar',
@@ -21,6 +23,48 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/capabilities` }),
         providesTags: ['System'],
+      }),
+      searchDistricts: build.query<
+        SearchDistrictsApiResponse,
+        SearchDistrictsApiArg
+      >({
+        query: queryArg => ({
+          url: `/districts`,
+          params: {
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ['Districts'],
+      }),
+      listNearbyDistricts: build.query<
+        ListNearbyDistrictsApiResponse,
+        ListNearbyDistrictsApiArg
+      >({
+        query: queryArg => ({
+          url: `/districts/nearby`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['Districts'],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: queryArg => ({
+          url: `/photos`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Photos'],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: queryArg => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ['Photos'],
       }),
       getCurrentUser: build.query<
         GetCurrentUserApiResponse,
@@ -91,6 +135,27 @@ export type GetHealthApiResponse = /** status 200 Success */ {
 export type GetHealthApiArg = void;
 export type GetCapabilitiesApiResponse = /** status 200 Success */ Capabilities;
 export type GetCapabilitiesApiArg = void;
+export type SearchDistrictsApiResponse = /** status 200 Success */ DistrictList;
+export type SearchDistrictsApiArg = {
+  query: string;
+};
+export type ListNearbyDistrictsApiResponse =
+  /** status 200 Success */ DistrictList;
+export type ListNearbyDistrictsApiArg = {
+  lat?: number | null;
+  lng?: number | null;
+};
+export type UploadPhotoApiResponse = /** status 201 Success */ Photo;
+export type UploadPhotoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type GetPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetPhotoApiArg = {
+  id: string;
+  size?: 'full' | 'thumbnail';
+};
 export type GetCurrentUserApiResponse = /** status 200 Success */ User;
 export type GetCurrentUserApiArg = void;
 export type GetEstimateApiResponse = /** status 200 Success */ Estimate;
@@ -134,6 +199,26 @@ export type Capabilities = {
   hasCardPayment: boolean;
   customerCenterPhone: string;
 };
+export type LocalizedText = {
+  en: string;
+  ko: string;
+};
+export type District = {
+  code: string;
+  name: LocalizedText;
+  province: LocalizedText;
+  fullName: LocalizedText;
+  lat: number;
+  lng: number;
+};
+export type DistrictList = {
+  districts: District[];
+};
+export type Photo = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+};
 export type AccountType = 'individual' | 'corporate';
 export type User = {
   id: string;
@@ -146,10 +231,6 @@ export type User = {
   businessNo: string | null;
   createdAt: string;
   deletionRequestedAt: string | null;
-};
-export type LocalizedText = {
-  en: string;
-  ko: string;
 };
 export type Vehicle = {
   id: string;
@@ -200,6 +281,13 @@ export const {
   useLazyGetHealthQuery,
   useGetCapabilitiesQuery,
   useLazyGetCapabilitiesQuery,
+  useSearchDistrictsQuery,
+  useLazySearchDistrictsQuery,
+  useListNearbyDistrictsQuery,
+  useLazyListNearbyDistrictsQuery,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
   useGetCurrentUserQuery,
   useLazyGetCurrentUserQuery,
   useGetEstimateQuery,

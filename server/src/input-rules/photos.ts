@@ -1,0 +1,1 @@
+export const MAXIMUM_PHOTO_COUNT = 10;
