@@ -19,7 +19,29 @@ function measureScrollOverflow() {
   );
 }
 
-/** Saves `<name>.<language>.<width>.png` for each device, and `.full.png` with all of a scrolling screen. */
+/** Imitates the system text size, which react-native-web ignores. A `scale` of 1 restores the page. */
+function scaleText(scale) {
+  document.getElementById('text-scale')?.remove();
+  if (scale === 1) {
+    return;
+  }
+  const elements = [
+    ...document.querySelectorAll('[dir="auto"], input, textarea'),
+  ].filter(element => !element.closest('[role="tab"]'));
+  const rules = elements.map((element, index) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.textIndex = index;
+    return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`;
+  });
+  document.head.append(
+    Object.assign(document.createElement('style'), {
+      id: 'text-scale',
+      textContent: rules.join('\n'),
+    }),
+  );
+}
+
+/** Saves `<name>.<language>.<width>.png` for each device, `.large.png` at 130% text, and `.full.png` with all of a scrolling screen. */
 export async function captureScreenshots(page, name, language) {
   const session = await page.context().newCDPSession(page);
 
@@ -42,6 +64,10 @@ export async function captureScreenshots(page, name, language) {
     });
     await captureViewport(device.name, device.width, device.height);
   }
+  await page.evaluate(scaleText, 1.3);
+  await captureViewport('large', 390, 844);
+  await page.evaluate(scaleText, 1);
+
   const overflowHeight = await page.evaluate(measureScrollOverflow);
   if (overflowHeight > 0) {
     await captureViewport(

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -13,6 +13,7 @@ import {
   useIsTabScreen,
 } from '../../hooks/useContentPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -24,7 +25,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False when the child is a list, which scrolls itself and applies `useBottomPadding`. */
   isScrollable?: boolean;
   onRefresh?(): unknown;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -42,6 +43,9 @@ export function Screen({
   const bottomPadding = useBottomPadding();
   const isTabScreen = useIsTabScreen();
   const refreshControl = useRefreshControl(onRefresh);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const activeScrollRef = scrollRef ?? ownScrollRef;
+  const trackScroll = useRevealFocusedInput(activeScrollRef);
   return (
     // Android does not resize an edge-to-edge window for the keyboard, so both platforms use padding.
     <KeyboardAvoidingView
@@ -52,7 +56,9 @@ export function Screen({
       {header ?? (!isTabScreen && <ScreenHeader {...headerProps} />)}
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
+          ref={activeScrollRef}
+          onScroll={trackScroll}
+          scrollEventThrottle={100}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"
