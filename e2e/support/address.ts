@@ -1,0 +1,10 @@
+/** Searches the district sheet for `query` and selects the result that matches `namePattern`. */
+export async function chooseDistrict(page, t, query, namePattern) {
+  await page
+    .getByRole('button', { name: `${t('address.district')}, ` })
+    .click();
+  await page
+    .getByRole('textbox', { name: t('address.districtPlaceholder') })
+    .fill(query);
+  await page.getByRole('radio', { name: namePattern }).click();
+}
