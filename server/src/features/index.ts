@@ -2,12 +2,14 @@ import { accountsFeature } from './accounts/index.js';
 import type { Feature } from './feature.js';
 import { districtsFeature } from './districts/index.js';
 import { photosFeature } from './photos/index.js';
+import { pricingFeature } from './pricing/index.js';
 import { systemFeature } from './system/index.js';
 import { vehiclesFeature } from './vehicles/index.js';
 import { connectedCarFeature } from './connected-car/index.js';
 
 export const features: Feature[] = [
   systemFeature,
+  pricingFeature,
   districtsFeature,
   photosFeature,
   accountsFeature,

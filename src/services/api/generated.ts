@@ -1,6 +1,7 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'System',
+  'Catalog',
   'Districts',
   'Photos',
   'Account',
@@ -23,6 +24,20 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/capabilities` }),
         providesTags: ['System'],
+      }),
+      getCatalog: build.query<GetCatalogApiResponse, GetCatalogApiArg>({
+        query: () => ({ url: `/catalog` }),
+        providesTags: ['Catalog'],
+      }),
+      getTrims: build.query<GetTrimsApiResponse, GetTrimsApiArg>({
+        query: queryArg => ({
+          url: `/catalog/trims`,
+          params: {
+            model: queryArg.model,
+            year: queryArg.year,
+          },
+        }),
+        providesTags: ['Catalog'],
       }),
       searchDistricts: build.query<
         SearchDistrictsApiResponse,
@@ -135,6 +150,13 @@ export type GetHealthApiResponse = /** status 200 Success */ {
 export type GetHealthApiArg = void;
 export type GetCapabilitiesApiResponse = /** status 200 Success */ Capabilities;
 export type GetCapabilitiesApiArg = void;
+export type GetCatalogApiResponse = /** status 200 Success */ Catalog;
+export type GetCatalogApiArg = void;
+export type GetTrimsApiResponse = /** status 200 Success */ TrimList;
+export type GetTrimsApiArg = {
+  model: string;
+  year: number;
+};
 export type SearchDistrictsApiResponse = /** status 200 Success */ DistrictList;
 export type SearchDistrictsApiArg = {
   query: string;
@@ -202,6 +224,39 @@ export type Capabilities = {
 export type LocalizedText = {
   en: string;
   ko: string;
+};
+export type CatalogModel = {
+  model: string;
+  name: LocalizedText;
+  brand: 'main' | 'premium';
+  bodyType:
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
+  years: number[];
+};
+export type Catalog = {
+  modelVersion: string;
+  dataMonth: string;
+  brands: {
+    brand: 'main' | 'premium';
+    name: LocalizedText;
+  }[];
+  options: {
+    code: string;
+    name: LocalizedText;
+  }[];
+  models: CatalogModel[];
+};
+export type Trim = {
+  trimId: string;
+  name: LocalizedText;
+  generation: string;
+  fuel: 'gasoline' | 'diesel' | 'hybrid' | 'lpg' | 'electric' | 'hydrogen';
+  sampleCount: number;
+  usualOptions: string[];
+};
+export type TrimList = {
+  usualOptions: string[];
+  trims: Trim[];
 };
 export type District = {
   code: string;
@@ -281,6 +336,10 @@ export const {
   useLazyGetHealthQuery,
   useGetCapabilitiesQuery,
   useLazyGetCapabilitiesQuery,
+  useGetCatalogQuery,
+  useLazyGetCatalogQuery,
+  useGetTrimsQuery,
+  useLazyGetTrimsQuery,
   useSearchDistrictsQuery,
   useLazySearchDistrictsQuery,
   useListNearbyDistrictsQuery,

@@ -1,0 +1,4 @@
+import type { Feature } from '../feature.js';
+import { pricingRoutes } from './routes.js';
+
+export const pricingFeature: Feature = { routes: pricingRoutes };
