@@ -18,6 +18,8 @@ export class CsvRow<Column extends string = string> {
   constructor(
     readonly lineNumber: number,
     private readonly cells: ReadonlyMap<Column, string>,
+    /** Every column of the file in order, for a command that prints its input back. */
+    readonly source: { columnNames: string[]; cells: string[] },
   ) {}
 
   createError(cause: string): CsvLineError {

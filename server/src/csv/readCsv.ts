@@ -140,6 +140,7 @@ export function parseCsv<Column extends string, Item>(
     ...optionalColumns,
   ]);
   const columnCount = header.columnNames.findLastIndex(name => name !== '') + 1;
+  const columnNames = header.columnNames.slice(0, columnCount);
 
   const items: Item[] = [];
   const errorMessages: string[] = [];
@@ -149,6 +150,7 @@ export function parseCsv<Column extends string, Item>(
       new Map(
         columnIndexes.map(({ column, index }) => [column, cells[index] ?? '']),
       ),
+      { columnNames, cells },
     );
     try {
       // An unquoted 5,241 would otherwise be read as 5.
