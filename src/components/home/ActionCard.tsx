@@ -1,0 +1,60 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { CarArtwork, type BodyType, type Paint } from '../artwork';
+import { Card, Column, Row, Text } from '../ui';
+import { GradientFill } from '../ui/GradientFill';
+
+const ACCENT_STOPS = [
+  { offset: 0, color: colors.accentDeep },
+  { offset: 0.62, color: colors.accentDeep, opacity: 0.42 },
+  { offset: 1, color: colors.accentDeep, opacity: 0.06 },
+];
+
+interface ActionCardProps {
+  title: string;
+  detail: string;
+  bodyType: BodyType;
+  paint: Paint;
+  onPress(): void;
+}
+
+/** The large card of Home's main action. */
+export function ActionCard({
+  title,
+  detail,
+  bodyType,
+  paint,
+  onPress,
+}: ActionCardProps) {
+  return (
+    <Card isLarge isFlush onPress={onPress}>
+      <GradientFill stops={ACCENT_STOPS} />
+      <Row align="flex-start" gap="lg" style={styles.heading}>
+        <Column isFlexible gap="xs">
+          <Text variant="title">{title}</Text>
+          <Text>{detail}</Text>
+        </Column>
+        <View aria-hidden style={styles.arrow}>
+          <ArrowRight size={20} color={colors.onAccent} />
+        </View>
+      </Row>
+      <View style={styles.artwork}>
+        <CarArtwork bodyType={bodyType} paint={paint} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { padding: spacing.page, paddingBottom: 0 },
+  arrow: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.text,
+  },
+  artwork: { padding: spacing.xs },
+});
