@@ -1,4 +1,5 @@
 const en = {
+  wordmark: 'Carchi',
   overline: 'Certified Hyundai and Genesis',
   headline: 'Know what your car\nis really worth.',
   sell: {
@@ -8,6 +9,7 @@ const en = {
 };
 
 const ko: typeof en = {
+  wordmark: '카치',
   overline: '현대 · 제네시스 인증 중고차',
   headline: '내 차의 진짜 가치,\n카치에서 확인하세요',
   sell: { title: '내 차 팔기', detail: '시세는 바로, 평가는 집 앞에서' },

@@ -148,7 +148,11 @@ function drawTrim(profile: Profile) {
   const sill = `M${axles[0] + wheelRadius + 14} ${sillY + (hasCladding ? 7 : 3)}H${axles[1] - wheelRadius - 14}`;
   return [
     strokePath(profile.shutLines, BLACK, 0.6, 0.55),
-    strokePath(`M${getUndersidePath(profile)}`, PLASTIC, hasCladding ? 11 : 1.5),
+    strokePath(
+      `M${getUndersidePath(profile)}`,
+      PLASTIC,
+      hasCladding ? 11 : 1.5,
+    ),
     strokePath(sill, PLASTIC, hasCladding ? 10 : 5),
     strokePath(sill, CHROME, 1.2, 0.6),
     fillPath(profile.trim, '#111318'),

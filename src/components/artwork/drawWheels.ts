@@ -60,7 +60,9 @@ export function drawWheels(
   return axles.map(x =>
     createElement(
       'g',
-      { transform: `translate(${x} ${wheelRadius}) scale(${wheelRadius / 100})` },
+      {
+        transform: `translate(${x} ${wheelRadius}) scale(${wheelRadius / 100})`,
+      },
       parts,
     ),
   );

@@ -1,15 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, PageHeading, Screen } from '../../components/ui';
+import { ActionCard } from '../../components/home/ActionCard';
+import { Wordmark } from '../../components/home/Wordmark';
+import { PageHeading, Screen } from '../../components/ui';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen>
+      <Wordmark />
       <PageHeading overline={t('home.overline')} title={t('home.headline')} />
-      <Button
-        label={t('home.sell.title')}
+      <ActionCard
+        title={t('home.sell.title')}
+        detail={t('home.sell.detail')}
+        bodyType="sedan"
+        paint="white"
         onPress={() => navigation.navigate('PlateEntry')}
       />
     </Screen>
