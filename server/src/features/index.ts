@@ -6,6 +6,7 @@ import { pricingFeature } from './pricing/index.js';
 import { systemFeature } from './system/index.js';
 import { vehiclesFeature } from './vehicles/index.js';
 import { connectedCarFeature } from './connected-car/index.js';
+import { trendsFeature } from './trends/index.js';
 
 export const features: Feature[] = [
   systemFeature,
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   accountsFeature,
   vehiclesFeature,
   connectedCarFeature,
+  trendsFeature,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);
