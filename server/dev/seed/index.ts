@@ -1,9 +1,11 @@
 import type { DevContext } from '../devContext.js';
 import { seedTestLogins } from './accounts.js';
+import { seedTrends } from './trends.js';
 
 /** Run in order at every start, so each step is idempotent. */
 const seedSteps: Array<(context: DevContext) => Promise<void>> = [
   seedTestLogins,
+  seedTrends,
 ];
 
 export async function seedDatabase(context: DevContext): Promise<void> {
