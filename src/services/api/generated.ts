@@ -7,6 +7,7 @@ export const addTagTypes = [
   'Account',
   'Estimates',
   'ConnectedCar',
+  'Trends',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -140,6 +141,29 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      getTrends: build.query<GetTrendsApiResponse, GetTrendsApiArg>({
+        query: queryArg => ({
+          url: `/insights/trends`,
+          params: {
+            month: queryArg.month,
+            metric: queryArg.metric,
+            brand: queryArg.brand,
+          },
+        }),
+        providesTags: ['Trends'],
+      }),
+      getModelTrend: build.query<GetModelTrendApiResponse, GetModelTrendApiArg>(
+        {
+          query: queryArg => ({
+            url: `/insights/trends/${encodeURIComponent(String(queryArg.model))}`,
+            params: {
+              month: queryArg.month,
+              metric: queryArg.metric,
+            },
+          }),
+          providesTags: ['Trends'],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -206,6 +230,20 @@ export type ReturnFromConnectedCarConsentApiArg = {
   state?: string;
   code?: string;
   error?: string;
+};
+export type GetTrendsApiResponse = /** status 200 Success */ Trends;
+export type GetTrendsApiArg = {
+  /** YYYY-MM. Defaults to the latest month with data. */
+  month?: string;
+  metric?: TrendMetric;
+  brand?: TrendBrandFilter;
+};
+export type GetModelTrendApiResponse = /** status 200 Success */ ModelTrend;
+export type GetModelTrendApiArg = {
+  model: string;
+  /** YYYY-MM. Defaults to the latest month with data. */
+  month?: string;
+  metric?: TrendMetric;
 };
 export type ErrorBody = {
   code: string;
@@ -331,6 +369,87 @@ export type ConnectedCarLink = {
   linkedAt: string;
   isExpired: boolean;
 };
+export type TrendMetric = 'views' | 'sales';
+export type TrendBrandFilter = 'all' | 'main' | 'premium';
+export type TrendComparisonStatus =
+  'comparable' | 'no_data' | 'other_source' | 'incomplete';
+export type TrendComparison = {
+  month: string;
+  status: TrendComparisonStatus;
+  /** Both sides cover the first this many days. Null for whole months. */
+  dayCount: number | null;
+  currentTotal: number | null;
+  earlierTotal: number | null;
+  /** 0.25 is +25%. Null when the months are not comparable or the earlier value is 0. */
+  change: number | null;
+};
+export type TrendItem = {
+  rank: number;
+  /** The English name, which identifies the model. */
+  model: string;
+  name: LocalizedText;
+  brand: 'main' | 'premium';
+  bodyType:
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
+  value: number;
+  share: number;
+  previousValue: number | null;
+  previousRank: number | null;
+  /** Positive for a rise. */
+  rankChange: number | null;
+  isNew: boolean;
+  /** 0.25 is +25%. Null when the months are not comparable or the earlier value is 0. */
+  change: number | null;
+};
+export type Trends = {
+  month: string;
+  metric: TrendMetric;
+  brand: TrendBrandFilter;
+  /** Oldest first. */
+  availableMonths: string[];
+  /** Null for the marketplace's own count. */
+  source: string | null;
+  isPartial: boolean;
+  /** Days counted so far, including today. Null for a whole or imported month. */
+  elapsedDayCount: number | null;
+  total: number;
+  previousMonth: TrendComparison;
+  sameMonthLastYear: TrendComparison;
+  biggestRiser: {
+    model: string;
+    name: LocalizedText;
+    rank: number;
+    rankChange: number;
+  } | null;
+  items: TrendItem[];
+};
+export type ModelTrendMonth = {
+  month: string;
+  /** Null when the month has no data for any model. */
+  value: number | null;
+  /** Null for the marketplace's own count. */
+  source: string | null;
+  isPartial: boolean;
+  /** Among all brands. */
+  rank: number | null;
+  share: number | null;
+  comparisonStatus: TrendComparisonStatus;
+  /** Both sides cover the first this many days. Null for whole months. */
+  comparedDayCount: number | null;
+  /** 0.25 is +25%. Null when the months are not comparable or the earlier value is 0. */
+  change: number | null;
+};
+export type ModelTrend = {
+  /** The English name, which identifies the model. */
+  model: string;
+  name: LocalizedText;
+  brand: 'main' | 'premium';
+  bodyType:
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
+  metric: TrendMetric;
+  /** Twelve months, oldest first. */
+  months: ModelTrendMonth[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -358,4 +477,8 @@ export const {
   useStartConnectedCarConsentMutation,
   useReturnFromConnectedCarConsentQuery,
   useLazyReturnFromConnectedCarConsentQuery,
+  useGetTrendsQuery,
+  useLazyGetTrendsQuery,
+  useGetModelTrendQuery,
+  useLazyGetModelTrendQuery,
 } = injectedRtkApi;
