@@ -17,7 +17,7 @@ export const testLogins: TestLogin[] = [
     name: 'Test Seller',
     role: 'member',
     accountType: 'individual',
-    description: 'Seller',
+    description: 'Seller with the connected car 12가3456',
   },
   {
     email: 'buyer@example.com',

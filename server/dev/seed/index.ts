@@ -1,10 +1,12 @@
 import type { DevContext } from '../devContext.js';
 import { seedTestLogins } from './accounts.js';
+import { seedLinkedSeller } from './connectedCar.js';
 import { seedTrends } from './trends.js';
 
 /** Run in order at every start, so each step is idempotent. */
 const seedSteps: Array<(context: DevContext) => Promise<void>> = [
   seedTestLogins,
+  seedLinkedSeller,
   seedTrends,
 ];
 

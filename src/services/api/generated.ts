@@ -6,6 +6,7 @@ export const addTagTypes = [
   'Photos',
   'Account',
   'Estimates',
+  'Vehicles',
   'ConnectedCar',
   'Trends',
 ] as const;
@@ -94,6 +95,55 @@ const injectedRtkApi = api
           url: `/estimates/${encodeURIComponent(String(queryArg.id))}`,
         }),
         providesTags: ['Estimates'],
+      }),
+      estimateByPlate: build.mutation<
+        EstimateByPlateApiResponse,
+        EstimateByPlateApiArg
+      >({
+        query: queryArg => ({
+          url: `/vehicles/by-plate`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Vehicles', 'ConnectedCar'],
+      }),
+      estimateManually: build.mutation<
+        EstimateManuallyApiResponse,
+        EstimateManuallyApiArg
+      >({
+        query: queryArg => ({
+          url: `/vehicles/manual`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Vehicles'],
+      }),
+      listMyVehicles: build.query<
+        ListMyVehiclesApiResponse,
+        ListMyVehiclesApiArg
+      >({
+        query: () => ({ url: `/me/vehicles` }),
+        providesTags: ['Vehicles'],
+      }),
+      repeatEstimate: build.mutation<
+        RepeatEstimateApiResponse,
+        RepeatEstimateApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/vehicles/${encodeURIComponent(String(queryArg.id))}/estimates`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Vehicles', 'ConnectedCar'],
+      }),
+      removeMyVehicle: build.mutation<
+        RemoveMyVehicleApiResponse,
+        RemoveMyVehicleApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/vehicles/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Vehicles'],
       }),
       getConnectedCar: build.query<
         GetConnectedCarApiResponse,
@@ -206,6 +256,35 @@ export type GetCurrentUserApiResponse = /** status 200 Success */ User;
 export type GetCurrentUserApiArg = void;
 export type GetEstimateApiResponse = /** status 200 Success */ Estimate;
 export type GetEstimateApiArg = {
+  id: string;
+};
+export type EstimateByPlateApiResponse = /** status 201 Success */ Estimate;
+export type EstimateByPlateApiArg = {
+  body: {
+    plate: string;
+  };
+};
+export type EstimateManuallyApiResponse = /** status 201 Success */ Estimate;
+export type EstimateManuallyApiArg = {
+  body: {
+    plate?: string;
+    model: string;
+    year: number;
+    trimId?: string;
+    mileage: string;
+    options: string[];
+  };
+};
+export type ListMyVehiclesApiResponse = /** status 200 Success */ {
+  latestEstimates: Estimate[];
+};
+export type ListMyVehiclesApiArg = void;
+export type RepeatEstimateApiResponse = /** status 201 Success */ Estimate;
+export type RepeatEstimateApiArg = {
+  id: string;
+};
+export type RemoveMyVehicleApiResponse = unknown;
+export type RemoveMyVehicleApiArg = {
   id: string;
 };
 export type GetConnectedCarApiResponse = /** status 200 Success */ {
@@ -356,11 +435,13 @@ export type Estimate = {
   lowKrw: number;
   highKrw: number;
   listingCount: number;
+  isDataThin: boolean;
   dataMonth: string;
   modelVersion: string;
   createdAt: string;
 };
 export type ConnectedCarLink = {
+  model: string;
   modelName: LocalizedText;
   bodyType:
     'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
@@ -470,6 +551,12 @@ export const {
   useLazyGetCurrentUserQuery,
   useGetEstimateQuery,
   useLazyGetEstimateQuery,
+  useEstimateByPlateMutation,
+  useEstimateManuallyMutation,
+  useListMyVehiclesQuery,
+  useLazyListMyVehiclesQuery,
+  useRepeatEstimateMutation,
+  useRemoveMyVehicleMutation,
   useGetConnectedCarQuery,
   useLazyGetConnectedCarQuery,
   useLinkConnectedCarMutation,

@@ -3,7 +3,7 @@ import { ApiError } from '../../http/errors.js';
 export function createNotLinkedError(): ApiError {
   return new ApiError(409, 'connected_car_not_linked', {
     en: 'Link your connected car to price by plate',
-    ko: '커넥티드 카를 연동하면 번호판만으로 시세를 볼 수 있어요',
+    ko: '커넥티드 카를 연동하면 번호로 조회할 수 있어요',
   });
 }
 

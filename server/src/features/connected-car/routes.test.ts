@@ -23,6 +23,7 @@ describe('PUT /me/connected-car', () => {
 
     expect((await client.get('/me/connected-car')).body.link).toEqual({
       plate: '12가3456',
+      model: 'Grandeur',
       modelName: { en: 'Grandeur', ko: '그랜저' },
       bodyType: 'sedan',
       year: 2021,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { vehicleSchema } from '../vehicles/schemas.js';
 
 export const connectedCarLinkSchema = vehicleSchema
-  .pick({ modelName: true, bodyType: true, year: true })
+  .pick({ model: true, modelName: true, bodyType: true, year: true })
   .extend({ plate: z.string(), linkedAt: z.date(), isExpired: z.boolean() })
   .meta({ id: 'ConnectedCarLink' });
 export type ConnectedCarLink = z.infer<typeof connectedCarLinkSchema>;

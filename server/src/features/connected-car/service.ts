@@ -8,6 +8,7 @@ import { withTimeout } from '../../gateways/withTimeout.js';
 import { defineRateLimit } from '../../http/rateLimit.js';
 import { parsePlate } from '../../input-rules/plate.js';
 import { addMilliseconds, MINUTE_MS } from '../../time/clock.js';
+import { findModel, getPriceModel } from '../pricing/service.js';
 import {
   createInvalidStateError,
   createLinkUnavailableError,
@@ -78,11 +79,13 @@ export async function findLink(
   if (link === null) {
     return null;
   }
-  const { encryptedToken, model, ...car } = link;
+  const { encryptedToken, ...car } = link;
+  // A car outside the catalog can be linked, though not priced.
+  const catalogModel = findModel(await getPriceModel(context), car.model);
   return {
     ...car,
-    modelName: { en: model, ko: model },
-    bodyType: 'sedan',
+    modelName: catalogModel?.name ?? { en: car.model, ko: car.model },
+    bodyType: catalogModel?.bodyType ?? 'sedan',
     isExpired: encryptedToken === null,
   };
 }

@@ -5,12 +5,17 @@ import type {
   EstimatePrice,
   Vehicle,
   VehicleDetails,
+  VehicleInput,
 } from './schemas.js';
+
+/** An estimate that rests on fewer listings is shown as a rough guide. */
+const RELIABLE_LISTING_COUNT = 10;
 
 const ESTIMATE_COLUMNS = `estimates.id, vehicle_snapshot AS vehicle,
   model_value_krw AS "modelValueKrw", option_lines AS "optionLines",
   base_krw AS "baseKrw", low_krw AS "lowKrw", high_krw AS "highKrw",
-  listing_count AS "listingCount", data_month AS "dataMonth",
+  listing_count AS "listingCount", listing_count < ${RELIABLE_LISTING_COUNT} AS "isDataThin",
+  data_month AS "dataMonth",
   model_version AS "modelVersion", estimates.created_at AS "createdAt"`;
 
 export async function upsertVehicle(
@@ -92,4 +97,50 @@ export async function selectEstimates(
     [estimateIds],
   );
   return rows;
+}
+
+/** Returns the latest estimate of each listed car, the most recent first. */
+export async function selectLatestEstimates(
+  database: Database,
+  userId: string,
+  limit: number,
+): Promise<Estimate[]> {
+  const { rows } = await database.query<Estimate>(
+    `SELECT ${ESTIMATE_COLUMNS}
+     FROM owned_vehicles
+     CROSS JOIN LATERAL (
+       SELECT * FROM estimates WHERE vehicle_id = owned_vehicles.id ORDER BY sequence_number DESC LIMIT 1
+     ) AS estimates
+     WHERE user_id = $1 AND is_listed
+     ORDER BY sequence_number DESC
+     LIMIT $2`,
+    [userId, limit],
+  );
+  return rows;
+}
+
+export async function selectOwnedVehicle(
+  database: Database,
+  userId: string,
+  vehicleId: string,
+): Promise<VehicleInput | null> {
+  const { rows } = await database.query<VehicleInput>(
+    `SELECT plate, model, year, trim_id AS "trimId", mileage_km AS "mileageKm", options, source
+     FROM owned_vehicles WHERE user_id = $1 AND id = $2`,
+    [userId, vehicleId],
+  );
+  return rows[0] ?? null;
+}
+
+/** Returns whether `userId` owns the vehicle. */
+export async function unlistVehicle(
+  database: Database,
+  userId: string,
+  vehicleId: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    'UPDATE owned_vehicles SET is_listed = false WHERE user_id = $1 AND id = $2',
+    [userId, vehicleId],
+  );
+  return rowCount === 1;
 }

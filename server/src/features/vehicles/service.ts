@@ -4,10 +4,14 @@ import { createNotFoundError } from '../../http/errors.js';
 import {
   insertEstimate,
   selectEstimates,
+  selectLatestEstimates,
   selectOwnedEstimate,
+  unlistVehicle,
   upsertVehicle,
 } from './queries.js';
 import type { Estimate, EstimatePrice, VehicleDetails } from './schemas.js';
+
+export const MAXIMUM_LISTED_VEHICLE_COUNT = 50;
 
 /** Stores an estimate under the user's existing record of the car, or under a new one. */
 export function saveEstimate(
@@ -47,4 +51,25 @@ export async function getEstimatesById(
 ): Promise<Map<string, Estimate>> {
   const estimates = await selectEstimates(context.pool, estimateIds);
   return new Map(estimates.map(estimate => [estimate.id, estimate]));
+}
+
+export function listLatestEstimates(
+  context: Context,
+  userId: string,
+): Promise<Estimate[]> {
+  return selectLatestEstimates(
+    context.pool,
+    userId,
+    MAXIMUM_LISTED_VEHICLE_COUNT,
+  );
+}
+
+export async function removeVehicle(
+  context: Context,
+  userId: string,
+  vehicleId: string,
+): Promise<void> {
+  if (!(await unlistVehicle(context.pool, userId, vehicleId))) {
+    throw createNotFoundError();
+  }
 }
