@@ -9,15 +9,13 @@ import {
 
 export const addressSchema = z
   .object({
-    districtCode: z
-      .string()
-      .refine(
-        code => findDistrict(code) !== null,
-        withMessage({
-          en: 'Choose a district from the list.',
-          ko: '목록에서 지역을 선택해 주세요.',
-        }),
-      ),
+    districtCode: z.string().refine(
+      code => findDistrict(code) !== null,
+      withMessage({
+        en: 'Choose a district from the list.',
+        ko: '목록에서 지역을 선택해 주세요.',
+      }),
+    ),
     lat: z.number().min(-90).max(90),
     lng: z.number().min(-180).max(180),
     detail: createTextSchema(1, MAXIMUM_STREET_DETAIL_LENGTH),

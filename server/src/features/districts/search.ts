@@ -20,6 +20,7 @@ interface SearchKey extends SearchTerm {
 function createSearchTerm(input: string): SearchTerm {
   // NFKC would convert lone consonants to conjoining jamo, so only full-width ASCII gets it.
   const text = input
+    .normalize('NFC')
     .replace(/[！-～]/g, character => character.normalize('NFKC'))
     .toLowerCase()
     .replace(/[\s,-]/g, '');
@@ -81,8 +82,13 @@ export function searchDistricts(query: string): District[] {
   if (term.jamo === '') {
     return [];
   }
+  const candidateKeys = searchKeys.filter(
+    key =>
+      key.jamo.startsWith(term.jamo) ||
+      key.initialConsonants.startsWith(term.jamo),
+  );
   const prefixMatches = MATCHERS.flatMap(isMatch =>
-    searchKeys.filter(key => isMatch(key, term)),
+    candidateKeys.filter(key => isMatch(key, term)),
   );
   const keys =
     prefixMatches.length > 0 ? prefixMatches : findKeysInAddress(term);
