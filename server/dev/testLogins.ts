@@ -27,4 +27,12 @@ export const testLogins: TestLogin[] = [
     accountType: 'individual',
     description: 'Buyer',
   },
+  {
+    email: 'appraiser@example.com',
+    phone: '+821000000040',
+    name: 'Test Appraiser',
+    role: 'appraiser',
+    accountType: 'individual',
+    description: 'Appraiser: is assigned the first booking',
+  },
 ];

@@ -1,11 +1,13 @@
 import type { DevContext } from '../devContext.js';
 import { seedTestLogins } from './accounts.js';
+import { seedAppraisers } from './appraisers.js';
 import { seedLinkedSeller } from './connectedCar.js';
 import { seedTrends } from './trends.js';
 
 /** Run in order at every start, so each step is idempotent. */
 const seedSteps: Array<(context: DevContext) => Promise<void>> = [
   seedTestLogins,
+  seedAppraisers,
   seedLinkedSeller,
   seedTrends,
 ];

@@ -1,8 +1,10 @@
 import { accountsFeature } from './accounts/index.js';
+import { appraisersFeature } from './appraisers/index.js';
 import type { Feature } from './feature.js';
 import { districtsFeature } from './districts/index.js';
 import { photosFeature } from './photos/index.js';
 import { pricingFeature } from './pricing/index.js';
+import { saleRequestsFeature } from './sale-requests/index.js';
 import { systemFeature } from './system/index.js';
 import { vehiclesFeature } from './vehicles/index.js';
 import { connectedCarFeature } from './connected-car/index.js';
@@ -17,6 +19,8 @@ export const features: Feature[] = [
   vehiclesFeature,
   connectedCarFeature,
   trendsFeature,
+  appraisersFeature,
+  saleRequestsFeature,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

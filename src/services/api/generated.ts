@@ -9,6 +9,7 @@ export const addTagTypes = [
   'Vehicles',
   'ConnectedCar',
   'Trends',
+  'SaleRequests',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -214,6 +215,82 @@ const injectedRtkApi = api
           providesTags: ['Trends'],
         },
       ),
+      getInspectionSlots: build.query<
+        GetInspectionSlotsApiResponse,
+        GetInspectionSlotsApiArg
+      >({
+        query: () => ({ url: `/inspection-slots` }),
+        providesTags: ['SaleRequests'],
+      }),
+      getBookingEligibility: build.query<
+        GetBookingEligibilityApiResponse,
+        GetBookingEligibilityApiArg
+      >({
+        query: queryArg => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}/booking-eligibility`,
+        }),
+        providesTags: ['SaleRequests'],
+      }),
+      createSaleRequest: build.mutation<
+        CreateSaleRequestApiResponse,
+        CreateSaleRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/sale-requests`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['SaleRequests'],
+      }),
+      listSaleRequests: build.query<
+        ListSaleRequestsApiResponse,
+        ListSaleRequestsApiArg
+      >({
+        query: () => ({ url: `/sale-requests` }),
+        providesTags: ['SaleRequests'],
+      }),
+      getSaleRequest: build.query<
+        GetSaleRequestApiResponse,
+        GetSaleRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['SaleRequests'],
+      }),
+      getSaleRequestPhoto: build.query<
+        GetSaleRequestPhotoApiResponse,
+        GetSaleRequestPhotoApiArg
+      >({
+        query: queryArg => ({
+          url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ['SaleRequests'],
+      }),
+      rescheduleSaleRequest: build.mutation<
+        RescheduleSaleRequestApiResponse,
+        RescheduleSaleRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/reschedule`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['SaleRequests'],
+      }),
+      cancelSaleRequest: build.mutation<
+        CancelSaleRequestApiResponse,
+        CancelSaleRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['SaleRequests'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -323,6 +400,51 @@ export type GetModelTrendApiArg = {
   /** YYYY-MM. Defaults to the latest month with data. */
   month?: string;
   metric?: TrendMetric;
+};
+export type GetInspectionSlotsApiResponse =
+  /** status 200 Success */ SlotAvailability;
+export type GetInspectionSlotsApiArg = void;
+export type GetBookingEligibilityApiResponse =
+  /** status 200 Success */ BookingEligibility;
+export type GetBookingEligibilityApiArg = {
+  id: string;
+};
+export type CreateSaleRequestApiResponse =
+  /** status 201 Success */ SaleRequest;
+export type CreateSaleRequestApiArg = {
+  body: {
+    idempotencyKey: string;
+    estimateId: string;
+    address: AddressInput;
+    slotStart: string;
+    photoIds?: string[];
+  };
+};
+export type ListSaleRequestsApiResponse =
+  /** status 200 Success */ SaleRequestSummary[];
+export type ListSaleRequestsApiArg = void;
+export type GetSaleRequestApiResponse = /** status 200 Success */ SaleRequest;
+export type GetSaleRequestApiArg = {
+  id: string;
+};
+export type GetSaleRequestPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetSaleRequestPhotoApiArg = {
+  id: string;
+  photoId: string;
+  size?: 'full' | 'thumbnail';
+};
+export type RescheduleSaleRequestApiResponse =
+  /** status 200 Success */ SaleRequest;
+export type RescheduleSaleRequestApiArg = {
+  id: string;
+  body: {
+    slotStart: string;
+  };
+};
+export type CancelSaleRequestApiResponse =
+  /** status 200 Success */ SaleRequest;
+export type CancelSaleRequestApiArg = {
+  id: string;
 };
 export type ErrorBody = {
   code: string;
@@ -531,6 +653,83 @@ export type ModelTrend = {
   /** Twelve months, oldest first. */
   months: ModelTrendMonth[];
 };
+export type SlotAvailability = {
+  hasAppraisers: boolean;
+  days: {
+    date: string;
+    slots: {
+      start: string;
+      isAvailable: boolean;
+    }[];
+  }[];
+};
+export type BookingEligibility = {
+  estimate: Estimate;
+  openSaleRequestId: string | null;
+  blocker:
+    ('deletionRequested' | 'estimateExpired' | 'visitLimit' | null) | null;
+};
+export type SaleState =
+  | 'requested'
+  | 'scheduled'
+  | 'inspected'
+  | 'offered'
+  | 'accepted'
+  | 'declined'
+  | 'paid'
+  | 'cancelled';
+export type SaleRequest = {
+  id: string;
+  state: SaleState;
+  isOpen: boolean;
+  estimate: Estimate;
+  slotStart: string;
+  slotProblem: ('missed' | 'noAppraiser' | null) | null;
+  finalOfferKrw: number | null;
+  createdAt: string;
+  updatedAt: string;
+  address: LocalizedText;
+  lat: number;
+  lng: number;
+  photos: Photo[];
+  appraiser: {
+    name: string;
+    phone: string;
+  } | null;
+  canCancel: boolean;
+  canReschedule: boolean;
+  events: {
+    state: SaleState;
+    actor: 'seller' | 'appraiser' | 'operator' | 'system';
+    reason:
+      | (
+          | 'rescheduled'
+          | 'visitMissed'
+          | 'appraiserDeactivated'
+          | 'expired'
+          | null
+        )
+      | null;
+    createdAt: string;
+  }[];
+};
+export type AddressInput = {
+  districtCode: string;
+  lat: number;
+  lng: number;
+  detail: string;
+};
+export type SaleRequestSummary = {
+  id: string;
+  state: SaleState;
+  isOpen: boolean;
+  estimate: Estimate;
+  slotStart: string;
+  slotProblem: ('missed' | 'noAppraiser' | null) | null;
+  finalOfferKrw: number | null;
+  createdAt: string;
+  updatedAt: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -568,4 +767,17 @@ export const {
   useLazyGetTrendsQuery,
   useGetModelTrendQuery,
   useLazyGetModelTrendQuery,
+  useGetInspectionSlotsQuery,
+  useLazyGetInspectionSlotsQuery,
+  useGetBookingEligibilityQuery,
+  useLazyGetBookingEligibilityQuery,
+  useCreateSaleRequestMutation,
+  useListSaleRequestsQuery,
+  useLazyListSaleRequestsQuery,
+  useGetSaleRequestQuery,
+  useLazyGetSaleRequestQuery,
+  useGetSaleRequestPhotoQuery,
+  useLazyGetSaleRequestPhotoQuery,
+  useRescheduleSaleRequestMutation,
+  useCancelSaleRequestMutation,
 } = injectedRtkApi;

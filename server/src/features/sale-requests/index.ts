@@ -1,0 +1,15 @@
+import { SECOND_MS } from '../../time/clock.js';
+import type { Feature } from '../feature.js';
+import { assignAppraisers } from './assignmentService.js';
+import { saleRequestRoutes } from './routes.js';
+
+export const saleRequestsFeature: Feature = {
+  routes: saleRequestRoutes,
+  jobs: [
+    {
+      name: 'assignAppraisers',
+      intervalMs: 30 * SECOND_MS,
+      run: assignAppraisers,
+    },
+  ],
+};

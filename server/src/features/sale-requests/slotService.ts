@@ -1,0 +1,59 @@
+import type { Context } from '../../context.js';
+import type { Database } from '../../db/pool.js';
+import { acquireTransactionLock } from '../../db/transaction.js';
+import { addMilliseconds, DAY_MS } from '../../time/clock.js';
+import { listActiveAppraiserIds } from '../appraisers/service.js';
+import { createInvalidSlotError, createSlotFullError } from './errors.js';
+import { BOOKABLE_DAY_COUNT } from './limits.js';
+import type { SlotAvailability } from './schemas.js';
+import { countBookingsBySlot } from './slotQueries.js';
+import { isBookableSlot, listBookableDays } from './slots.js';
+
+/** A slot holds one request per active appraiser. Appraisers do not count for their own cars. */
+async function getSlotCapacity(
+  database: Database,
+  sellerId: string,
+): Promise<number> {
+  const appraiserIds = await listActiveAppraiserIds(database);
+  return appraiserIds.filter(id => id !== sellerId).length;
+}
+
+export async function getSlotAvailability(
+  context: Context,
+  sellerId: string,
+): Promise<SlotAvailability> {
+  const now = context.clock.now();
+  const rangeEnd = addMilliseconds(now, (BOOKABLE_DAY_COUNT + 1) * DAY_MS);
+  const [capacity, bookingCounts] = await Promise.all([
+    getSlotCapacity(context.pool, sellerId),
+    countBookingsBySlot(context.pool, now, rangeEnd),
+  ]);
+  return {
+    hasAppraisers: capacity > 0,
+    days: listBookableDays(now).map(({ date, slotStarts }) => ({
+      date,
+      slots: slotStarts.map(start => ({
+        start,
+        isAvailable: (bookingCounts.get(start.getTime()) ?? 0) < capacity,
+      })),
+    })),
+  };
+}
+
+/** Throws unless the slot has capacity, and keeps other bookings out of it until `transaction` ends. */
+export async function lockAvailableSlot(
+  transaction: Database,
+  sellerId: string,
+  slotStart: Date,
+  now: Date,
+): Promise<void> {
+  if (!isBookableSlot(slotStart, now)) {
+    throw createInvalidSlotError();
+  }
+  await acquireTransactionLock(transaction, `slot:${slotStart.getTime()}`);
+  const capacity = await getSlotCapacity(transaction, sellerId);
+  const counts = await countBookingsBySlot(transaction, slotStart, slotStart);
+  if ((counts.get(slotStart.getTime()) ?? 0) >= capacity) {
+    throw createSlotFullError();
+  }
+}
