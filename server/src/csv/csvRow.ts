@@ -100,7 +100,10 @@ export class CsvRow<Column extends string = string> {
     return this.getParsed(
       column,
       cell =>
-        choices.find(choice => choice.toLowerCase() === cell.toLowerCase()),
+        choices.find(
+          choice =>
+            choice.toLowerCase() === cell.normalize('NFKC').toLowerCase(),
+        ),
       `one of ${choices.join(', ')}`,
     );
   }

@@ -38,12 +38,10 @@ export const registerTrendCommands: RegisterCommands = (
         source,
       );
       printLine(
-        `Imported ${figureCount} figures for ${months.length} months (${months[0]} to ${months.at(-1)}) from "${source}"`,
+        `Imported ${months[0]} to ${months.at(-1)} from "${source}" (months: ${months.length}, figures: ${figureCount})`,
       );
       for (const replacedSource of replacedSources) {
-        printLine(
-          `Replaced the figures of these months from "${replacedSource}"`,
-        );
+        printLine(`Replaced earlier figures from "${replacedSource}"`);
       }
     });
 
@@ -55,7 +53,7 @@ export const registerTrendCommands: RegisterCommands = (
     .requiredOption('--source <name>', 'as given to import-trends', parseSource)
     .action(async ({ source }: { source: string }) => {
       const monthCount = await removeImportedTrends(await getContext(), source);
-      printLine(`Removed ${monthCount} imported months of "${source}"`);
+      printLine(`Removed the import from "${source}" (months: ${monthCount})`);
     });
 
   program

@@ -33,7 +33,7 @@ test('reads cells as a spreadsheet saves them', async () => {
 
   await importTrendRows(server, [
     '2027.02,그랜저,Sales," 5,241 "',
-    '2027/2,santa fe,SALES,12',
+    '2027/2,santa fe,ＳＡＬＥＳ,12',
   ]);
 
   expect(getValuesByModel(await fetchSales(server))).toEqual({
