@@ -15,7 +15,7 @@ export function BrandMark({ size = 28 }: { size?: number }) {
           strokeLinecap="round"
         />
         <Path
-          d="M50.6 49.3L75 40.4Q77 40.6 76.2 42.4L56.6 59.2A5.8 5.8 0 0 1 50.6 49.3Z"
+          d="M51.4 49.2L75.2 40.2A1.1 1.1 0 0 1 76.3 42.1L57.2 58.4A5.45 5.45 0 0 1 51.4 49.2Z"
           fill={colors.text}
         />
       </Svg>
