@@ -23,7 +23,7 @@ const VIEWS = [
   { backdrop: 'dark', transform: 'scale(1)' },
   { backdrop: 'light', transform: 'scale(-1 1)' },
   { backdrop: 'dark', transform: 'scale(1.9) translate(240 -10)' },
-  { backdrop: 'light', transform: 'scale(2.1) translate(-265 -20)' },
+  { backdrop: 'light', transform: 'scale(1.9) translate(-240 -10)' },
 ] as const;
 
 async function rasterizeSvg(svg: string): Promise<Buffer> {

@@ -37,11 +37,19 @@ function drawPaint(profile: Profile, paint: Paint, definitions: Definitions) {
   const middleX = (frontX + rearX) / 2;
   const body = getBodyPath(profile);
   const shoulder = `M0 ${shoulderY - 16}C${frontX} ${shoulderY + 3} ${middleX} ${shoulderY + 1} ${length} ${shoulderY + 8}`;
+  // The reflected horizon rises over each wheel arch, where the panel swells.
+  const archY = Math.min(wheelRadius * 2 + 12, shoulderY - 5);
+  const horizon = [
+    `M0 ${archY - 30}Q${frontX - 50} ${archY - 2} ${frontX} ${archY - 1}`,
+    `C${frontX + 50} ${archY} ${frontX + 50} ${archY - 14} ${middleX - 20} ${archY - 12}`,
+    `S${rearX - 50} ${archY + 3} ${rearX} ${archY + 3}`,
+    `Q${rearX + 50} ${archY + 3} ${length} ${archY - 12}`,
+  ].join('');
   const scallopY = sillY + 17;
   const scallop = `M${frontX + 44} ${scallopY}Q${middleX} ${scallopY} ${rearX - 36} ${scallopY + 14}`;
   const glow = addRadialGradient(
-    [0, highlight, 0.6],
-    [0.5, highlight, 0.24],
+    [0, highlight, 0.72],
+    [0.45, highlight, 0.28],
     [1, highlight, 0],
   );
   const shadow = addRadialGradient(
@@ -50,9 +58,9 @@ function drawPaint(profile: Profile, paint: Paint, definitions: Definitions) {
     [1, shade, 0],
   );
   const flare = addRadialGradient(
-    [0.74, highlight, 0.05],
-    [0.78, highlight, 0.34],
-    [0.82, shade, 0.22],
+    [0.72, highlight, 0.04],
+    [0.76, highlight, 0.26],
+    [0.79, shade, 0.26],
     [1, shade, 0],
   );
   const streak = addLinearGradient(
@@ -68,10 +76,10 @@ function drawPaint(profile: Profile, paint: Paint, definitions: Definitions) {
       body,
       addLinearGradient(
         [0, sillY, 0, shoulderY],
-        [0, shade, 0.9],
-        [0.2, shade, 0.25],
-        [0.5, shade, 0.3],
-        [0.85, shade, 0.05],
+        [0, shade, 1],
+        [0.2, shade, 0.5],
+        [0.5, shade, 0.42],
+        [0.85, shade, 0.1],
         [1, shade, 0],
       ),
     ),
@@ -79,24 +87,38 @@ function drawPaint(profile: Profile, paint: Paint, definitions: Definitions) {
       `${shoulder}V${height}H0Z`,
       addLinearGradient(
         [0, shoulderY - 12, 0, height],
-        [0, highlight, 0.55],
-        [0.3, highlight, 0.36],
-        [0.55, highlight, 0.06],
+        [0, highlight, 0.1],
+        [0.2, highlight, 0.7],
+        [0.42, highlight, 0.2],
+        [0.6, highlight, 0],
         [1, highlight, 0.4],
       ),
     ),
+    fillPath(
+      `${horizon}V${sillY}H0Z`,
+      addLinearGradient(
+        [middleX, shoulderY - 14, middleX + 1, shoulderY - 46],
+        [0, shade, 0.42],
+        [1, shade, 0],
+      ),
+    ),
+    strokePath(shoulder, shade, 3.4, 0.1),
     strokePath(shoulder, streak, 1.1),
-    fillPath(getEllipsePath(middleX, scallopY + 15, length * 0.3, 19), shadow),
+    fillPath(
+      getEllipsePath(middleX, scallopY + 15, length * 0.3, 19),
+      shadow,
+      0.8,
+    ),
     fillPath(
       `${scallop}V${sillY}H${frontX + 44}Z`,
       addLinearGradient(
         [middleX, scallopY + 9, middleX + 1, sillY + 4],
-        [0, highlight, 0.5],
-        [0.5, base, 0.5],
+        [0, highlight, 0.4],
+        [0.5, base, 0.55],
         [1, base, 0],
       ),
     ),
-    fillPath(getEllipsePath(middleX - 30, shoulderY - 13, 120, 13), glow),
+    fillPath(getEllipsePath(middleX - 30, shoulderY - 7, 130, 9), glow),
     ...axles.flatMap(x => [
       fillPath(getEllipsePath(x, wheelRadius * 2 + 13, 62, 13), glow),
       fillPath(getEllipsePath(x, wheelRadius, wheelRadius * 1.35 + 10), flare),
@@ -113,7 +135,8 @@ function drawPaint(profile: Profile, paint: Paint, definitions: Definitions) {
         [1, shade, 0.75],
       ),
     ),
-    strokePath(profile.outline, streak, 2.4, 0.8),
+    strokePath(profile.outline, highlight, 9, 0.1),
+    strokePath(profile.outline, streak, 2.6),
   ];
 }
 
@@ -121,9 +144,9 @@ function drawGlass(profile: Profile, definitions: Definitions) {
   const { sideGlass, endGlass, pillars, height, shoulderY, length } = profile;
   const tint = definitions.addLinearGradient(
     [0, shoulderY + 10, 0, height],
-    [0, '#080B10'],
-    [0.45, '#18212D'],
-    [1, '#46586F'],
+    [0, '#0A0E14'],
+    [0.4, '#202C3B'],
+    [1, '#4E627B'],
   );
   const glare = definitions.addLinearGradient(
     [length * 0.3, height, length * 0.72, -20],
@@ -136,7 +159,7 @@ function drawGlass(profile: Profile, definitions: Definitions) {
   );
   return [
     fillPath(sideGlass + endGlass, tint),
-    fillPath(pillars, BLACK, 0.85),
+    fillPath(pillars, BLACK, 0.8),
     fillPath(sideGlass + endGlass, glare),
     strokePath(sideGlass, BLACK, 3),
     strokePath(sideGlass, CHROME, 1, 0.85),
@@ -155,11 +178,11 @@ function drawTrim(profile: Profile) {
     ),
     strokePath(sill, PLASTIC, hasCladding ? 10 : 5),
     strokePath(sill, CHROME, 1.2, 0.6),
-    fillPath(profile.trim, '#111318'),
+    fillPath(profile.trim, '#15171D'),
     strokePath(profile.headlamp, '#9CCBFF', 5, 0.25),
-    strokePath(profile.headlamp, WHITE, 1.8),
-    strokePath(profile.tailLamp, '#3A060C', 5),
-    strokePath(profile.tailLamp, '#FF3B47', 2),
+    strokePath(profile.headlamp, WHITE, 1.5),
+    strokePath(profile.tailLamp, '#1E0508', 4.4),
+    strokePath(profile.tailLamp, '#FF4550', 1.4),
   ];
 }
 
@@ -173,8 +196,9 @@ function drawFittings({ mirror, handles, roofRail }: Profile, paint: Paint) {
     strokePath(getHandlesPath(-1.5), shade, 3.6, 0.8),
     strokePath(getHandlesPath(0), base, 2.8),
     strokePath(getHandlesPath(0.8), highlight, 1),
-    strokePath(`${housing}m5 -1l-2-4h7`, BLACK, 2.6),
+    strokePath(`${housing}m5 -1l-2-4h7`, BLACK, 1.8),
     fillPath(housing, base),
+    strokePath(`M${x - 6} ${y + 2.5}q8-2 17 0`, shade, 3, 0.7),
     strokePath(`M${x - 4} ${y + 7}q5 4 13 3`, highlight, 1.8, 0.8),
     roofRail ? strokePath(roofRail, '#8D95A1', 2.4) : '',
   ];
@@ -187,10 +211,10 @@ export function drawBody(
 ): string[] {
   const { axles, wheelRadius, sillY } = profile;
   const body = getBodyPath(profile);
-  const wellRadius = wheelRadius + ARCH_GAP + 1;
+  const wellRadius = wheelRadius + ARCH_GAP;
   return [
     fillPath(
-      `M${axles[0] - wellRadius} ${sillY - 3}V${wheelRadius + wellRadius}H${axles[1] + wellRadius}V${sillY - 3}Z`,
+      `M${axles[0] - wellRadius} ${sillY}V${wheelRadius + wellRadius}H${axles[1] + wellRadius}V${sillY}l-24 -6H${axles[0] - 16}Z`,
       BLACK,
     ),
     fillPath(body, paints[paint].base),

@@ -21,7 +21,7 @@ const BACKDROP_SIZE = 610;
 export const CAR_ARTWORK_ASPECT_RATIO = WIDTH / HEIGHT;
 
 const backdrops = {
-  dark: { wall: '#12161F', floor: '#0B0D12', light: '#5B6F92' },
+  dark: { wall: '#161B26', floor: '#0F1219', light: '#6F84A8' },
   light: { wall: '#B4BCC8', floor: '#9AA2AE', light: '#FFFFFF' },
 };
 
@@ -72,12 +72,13 @@ function drawFloor(profile: Profile, paint: Paint, definitions: Definitions) {
     axles.map(x => getEllipsePath(x, wheelRadius, radius)).join('');
   const shadow = definitions.addRadialGradient(
     [0, '#000000', 0.95],
-    [0.7, '#000000', 0.75],
+    [0.6, '#000000', 0.8],
+    [0.85, '#000000', 0.25],
     [1, '#000000', 0],
   );
   return [
     createElement('g', { transform: 'scale(1 -0.6)' }, [
-      fillPath(getBodyPath(profile), addFade(paints[paint].base, 0.3, 58)),
+      fillPath(getBodyPath(profile), addFade(paints[paint].base, 0.3, 52)),
       fillPath(getWheelsPath(wheelRadius), addFade('#000000', 0.7, 50)),
       strokePath(
         getWheelsPath(wheelRadius * 0.74),
@@ -85,7 +86,8 @@ function drawFloor(profile: Profile, paint: Paint, definitions: Definitions) {
         2,
       ),
     ]),
-    fillPath(getEllipsePath(length / 2, 5, length * 0.53, 15), shadow),
+    fillPath(getEllipsePath(length / 2, 8, length * 0.54, 22), shadow, 0.6),
+    fillPath(getEllipsePath(length / 2, 3, length * 0.52, 8), shadow),
     ...axles.map(x => fillPath(getEllipsePath(x, 0, 40, 4), shadow)),
   ];
 }

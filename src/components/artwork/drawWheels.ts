@@ -10,26 +10,31 @@ import {
 // The wheel is drawn around the origin with a radius of 100, then scaled.
 const SPOKE_PAIR_COUNT = 5;
 const SPOKE_PAIR_POLYGON = [
-  [8, -11],
-  [32, -9],
-  [73, -21],
-  [75, -15],
-  [34, 0],
-  [75, 15],
-  [73, 21],
-  [32, 9],
-  [8, 11],
+  [10, -12],
+  [30, -9],
+  [74, -17],
+  [75, -12],
+  [27, 0],
+  [75, 12],
+  [74, 17],
+  [30, 9],
+  [10, 12],
 ] as const;
 
-const SPOKES = Array.from({ length: SPOKE_PAIR_COUNT }, (_, index) => {
-  const angle = (2 * Math.PI * index) / SPOKE_PAIR_COUNT + 0.5;
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const points = SPOKE_PAIR_POLYGON.map(
-    ([x, y]) =>
-      `${(x * cos - y * sin).toFixed(1)} ${(x * sin + y * cos).toFixed(1)}`,
-  );
-  return `M${points.join('L')}Z`;
-}).join('');
+function getSpokesPath(rotation: number): string {
+  return Array.from({ length: SPOKE_PAIR_COUNT }, (_, index) => {
+    const angle = (2 * Math.PI * index) / SPOKE_PAIR_COUNT + rotation;
+    const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+    const points = SPOKE_PAIR_POLYGON.map(
+      ([x, y]) =>
+        `${(x * cos - y * sin).toFixed(1)} ${(x * sin + y * cos).toFixed(1)}`,
+    );
+    return `M${points.join('L')}Z`;
+  }).join('');
+}
+
+const FACE_SPOKES = getSpokesPath(0.5);
+const RECESSED_SPOKES = getSpokesPath(0.5 + Math.PI / SPOKE_PAIR_COUNT);
 
 export function drawWheels(
   { axles, wheelRadius }: Profile,
@@ -50,12 +55,14 @@ export function drawWheels(
   );
   const parts = [
     fillPath(getEllipsePath(0, 0, 100), tire),
-    strokePath(getEllipsePath(0, 0, 42), '#3A3E46', 24),
+    strokePath(getEllipsePath(0, 0, 42), '#30343B', 26),
     strokePath('M50 -20Q57 0 50 20', '#6B7280', 17),
-    strokePath(SPOKES, '#14161B', 7),
-    fillPath(SPOKES, alloy),
-    strokePath(getEllipsePath(0, 0, 76), alloy, 3.5),
-    strokePath(getEllipsePath(0, 0, 7), '#1A1C21', 7),
+    fillPath(RECESSED_SPOKES, '#444A55'),
+    strokePath(FACE_SPOKES, '#0C0D11', 6),
+    fillPath(FACE_SPOKES, alloy),
+    strokePath(getEllipsePath(0, 0, 76), alloy, 2.6),
+    fillPath(getEllipsePath(0, 0, 13), '#14161B'),
+    strokePath(getEllipsePath(0, 0, 8), alloy, 2),
   ];
   return axles.map(x =>
     createElement(

@@ -1,8 +1,8 @@
 export const paints = {
-  white: { highlight: '#FFFFFF', base: '#DDE2E9', shade: '#69727F' },
+  white: { highlight: '#FFFFFF', base: '#DDE2E9', shade: '#5E6775' },
   silver: { highlight: '#F4F7FB', base: '#9FA8B4', shade: '#363C47' },
   graphite: { highlight: '#C2CBD8', base: '#555D6A', shade: '#181B21' },
-  black: { highlight: '#98A4B8', base: '#252932', shade: '#08090C' },
+  black: { highlight: '#B0BDD3', base: '#282D37', shade: '#08090C' },
   blue: { highlight: '#B4DAFF', base: '#2468C8', shade: '#081A40' },
   red: { highlight: '#FFA9A0', base: '#AE1A28', shade: '#33050C' },
   green: { highlight: '#B5DCCB', base: '#32614F', shade: '#0A1C17' },
