@@ -4,7 +4,7 @@ const en = {
   headline: 'Know what your car\nis really worth.',
   sell: {
     title: 'Sell my car',
-    detail: 'A market price in seconds, an inspection at your door.',
+    detail: 'Priced in seconds,\ninspected at your door.',
   },
 };
 

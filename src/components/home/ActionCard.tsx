@@ -10,26 +10,33 @@ const ACCENT_STOPS = [
   { offset: 0.62, color: colors.accentDeep, opacity: 0.42 },
   { offset: 1, color: colors.accentDeep, opacity: 0.06 },
 ];
+const NEUTRAL_STOPS = [
+  { offset: 0, color: colors.chartBar, opacity: 0.08 },
+  { offset: 1, color: colors.chartBar, opacity: 0.4 },
+];
 
 interface ActionCardProps {
   title: string;
   detail: string;
   bodyType: BodyType;
   paint: Paint;
+  /** Uses a neutral background, so that one card on the screen leads. */
+  isSecondary?: boolean;
   onPress(): void;
 }
 
-/** The large card of Home's main action. */
+/** A large card that starts one of Home's main flows. */
 export function ActionCard({
   title,
   detail,
   bodyType,
   paint,
+  isSecondary,
   onPress,
 }: ActionCardProps) {
   return (
     <Card isLarge isFlush onPress={onPress}>
-      <GradientFill stops={ACCENT_STOPS} />
+      <GradientFill stops={isSecondary ? NEUTRAL_STOPS : ACCENT_STOPS} />
       <Row align="flex-start" gap="lg" style={styles.heading}>
         <Column isFlexible gap="xs">
           <Text variant="title">{title}</Text>
