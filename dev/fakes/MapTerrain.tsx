@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import type { Size } from './mapCamera';
+import type { Point, Size } from './mapCamera';
 
 const PALETTE = {
   street: '#1E232E',
@@ -11,6 +11,8 @@ const PALETTE = {
   water: '#0E2340',
   shore: '#153358',
 };
+const SVG_STYLE = { position: 'absolute', background: PALETTE.street } as const;
+const STREET_WIDTH = 3;
 const COLUMN_OFFSETS = [
   -430, -372, -330, -268, -222, -160, -118, -58, -14, 46, 92, 156, 200, 262,
   310, 368, 430,
@@ -29,20 +31,36 @@ function hashNumber(value: number): number {
   return Math.abs(Math.sin(value * 12.9898) * 43758.5453) % 1;
 }
 
+/** Returns the intervals between the streets at `offsets`. */
+function listIntervals(offsets: number[]) {
+  return offsets.flatMap((offset, index) => {
+    const nextOffset = offsets[index + 1];
+    return nextOffset === undefined
+      ? []
+      : {
+          start: offset + STREET_WIDTH / 2,
+          length: nextOffset - offset - STREET_WIDTH,
+        };
+  });
+}
+
+const BLOCKS = listIntervals(COLUMN_OFFSETS).flatMap(column =>
+  listIntervals(ROW_OFFSETS).map(row => ({
+    x: column.start,
+    y: row.start,
+    width: column.length,
+    height: row.length,
+  })),
+);
+
 function CityBlock({
-  column,
-  row,
+  x,
+  y,
+  width,
+  height,
   seed,
-}: {
-  column: number;
-  row: number;
-  seed: number;
-}) {
-  const x = COLUMN_OFFSETS[column] + 1.5;
-  const y = ROW_OFFSETS[row] + 1.5;
-  const width = COLUMN_OFFSETS[column + 1] - x - 1.5;
-  const height = ROW_OFFSETS[row + 1] - y - 1.5;
-  const variation = hashNumber(seed + column * 31 + row * 7.3);
+}: Point & Size & { seed: number }) {
+  const variation = hashNumber(seed);
   if (variation < 0.09) {
     return (
       <rect
@@ -84,26 +102,14 @@ function CityBlock({
 /** An invented city whose blocks and angle vary with `seed`. It shows no real geography. */
 export const MapTerrain = memo(
   ({ width, height, seed }: Size & { seed: number }) => (
-    <svg
-      aria-hidden
-      width={width}
-      height={height}
-      style={{ position: 'absolute', background: PALETTE.street }}
-    >
+    <svg aria-hidden width={width} height={height} style={SVG_STYLE}>
       <g
         transform={`translate(${width / 2} ${height / 2}) rotate(${-6 - hashNumber(seed) * 12})`}
         fill="none"
       >
-        {COLUMN_OFFSETS.slice(1).flatMap((_x, column) =>
-          ROW_OFFSETS.slice(1).map((_y, row) => (
-            <CityBlock
-              key={`${column}:${row}`}
-              column={column}
-              row={row}
-              seed={seed}
-            />
-          )),
-        )}
+        {BLOCKS.map((block, index) => (
+          <CityBlock key={index} {...block} seed={seed + index} />
+        ))}
         <path
           d="M-430 -42H430M-430 -158H430M-430 170H430"
           stroke={PALETTE.avenue}

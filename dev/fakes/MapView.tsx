@@ -68,7 +68,7 @@ function useCamera(markers: MapMarker[], size: Size): Camera {
   }
   const isCentered =
     camera.lat === framedCamera.lat && camera.lng === framedCamera.lng;
-  if (!isCentered && !isInView(markers[0], camera, size)) {
+  if (!isCentered && !isInView(framedCamera, camera, size)) {
     setCamera(framedCamera);
   }
   return camera;
