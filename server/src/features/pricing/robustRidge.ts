@@ -12,6 +12,7 @@ export interface Term {
 export type GetCoefficient = (key: string) => number;
 
 interface SparseRow {
+  /** Ascending. */
   columns: number[];
   values: number[];
   target: number;
@@ -20,10 +21,11 @@ interface SparseRow {
 
 /** A row whose residual exceeds this threshold is down-weighted in proportion. */
 const HUBER_THRESHOLD = 0.04;
-const REWEIGHTING_COUNT = 8;
+const REWEIGHTING_COUNT = 5;
 
 function solveWeightedRidge(rows: SparseRow[], penalties: number[]): number[] {
   const size = penalties.length;
+  // The matrix is symmetric, so only its lower triangle is accumulated.
   const gram = new Float64Array(size * size);
   const moments = new Float64Array(size);
   for (const { columns, values, target, weight } of rows) {
@@ -31,12 +33,11 @@ function solveWeightedRidge(rows: SparseRow[], penalties: number[]): number[] {
       const weightedValue = weight * values[left]!;
       const offset = columns[left]! * size;
       moments[columns[left]!]! += weightedValue * target;
-      for (let right = 0; right < columns.length; right++) {
+      for (let right = 0; right <= left; right++) {
         gram[offset + columns[right]!]! += weightedValue * values[right]!;
       }
     }
   }
-  // Rounding leaves `gram` slightly asymmetric, and the decomposition requires exact symmetry.
   const matrix = Matrix.diag(penalties);
   for (let row = 0; row < size; row++) {
     for (let column = 0; column <= row; column++) {
@@ -67,10 +68,13 @@ export function fitRobustRidge<Item>(
   }
 
   const rows = items.map(item => {
-    const terms = getTerms(item).filter(({ value }) => value !== 0);
+    const entries = getTerms(item)
+      .filter(({ value }) => value !== 0)
+      .map(term => ({ column: getColumn(term), value: term.value }))
+      .sort((left, right) => left.column - right.column);
     return {
-      columns: terms.map(getColumn),
-      values: terms.map(({ value }) => value),
+      columns: entries.map(({ column }) => column),
+      values: entries.map(({ value }) => value),
       target: getTarget(item),
       weight: 1,
     };
