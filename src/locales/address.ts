@@ -18,7 +18,7 @@ const en = {
   mapUnavailable: 'The map is unavailable. The address is all we need.',
   search: {
     title: 'Choose a district',
-    placeholder: 'Gangnam, Bundang, 중구',
+    placeholder: 'Gangnam, Bundang, Jeju',
     nearby: 'Nearby',
     promptTitle: 'Where is it?',
     promptDetail: 'Type a district, city or province in Korean or English.',
