@@ -4,3 +4,4 @@ export { common } from './common';
 export { home } from './home';
 export { insights } from './insights';
 export { photos } from './photos';
+export { trends } from './trends';

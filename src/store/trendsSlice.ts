@@ -1,13 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
-export type TrendMetric = 'views' | 'sales';
-export type TrendBrand = 'all' | 'main' | 'premium';
+import type { TrendBrandFilter, TrendMetric } from '../services/api/generated';
 
 export interface TrendSelection {
   /** YYYY-MM. Undefined follows the latest month with data. */
   month?: string;
   metric: TrendMetric;
-  brand: TrendBrand;
+  brand: TrendBrandFilter;
 }
 
 export const DEFAULT_TREND_SELECTION: TrendSelection = {

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import { ModelTrendScreen } from '../../screens/trends/ModelTrendScreen';
+import { TrendsScreen } from '../../screens/trends/TrendsScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -10,4 +12,7 @@ type StackRoutes = {
   };
 };
 
-export const stackRoutes: StackRoutes = {};
+export const stackRoutes: StackRoutes = {
+  Trends: { component: TrendsScreen, path: 'insights/trends' },
+  ModelTrend: { component: ModelTrendScreen, path: 'insights/trends/:model' },
+};

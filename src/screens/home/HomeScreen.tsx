@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionCard } from '../../components/home/ActionCard';
 import { Wordmark } from '../../components/home/Wordmark';
+import { TrendsTeaser } from '../../components/trends/TrendsTeaser';
 import { PageHeading, Screen } from '../../components/ui';
 
 export function HomeScreen() {
@@ -18,6 +19,7 @@ export function HomeScreen() {
         paint="white"
         onPress={() => navigation.navigate('PlateEntry')}
       />
+      <TrendsTeaser />
     </Screen>
   );
 }

@@ -4,16 +4,20 @@ import {
   InsightTile,
   InsightTileGrid,
 } from '../../components/insights/InsightTile';
+import { TrendsCard } from '../../components/trends/TrendsCard';
 import { PageHeading, Screen } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useStore';
 
 export function InsightsScreen() {
   const { t } = useTranslation();
+  const trendSelection = useAppSelector(state => state.trends);
   return (
     <Screen>
       <PageHeading
         overline={t('insights.overline')}
         title={t('insights.headline')}
       />
+      <TrendsCard selection={trendSelection} isFeatured />
       <InsightTileGrid>
         <InsightTile
           icon={ShieldAlert}

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { colors, spacing, type ColorName } from '../../constants/theme';
+import { Column, Row, Text } from '../ui';
+
+interface FigureCell {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+/** Labelled figures side by side, along the bottom edge of a flush card. */
+export function FigureStrip({ cells }: { cells: FigureCell[] }) {
+  return (
+    <Row gap="none" align="stretch" style={styles.strip}>
+      {cells.map(({ label, value, color }, index) => (
+        <Column
+          key={index}
+          accessible
+          gap="none"
+          justify="space-between"
+          style={[styles.cell, index > 0 && styles.divided]}
+        >
+          <Text variant="micro" color="textSecondary">
+            {label}
+          </Text>
+          <Text
+            variant="subtitle"
+            color={color}
+            hasFigures
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {value}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+});

@@ -1,0 +1,119 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CompareSheet } from '../../components/trends/CompareSheet';
+import { keepPreviousData } from '../../components/trends/keepPreviousData';
+import { MetricSwitch } from '../../components/trends/MetricSwitch';
+import { ModelChart } from '../../components/trends/ModelChart';
+import { ModelRecords } from '../../components/trends/ModelRecords';
+import { StaleContent } from '../../components/trends/StaleContent';
+import {
+  Button,
+  Column,
+  FailureNotice,
+  QueryView,
+  Screen,
+  Skeleton,
+} from '../../components/ui';
+import { useFormat } from '../../hooks/useFormat';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RootScreenProps } from '../../navigation/types';
+import { useGetModelTrendQuery } from '../../services/api/generated';
+
+export function ModelTrendScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ModelTrend'>) {
+  const { model } = route.params;
+  const { t } = useTranslation();
+  const { localize } = useFormat();
+  const { month, metric } = useAppSelector(state => state.trends);
+  const [comparedModel, setComparedModel] = useState<string | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const query = keepPreviousData(
+    useGetModelTrendQuery({ model, month, metric }),
+  );
+  const comparedQuery = keepPreviousData(
+    useGetModelTrendQuery(
+      comparedModel ? { model: comparedModel, month, metric } : skipToken,
+    ),
+  );
+  // The two responses arrive separately, and one chart must not mix metrics.
+  const comparedTrend =
+    comparedQuery.currentData?.model === comparedModel &&
+    comparedQuery.currentData.metric === query.currentData?.metric
+      ? comparedQuery.currentData
+      : null;
+
+  return (
+    <Screen
+      title={query.data ? localize(query.data.name) : t('trends.title')}
+      onRefresh={query.refetch}
+      footer={
+        query.data && (
+          <Button
+            label={t('trends.model.priceMyCar')}
+            onPress={() => navigation.navigate('ManualEstimate', { model })}
+          />
+        )
+      }
+    >
+      <Column>
+        <MetricSwitch />
+        <QueryView
+          query={query}
+          skeleton={
+            <>
+              <Skeleton height={36} width="48%" />
+              <Skeleton height={88} width="64%" />
+              <Skeleton height={220} />
+              <Skeleton height={44} />
+            </>
+          }
+        >
+          {trend => (
+            <StaleContent isStale={query.isStale}>
+              <ModelChart
+                series={comparedTrend ? [trend, comparedTrend] : [trend]}
+              />
+              {comparedModel !== null && !comparedTrend && (
+                <FailureNotice
+                  error={comparedQuery.error}
+                  onRetry={comparedQuery.refetch}
+                />
+              )}
+              {comparedModel === null ? (
+                <Button
+                  variant="secondary"
+                  isCompact
+                  icon={Plus}
+                  label={t('trends.model.compare')}
+                  onPress={() => setIsSheetVisible(true)}
+                />
+              ) : (
+                <Button
+                  variant="secondary"
+                  isCompact
+                  icon={X}
+                  label={t('trends.model.stopComparing')}
+                  isBusy={comparedQuery.isStale}
+                  onPress={() => setComparedModel(null)}
+                />
+              )}
+              <ModelRecords trend={trend} />
+            </StaleContent>
+          )}
+        </QueryView>
+      </Column>
+      <CompareSheet
+        isVisible={isSheetVisible}
+        excludedModel={model}
+        selectedModel={comparedModel}
+        onSelect={setComparedModel}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Screen>
+  );
+}
