@@ -1,6 +1,8 @@
 export { accounts } from './accounts';
 export { address } from './address';
 export { common } from './common';
+export { connectedCar } from './connectedCar';
+export { estimate } from './estimate';
 export { home } from './home';
 export { insights } from './insights';
 export { photos } from './photos';

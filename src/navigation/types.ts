@@ -9,6 +9,17 @@ export type TabParamList = {
   MyPage: undefined;
 };
 
+export interface ManualEstimateParams {
+  plate?: string;
+  model?: string;
+  year?: number;
+  trimId?: string;
+  mileage?: string;
+  /** Comma-separated option codes. */
+  options?: string;
+  reason?: 'unlinked' | 'linkUnavailable' | 'otherCar' | 'notInCatalog';
+}
+
 /** A `model` parameter is the English catalogue name, such as "Santa Fe". */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -19,16 +30,9 @@ export type RootStackParamList = {
   ConnectedCar: { state?: string; code?: string; error?: string } | undefined;
 
   PlateEntry: undefined;
-  ManualEstimate:
-    | {
-        plate?: string;
-        model?: string;
-        year?: number;
-        trimId?: string;
-        reason?: 'unlinked' | 'linkUnavailable' | 'otherCar';
-      }
-    | undefined;
+  ManualEstimate: ManualEstimateParams | undefined;
   Estimate: { estimateId: string };
+  MyCars: undefined;
 
   BookInspection: { estimateId: string };
   SaleRequests: undefined;

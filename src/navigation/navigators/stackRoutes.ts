@@ -1,6 +1,11 @@
 import type { ComponentType } from 'react';
 import { ModelTrendScreen } from '../../screens/trends/ModelTrendScreen';
 import { TrendsScreen } from '../../screens/trends/TrendsScreen';
+import { ConnectedCarScreen } from '../../screens/connected-car/ConnectedCarScreen';
+import { EstimateScreen } from '../../screens/estimate/EstimateScreen';
+import { ManualEstimateScreen } from '../../screens/estimate/ManualEstimateScreen';
+import { MyCarsScreen } from '../../screens/estimate/MyCarsScreen';
+import { PlateEntryScreen } from '../../screens/estimate/PlateEntryScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -15,4 +20,18 @@ type StackRoutes = {
 export const stackRoutes: StackRoutes = {
   Trends: { component: TrendsScreen, path: 'insights/trends' },
   ModelTrend: { component: ModelTrendScreen, path: 'insights/trends/:model' },
+
+  ConnectedCar: {
+    component: ConnectedCarScreen,
+    path: 'connected-car',
+    isMembersOnly: true,
+  },
+  PlateEntry: { component: PlateEntryScreen, path: 'sell' },
+  ManualEstimate: { component: ManualEstimateScreen, path: 'sell/manual' },
+  Estimate: {
+    component: EstimateScreen,
+    path: 'estimates/:estimateId',
+    isMembersOnly: true,
+  },
+  MyCars: { component: MyCarsScreen, path: 'my/cars', isMembersOnly: true },
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ProfileHeader } from '../../components/accounts/ProfileHeader';
 import { SignOutRow } from '../../components/accounts/SignOutRow';
 import { ListGroup, ListRow, PageHeading, Screen } from '../../components/ui';
+import { MyCarRows } from '../../components/vehicles/MyCarRows';
 import { useCurrentUserQuery } from '../../hooks/useCurrentUser';
 import { useCustomerCenter } from '../../hooks/useCustomerCenter';
 import { useIsSignedIn } from '../../hooks/useStore';
@@ -16,6 +17,9 @@ export function MyPageScreen() {
     <Screen onRefresh={isSignedIn ? refetch : undefined}>
       <PageHeading title={t('accounts.myPage.title')} />
       <ProfileHeader />
+      <ListGroup title={t('accounts.myPage.activity')}>
+        <MyCarRows />
+      </ListGroup>
       <ListGroup title={t('accounts.myPage.support')}>
         <ListRow
           icon={Headset}

@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import {
+  MAXIMUM_MILEAGE_KM,
+  parseMileage,
+} from '../../../server/src/input-rules/mileage';
+import { useFormat } from '../../hooks/useFormat';
+import type { ManualEstimateForm } from '../../hooks/useManualEstimateForm';
+import type { Catalog, Trim } from '../../services/api/generated';
+import { formatInteger } from '../../utils/formatNumbers';
+import {
+  Chip,
+  ChipGroup,
+  Column,
+  FormTextField,
+  OptionSheet,
+  SelectField,
+  Text,
+} from '../ui';
+import { PlateField } from '../vehicles/PlateField';
+
+interface CarDetailFieldsProps {
+  form: ManualEstimateForm;
+  trims: Trim[];
+  optionNames: Catalog['options'];
+}
+
+/** The steps of the manual form that follow the model and year. */
+export function CarDetailFields({
+  form,
+  trims,
+  optionNames,
+}: CarDetailFieldsProps) {
+  const { t } = useTranslation();
+  const { localize } = useFormat();
+  const { trim, options, chooseTrim, toggleOption } = form.selection;
+  const trimId = trim && trim.trimId;
+  const trimChoices = [
+    {
+      value: null,
+      label: t('estimate.manual.notSure'),
+      detail: t('estimate.manual.notSureDetail'),
+    },
+    ...trims.map(entry => ({
+      value: entry.trimId,
+      label: localize(entry.name),
+      detail: `${t(`estimate.manual.fuel.${entry.fuel}`)} · ${entry.generation}`,
+    })),
+  ];
+  const validateMileage = (text: string) =>
+    parseMileage(text) !== null ||
+    t('estimate.manual.mileageInvalid', {
+      maximum: formatInteger(MAXIMUM_MILEAGE_KM),
+    });
+
+  return (
+    <>
+      <SelectField
+        label={t('estimate.manual.trim')}
+        placeholder={t('estimate.manual.trimPlaceholder')}
+        value={trimChoices.find(({ value }) => value === trimId)?.label}
+        onPress={() => form.setIsTrimSheetOpen(true)}
+      />
+      <OptionSheet
+        isVisible={form.isTrimSheetOpen}
+        title={t('estimate.manual.trimPlaceholder')}
+        options={trimChoices}
+        value={trimId}
+        onChange={chooseTrim}
+        onClose={() => form.setIsTrimSheetOpen(false)}
+      />
+      <FormTextField
+        control={form.control}
+        name="mileage"
+        rules={{ validate: validateMileage }}
+        label={t('estimate.manual.mileage')}
+        hint={t('estimate.manual.mileageHint')}
+        keyboardType="number-pad"
+        returnKeyType="done"
+        autoComplete="off"
+        trailing={<Text color="textSecondary">km</Text>}
+      />
+      <Column gap="xs">
+        <Text variant="label" color="textSecondary">
+          {t('estimate.manual.options')}
+        </Text>
+        <ChipGroup>
+          {optionNames.map(({ code, name }) => (
+            <Chip
+              key={code}
+              role="checkbox"
+              label={localize(name)}
+              isSelected={options.includes(code)}
+              onPress={() => toggleOption(code)}
+            />
+          ))}
+        </ChipGroup>
+        <Text variant="caption" color="textTertiary">
+          {t('estimate.manual.optionsDetail')}
+        </Text>
+      </Column>
+      <PlateField
+        control={form.control}
+        name="plate"
+        isOptional
+        hint={t('estimate.manual.plateHint')}
+        onSubmit={form.submitForm}
+      />
+    </>
+  );
+}

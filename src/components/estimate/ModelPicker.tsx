@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import type { Catalog, CatalogModel } from '../../services/api/generated';
+import { Card, Row, Section, SegmentedControl, Text } from '../ui';
+import { ModelArtwork } from '../vehicles/ModelArtwork';
+
+interface ModelPickerProps {
+  catalog: Catalog;
+  onChoose(model: CatalogModel): void;
+}
+
+export function ModelPicker({ catalog, onChoose }: ModelPickerProps) {
+  const { t } = useTranslation();
+  const { localize } = useFormat();
+  const [brand, setBrand] = useState<CatalogModel['brand']>('main');
+  return (
+    <Section title={t('estimate.manual.model')}>
+      <SegmentedControl
+        label={t('estimate.manual.brand')}
+        options={catalog.brands.map(entry => ({
+          value: entry.brand,
+          label: localize(entry.name),
+        }))}
+        value={brand}
+        onChange={value => setBrand(value)}
+      />
+      <Row canWrap align="stretch" justify="space-between" style={styles.grid}>
+        {catalog.models
+          .filter(model => model.brand === brand)
+          .map(model => (
+            <Card
+              key={model.model}
+              aria-label={localize(model.name)}
+              onPress={() => onChoose(model)}
+              style={styles.tile}
+            >
+              <ModelArtwork car={model} />
+              <Text variant="bodyStrong" isCentered>
+                {localize(model.name)}
+              </Text>
+            </Card>
+          ))}
+      </Row>
+      <Text variant="caption" color="textTertiary">
+        {t('estimate.manual.modelMissing')}
+      </Text>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { columnGap: 0, rowGap: spacing.md },
+  tile: { width: '48.4%', gap: spacing.xs, padding: spacing.md },
+});

@@ -1,0 +1,58 @@
+const en = {
+  title: 'Connected car',
+  headline: 'Your price in one tap',
+  detail: "Allow access on your car maker's page and come straight back.",
+  specs: 'Nothing to type',
+  specsDetail: 'Trim, mileage and options come from the car.',
+  privacy: 'Read only when you ask',
+  privacyDetail: 'We never ask for your location or trips.',
+  control: 'Unlink at any time',
+  controlDetail: 'We delete our access straight away.',
+  link: 'Link Connected Car',
+  relink: 'Link again',
+  linking: 'Linking your car',
+  linkedToast: 'Your car is linked',
+  linked: 'Linked',
+  linkedOn: 'Linked on {{date}}',
+  expired: 'Link expired',
+  expiredDetail: 'Your car maker ended the link. Link again to price by plate.',
+  browserFailure: 'We could not open the browser. Try again.',
+  unlink: 'Unlink',
+  unlinkTitle: 'Unlink this car?',
+  unlinkDetail:
+    'You will no longer be able to price it by plate. Your estimates and sale requests are kept.',
+  unlinkedToast: 'Your car is unlinked',
+  unsupportedTitle: 'Linking is not available yet',
+  unsupportedDetail: 'You can still get a price by choosing your model.',
+};
+
+const ko: typeof en = {
+  title: '커넥티드 카',
+  headline: '한 번 연동하면\n시세 조회가 바로 끝나요',
+  detail: '제조사 페이지에서 동의하면 앱으로 바로 돌아와요.',
+  specs: '입력할 게 없어요',
+  specsDetail: '등급, 주행거리, 옵션을 차에서 가져와요.',
+  privacy: '조회할 때만 읽어요',
+  privacyDetail: '위치와 운행 기록은 요청하지 않아요.',
+  control: '언제든 해제할 수 있어요',
+  controlDetail: '해제하면 접근 권한을 바로 삭제해요.',
+  link: '커넥티드 카 연동하기',
+  relink: '다시 연동하기',
+  linking: '차를 연동하고 있어요',
+  linkedToast: '내 차를 연동했어요',
+  linked: '연동됨',
+  linkedOn: '{{date}} 연동',
+  expired: '연동 만료',
+  expiredDetail:
+    '제조사 연동이 끝났어요. 번호로 조회하려면 다시 연동해 주세요.',
+  browserFailure: '브라우저를 열지 못했어요. 다시 시도해 주세요.',
+  unlink: '연동 해제',
+  unlinkTitle: '연동을 해제할까요?',
+  unlinkDetail:
+    '번호만으로 시세를 조회할 수 없게 돼요. 조회한 시세와 판매 신청 내역은 남아요.',
+  unlinkedToast: '연동을 해제했어요',
+  unsupportedTitle: '아직 연동을 지원하지 않아요',
+  unsupportedDetail: '모델을 직접 선택해 시세를 볼 수 있어요.',
+};
+
+export const connectedCar = { en, ko };

@@ -1,0 +1,83 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { parsePlate } from '../../../server/src/input-rules/plate';
+import { LinkedCarCard } from '../../components/connected-car/LinkedCarCard';
+import {
+  FailureNotice,
+  ListGroup,
+  ListRow,
+  PageHeading,
+  Screen,
+  SubmitButton,
+} from '../../components/ui';
+import { PlateField } from '../../components/vehicles/PlateField';
+import { useConnectedCar } from '../../hooks/useConnectedCar';
+import { useEstimateRequest } from '../../hooks/useEstimateRequest';
+import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function PlateEntryScreen({
+  navigation,
+}: RootScreenProps<'PlateEntry'>) {
+  const { t } = useTranslation();
+  const requireSignIn = useRequireSignIn();
+  const { activeLink, isSupported } = useConnectedCar();
+  const { pricePlate, isLoading, error } = useEstimateRequest();
+  const form = useForm({ defaultValues: { plate: '' } });
+
+  useEffect(() => {
+    if (!isSupported) {
+      navigation.replace('ManualEstimate');
+    }
+  }, [isSupported, navigation]);
+
+  const submitPlate = form.handleSubmit(({ plate }) => {
+    Keyboard.dismiss();
+    requireSignIn(() => pricePlate(parsePlate(plate) ?? plate));
+  });
+
+  function openManualForm() {
+    navigation.navigate('ManualEstimate', {
+      plate: parsePlate(form.getValues('plate')) ?? undefined,
+    });
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <FailureNotice error={error} onRetry={submitPlate} />
+          <SubmitButton
+            label={t('estimate.plate.submit')}
+            isBusy={isLoading}
+            onPress={() => submitPlate()}
+          />
+        </>
+      }
+    >
+      <PageHeading
+        overline={t('estimate.plate.overline')}
+        title={t('estimate.plate.title')}
+      />
+      {activeLink && <LinkedCarCard link={activeLink} />}
+      <PlateField
+        control={form.control}
+        name="plate"
+        hint={t('estimate.plate.hint')}
+        onSubmit={submitPlate}
+      />
+      <ListGroup>
+        <ListRow
+          icon={ListChecks}
+          tone="accent"
+          title={t('estimate.plate.manual')}
+          detail={t('estimate.plate.manualDetail')}
+          onPress={openManualForm}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
