@@ -31,7 +31,8 @@ const en = {
     noNumber: 'That contact has no phone number.',
   },
   recipient: {
-    title: 'Sign in with\none code',
+    overline: 'Sign in or sign up',
+    title: 'One code,\nand you are in',
     detail: 'No password. If you are new, the same code starts your account.',
     expiredDetail:
       'Your session has ended. Sign in again to carry on where you were.',
@@ -50,7 +51,7 @@ const en = {
   },
   code: {
     title: 'Enter the\n6-digit code',
-    sentTo: 'We sent it to',
+    sentTo: 'We sent it to {{recipient}}',
     label: 'Verification code',
     invalid: 'Enter the 6-digit code.',
     expiresIn: 'Valid for {{time}}',
@@ -130,6 +131,7 @@ const ko: typeof en = {
     noNumber: '전화번호가 없는 연락처예요.',
   },
   recipient: {
+    overline: '로그인 · 회원가입',
     title: '인증번호 하나로\n바로 시작해요',
     detail: '비밀번호는 필요 없어요. 처음이라면 가입까지 한 번에 끝나요.',
     expiredDetail:
@@ -149,7 +151,7 @@ const ko: typeof en = {
   },
   code: {
     title: '인증번호 6자리를\n입력해 주세요',
-    sentTo: '받는 곳',
+    sentTo: '받는 곳: {{recipient}}',
     label: '인증번호',
     invalid: '인증번호 6자리를 입력해 주세요.',
     expiresIn: '남은 시간 {{time}}',

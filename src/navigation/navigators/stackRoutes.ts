@@ -6,6 +6,9 @@ import { EstimateScreen } from '../../screens/estimate/EstimateScreen';
 import { ManualEstimateScreen } from '../../screens/estimate/ManualEstimateScreen';
 import { MyCarsScreen } from '../../screens/estimate/MyCarsScreen';
 import { PlateEntryScreen } from '../../screens/estimate/PlateEntryScreen';
+import { EditProfileScreen } from '../../screens/accounts/EditProfileScreen';
+import { SignInScreen } from '../../screens/accounts/SignInScreen';
+import { VerifyContactScreen } from '../../screens/accounts/VerifyContactScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -34,4 +37,15 @@ export const stackRoutes: StackRoutes = {
     isMembersOnly: true,
   },
   MyCars: { component: MyCarsScreen, path: 'my/cars', isMembersOnly: true },
+  SignIn: { component: SignInScreen, path: 'sign-in' },
+  EditProfile: {
+    component: EditProfileScreen,
+    path: 'profile',
+    isMembersOnly: true,
+  },
+  VerifyContact: {
+    component: VerifyContactScreen,
+    path: 'profile/verify/:channel',
+    isMembersOnly: true,
+  },
 };

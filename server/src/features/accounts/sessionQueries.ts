@@ -28,3 +28,13 @@ export async function selectSessionUser(
   });
   return rows[0] ?? null;
 }
+
+export async function deleteSession(database: Database, tokenHash: Buffer) {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [
+    tokenHash,
+  ]);
+}
+
+export async function deleteExpiredSessions(database: Database, now: Date) {
+  await database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+}

@@ -1,21 +1,21 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { Context } from '../../context.js';
 import { addMilliseconds, DAY_MS } from '../../time/clock.js';
-import { insertSession, selectSessionUser } from './sessionQueries.js';
+import {
+  deleteSession,
+  insertSession,
+  selectSessionUser,
+} from './sessionQueries.js';
+import { generateToken, hashToken } from './tokens.js';
 import type { User } from './user.js';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
-
-function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
-}
 
 /** Returns the bearer token. The database stores only its hash. */
 export async function createSession(
   { pool, clock }: Context,
   userId: string,
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = generateToken();
   await insertSession(
     pool,
     hashToken(token),
@@ -30,4 +30,8 @@ export function findSessionUser(
   token: string,
 ): Promise<User | null> {
   return selectSessionUser(pool, hashToken(token), clock.now());
+}
+
+export function revokeSession({ pool }: Context, token: string): Promise<void> {
+  return deleteSession(pool, hashToken(token));
 }

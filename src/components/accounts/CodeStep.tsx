@@ -1,0 +1,157 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { parseOneTimeCode } from '../../../server/src/input-rules/account';
+import { spacing } from '../../constants/theme';
+import { useSecondsUntil } from '../../hooks/useSecondsUntil';
+import { useIsOffline } from '../../hooks/useStore';
+import { useToast } from '../../hooks/useToast';
+import { applyFieldErrors } from '../../services/api/applyFieldErrors';
+import type { CodeSubmission } from '../../services/api/generated';
+import { formatPhone } from '../../utils/formatPhone';
+import {
+  Column,
+  FailureNotice,
+  FieldError,
+  PageHeading,
+  Row,
+  Screen,
+  SubmitButton,
+  Text,
+} from '../ui';
+import { CodeInput } from './CodeInput';
+import type { CodeRequest, SentCode } from './useCodeRequest';
+
+function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+interface CodeStepProps {
+  sentCode: SentCode;
+  codeRequest: CodeRequest;
+  /** Rejects with the request's failure. */
+  onSubmit(submission: CodeSubmission): Promise<void>;
+}
+
+export function CodeStep({ sentCode, codeRequest, onSubmit }: CodeStepProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const { contact } = sentCode;
+  const resendSeconds = useSecondsUntil(sentCode.resendAtMs);
+  const expirySeconds = useSecondsUntil(sentCode.expiresAtMs);
+  const form = useForm({ defaultValues: { code: '' } });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'code',
+    rules: {
+      validate: code =>
+        parseOneTimeCode(code) !== null || t('accounts.code.invalid'),
+    },
+  });
+  const { isSubmitting } = form.formState;
+  const [submitError, setSubmitError] = useState<unknown>(null);
+
+  const submitCode = form.handleSubmit(async ({ code }) => {
+    setSubmitError(null);
+    try {
+      await onSubmit({ contact, code });
+    } catch (error) {
+      if (!applyFieldErrors(form, error)) {
+        setSubmitError(error);
+      }
+    }
+  });
+
+  function changeCode(code: string) {
+    form.setValue('code', code);
+    form.clearErrors();
+    if (parseOneTimeCode(code) !== null && !isSubmitting && !isOffline) {
+      submitCode();
+    }
+  }
+
+  async function resendCode() {
+    setSubmitError(null);
+    if (await codeRequest.requestCode(contact)) {
+      form.reset();
+      showToast(t('accounts.code.resent'));
+    }
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <FailureNotice
+            error={submitError ?? codeRequest.error}
+            onRetry={submitError ? submitCode : resendCode}
+          />
+          <SubmitButton
+            label={t('accounts.code.submit')}
+            isBusy={isSubmitting}
+            onPress={() => submitCode()}
+          />
+        </>
+      }
+    >
+      <PageHeading
+        title={t('accounts.code.title')}
+        detail={t('accounts.code.sentTo', {
+          recipient:
+            contact.channel === 'sms'
+              ? formatPhone(contact.recipient)
+              : contact.recipient,
+        })}
+      />
+      <Column gap="sm">
+        <CodeInput
+          value={field.value}
+          isInvalid={fieldState.invalid}
+          onChange={changeCode}
+        />
+        <FieldError message={fieldState.error?.message} />
+        <Row justify="space-between" canWrap gap="none">
+          <Text
+            variant="caption"
+            color={expirySeconds > 0 ? 'textSecondary' : 'warning'}
+            hasFigures
+          >
+            {expirySeconds > 0
+              ? t('accounts.code.expiresIn', {
+                  time: formatCountdown(expirySeconds),
+                })
+              : t('accounts.code.expired')}
+          </Text>
+          {resendSeconds > 0 ? (
+            <Text
+              variant="caption"
+              color="textTertiary"
+              hasFigures
+              style={styles.countdown}
+            >
+              {t('accounts.code.resendIn', {
+                time: formatCountdown(resendSeconds),
+              })}
+            </Text>
+          ) : (
+            <SubmitButton
+              label={t('accounts.code.resend')}
+              variant="plain"
+              isCompact
+              isBusy={codeRequest.isSending}
+              onPress={resendCode}
+              style={styles.resend}
+            />
+          )}
+        </Row>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md },
+  resend: { paddingHorizontal: 0 },
+});
