@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
-import { defineConfig, loadEnv } from 'vite';
+import { defineConfig, loadEnv, type Plugin } from 'vite';
 
 const extensions = [
   '.web.tsx',
@@ -18,9 +18,20 @@ const resolvePath = (relativePath: string) =>
 const apiPort =
   loadEnv('development', resolvePath('../server'), 'PORT').PORT ?? 4000;
 
+/** Prints the address of the page with the controls, in place of Vite's address of the bare app. */
+const previewAddressPlugin: Plugin = {
+  name: 'preview-address',
+  configureServer(server) {
+    server.printUrls = () =>
+      server.config.logger.info(
+        `Preview: ${server.resolvedUrls?.local[0]}preview.html`,
+      );
+  },
+};
+
 export default defineConfig({
   root: resolvePath('.'),
-  plugins: [react()],
+  plugins: [react(), previewAddressPlugin],
   // The preview is a development build also when bundled, so the tests see React's warnings.
   define: {
     __DEV__: 'true',
@@ -46,6 +57,7 @@ export default defineConfig({
     },
   },
   build: {
+    rolldownOptions: { input: ['index.html', 'preview.html'].map(resolvePath) },
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,

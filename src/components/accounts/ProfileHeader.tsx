@@ -8,6 +8,7 @@ import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useIsSignedIn } from '../../hooks/useStore';
 import type { User } from '../../services/api/generated';
 import { formatPhone } from '../../utils/formatPhone';
+import { CarArtwork } from '../artwork';
 import {
   Badge,
   Button,
@@ -37,6 +38,7 @@ function GuestCard() {
   return (
     <Card isLarge style={styles.card}>
       <GradientFill stops={GLOW_STOPS} direction="diagonal" />
+      <CarArtwork bodyType="fastback" paint="silver" />
       <Column gap="sm">
         <Text variant="title">{t('accounts.myPage.guestTitle')}</Text>
         <Text color="textSecondary">{t('accounts.myPage.guestDetail')}</Text>

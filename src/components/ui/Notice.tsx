@@ -11,7 +11,10 @@ import {
   type Tone,
 } from '../../constants/theme';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { getRequestFailure } from '../../services/api/requestFailure';
+import {
+  getRefusalCode,
+  getRequestFailure,
+} from '../../services/api/requestFailure';
 import { Button } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -71,7 +74,8 @@ export function FailureNotice({
 }) {
   const { t } = useTranslation();
   const getFailureMessage = useFailureMessage();
-  if (!error) {
+  // A 401 opens Sign in, after which its message would be out of date.
+  if (!error || getRefusalCode(error) === 'unauthenticated') {
     return null;
   }
   const canRetry = onRetry && getRequestFailure(error).kind !== 'refused';

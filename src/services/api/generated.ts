@@ -4,6 +4,7 @@ export const addTagTypes = [
   'Catalog',
   'Districts',
   'Photos',
+  'Auth',
   'Account',
   'Estimates',
   'Vehicles',
@@ -84,12 +85,79 @@ const injectedRtkApi = api
         }),
         providesTags: ['Photos'],
       }),
+      requestSignInCode: build.mutation<
+        RequestSignInCodeApiResponse,
+        RequestSignInCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/code`,
+          method: 'POST',
+          body: queryArg.contact,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.codeSubmission,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: queryArg => ({
+          url: `/auth/signup`,
+          method: 'POST',
+          body: queryArg.signUpRequest,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/signout`, method: 'POST' }),
+        invalidatesTags: ['Auth'],
+      }),
       getCurrentUser: build.query<
         GetCurrentUserApiResponse,
         GetCurrentUserApiArg
       >({
         query: () => ({ url: `/me` }),
         providesTags: ['Account'],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: queryArg => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.profileChanges,
+        }),
+        invalidatesTags: ['Account'],
+      }),
+      requestContactCode: build.mutation<
+        RequestContactCodeApiResponse,
+        RequestContactCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/contact/code`,
+          method: 'POST',
+          body: queryArg.contact,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      verifyContact: build.mutation<
+        VerifyContactApiResponse,
+        VerifyContactApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/contact/verify`,
+          method: 'POST',
+          body: queryArg.codeSubmission,
+        }),
+        invalidatesTags: ['Account'],
       }),
       getEstimate: build.query<GetEstimateApiResponse, GetEstimateApiArg>({
         query: queryArg => ({
@@ -329,8 +397,37 @@ export type GetPhotoApiArg = {
   id: string;
   size?: 'full' | 'thumbnail';
 };
+export type RequestSignInCodeApiResponse =
+  /** status 200 Success */ CodeDelivery;
+export type RequestSignInCodeApiArg = {
+  contact: Contact;
+};
+export type VerifySignInCodeApiResponse =
+  /** status 200 Success */ SignInResult;
+export type VerifySignInCodeApiArg = {
+  codeSubmission: CodeSubmission;
+};
+export type SignUpApiResponse = /** status 201 Success */ Session;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
 export type GetCurrentUserApiResponse = /** status 200 Success */ User;
 export type GetCurrentUserApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Success */ User;
+export type UpdateProfileApiArg = {
+  profileChanges: ProfileChanges;
+};
+export type RequestContactCodeApiResponse =
+  /** status 200 Success */ CodeDelivery;
+export type RequestContactCodeApiArg = {
+  contact: Contact;
+};
+export type VerifyContactApiResponse = /** status 200 Success */ User;
+export type VerifyContactApiArg = {
+  codeSubmission: CodeSubmission;
+};
 export type GetEstimateApiResponse = /** status 200 Success */ Estimate;
 export type GetEstimateApiArg = {
   id: string;
@@ -513,6 +610,19 @@ export type Photo = {
   url: string;
   thumbnailUrl: string;
 };
+export type CodeDelivery = {
+  resendAfterSeconds: number;
+  expiresInSeconds: number;
+};
+export type Contact =
+  | {
+      channel: 'sms';
+      recipient: string;
+    }
+  | {
+      channel: 'email';
+      recipient: string;
+    };
 export type AccountType = 'individual' | 'corporate';
 export type User = {
   id: string;
@@ -525,6 +635,33 @@ export type User = {
   businessNo: string | null;
   createdAt: string;
   deletionRequestedAt: string | null;
+};
+export type Session = {
+  token: string;
+  user: User;
+};
+export type SignInResult =
+  | {
+      status: 'signedIn';
+      session: Session;
+    }
+  | {
+      status: 'signUpRequired';
+      signUpToken: string;
+    };
+export type CodeSubmission = {
+  contact: Contact;
+  code: string;
+};
+export type SignUpRequest = {
+  signUpToken: string;
+  name: string;
+  phone: string;
+  accountType: AccountType;
+};
+export type ProfileChanges = {
+  name?: string;
+  phone?: string;
 };
 export type Vehicle = {
   id: string;
@@ -746,8 +883,15 @@ export const {
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useSignUpMutation,
+  useSignOutMutation,
   useGetCurrentUserQuery,
   useLazyGetCurrentUserQuery,
+  useUpdateProfileMutation,
+  useRequestContactCodeMutation,
+  useVerifyContactMutation,
   useGetEstimateQuery,
   useLazyGetEstimateQuery,
   useEstimateByPlateMutation,
