@@ -1,9 +1,11 @@
 export { accounts } from './accounts';
 export { address } from './address';
+export { booking } from './booking';
 export { common } from './common';
 export { connectedCar } from './connectedCar';
 export { estimate } from './estimate';
 export { home } from './home';
 export { insights } from './insights';
 export { photos } from './photos';
+export { saleRequests } from './saleRequests';
 export { trends } from './trends';

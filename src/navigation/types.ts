@@ -35,6 +35,7 @@ export type RootStackParamList = {
   MyCars: undefined;
 
   BookInspection: { estimateId: string };
+  BookingConfirmation: { saleRequestId: string };
   SaleRequests: undefined;
   SaleRequestDetail: { saleRequestId: string };
 

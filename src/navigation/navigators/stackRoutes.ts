@@ -9,6 +9,10 @@ import { PlateEntryScreen } from '../../screens/estimate/PlateEntryScreen';
 import { EditProfileScreen } from '../../screens/accounts/EditProfileScreen';
 import { SignInScreen } from '../../screens/accounts/SignInScreen';
 import { VerifyContactScreen } from '../../screens/accounts/VerifyContactScreen';
+import { BookInspectionScreen } from '../../screens/sale-requests/BookInspectionScreen';
+import { BookingConfirmationScreen } from '../../screens/sale-requests/BookingConfirmationScreen';
+import { SaleRequestDetailScreen } from '../../screens/sale-requests/SaleRequestDetailScreen';
+import { SaleRequestsScreen } from '../../screens/sale-requests/SaleRequestsScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -46,6 +50,26 @@ export const stackRoutes: StackRoutes = {
   VerifyContact: {
     component: VerifyContactScreen,
     path: 'profile/verify/:channel',
+    isMembersOnly: true,
+  },
+  BookInspection: {
+    component: BookInspectionScreen,
+    path: 'book/:estimateId',
+    isMembersOnly: true,
+  },
+  BookingConfirmation: {
+    component: BookingConfirmationScreen,
+    path: 'sales/:saleRequestId/booked',
+    isMembersOnly: true,
+  },
+  SaleRequestDetail: {
+    component: SaleRequestDetailScreen,
+    path: 'sales/:saleRequestId',
+    isMembersOnly: true,
+  },
+  SaleRequests: {
+    component: SaleRequestsScreen,
+    path: 'sales',
     isMembersOnly: true,
   },
 };

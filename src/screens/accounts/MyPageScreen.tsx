@@ -2,6 +2,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import { useTranslation } from 'react-i18next';
 import { ProfileHeader } from '../../components/accounts/ProfileHeader';
 import { SignOutRow } from '../../components/accounts/SignOutRow';
+import { SaleRequestsRow } from '../../components/sale-requests/SaleRequestsRow';
 import { ListGroup, ListRow, PageHeading, Screen } from '../../components/ui';
 import { MyCarRows } from '../../components/vehicles/MyCarRows';
 import { useCurrentUserQuery } from '../../hooks/useCurrentUser';
@@ -18,6 +19,7 @@ export function MyPageScreen() {
       <PageHeading title={t('accounts.myPage.title')} />
       <ProfileHeader />
       <ListGroup title={t('accounts.myPage.activity')}>
+        <SaleRequestsRow />
         <MyCarRows />
       </ListGroup>
       <ListGroup title={t('accounts.myPage.support')}>

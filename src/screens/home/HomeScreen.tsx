@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionCard } from '../../components/home/ActionCard';
 import { Wordmark } from '../../components/home/Wordmark';
 import { TrendsTeaser } from '../../components/trends/TrendsTeaser';
+import { OpenSaleCard } from '../../components/sale-requests/OpenSaleCard';
 import { PageHeading, Screen } from '../../components/ui';
 
 export function HomeScreen() {
@@ -12,6 +13,7 @@ export function HomeScreen() {
     <Screen>
       <Wordmark />
       <PageHeading overline={t('home.overline')} title={t('home.headline')} />
+      <OpenSaleCard />
       <ActionCard
         title={t('home.sell.title')}
         detail={t('home.sell.detail')}

@@ -18,7 +18,7 @@ const CACHE_GROUPS = [
   { name: 'tips', pathPattern: /^\/tips/, isPrivate: false },
   {
     name: 'account',
-    pathPattern: /^\/(me|favorites|appraiser\/jobs)([/?]|$)/,
+    pathPattern: /^\/(me|sale-requests|favorites|appraiser\/jobs)([/?]|$)/,
     isPrivate: true,
   },
   {

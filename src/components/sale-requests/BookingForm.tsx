@@ -1,0 +1,165 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useSlotSelection } from '../../hooks/useSlotSelection';
+import {
+  useCreateSaleRequestMutation,
+  type Estimate,
+  type SlotAvailability,
+} from '../../services/api/generated';
+import { AddressPicker } from '../address/AddressPicker';
+import {
+  EMPTY_ADDRESS,
+  getAddressErrorKey,
+  toAddressInput,
+} from '../address/addressValue';
+import { PhotoPickerGrid } from '../photos/PhotoPickerGrid';
+import { usePhotoUploads } from '../photos/usePhotoUploads';
+import {
+  Card,
+  DiscardGuard,
+  FailureNotice,
+  FieldError,
+  Screen,
+  Section,
+  SubmitButton,
+} from '../ui';
+import { VehicleSummary } from '../vehicles/VehicleSummary';
+import { SlotPicker } from './SlotPicker';
+
+type SectionName = 'address' | 'slot' | 'photos';
+
+interface BookingFormProps {
+  estimate: Estimate;
+  availability: SlotAvailability;
+  onBooked(saleRequestId: string): void;
+}
+
+export function BookingForm({
+  estimate,
+  availability,
+  onBooked,
+}: BookingFormProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const idempotencyKey = useIdempotencyKey();
+  const [address, setAddress] = useState(EMPTY_ADDRESS);
+  const [slotStart, setSlotStart] = useSlotSelection(availability);
+  const uploads = usePhotoUploads();
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [createSaleRequest, creation] = useCreateSaleRequestMutation();
+  const scrollRef = useRef<ScrollView>(null);
+  const sectionOffsets = useRef({ address: 0, slot: 0, photos: 0 });
+  const addressErrorKey = showsErrors ? getAddressErrorKey(address) : null;
+
+  function trackOffset(name: SectionName) {
+    return (event: LayoutChangeEvent) => {
+      sectionOffsets.current[name] = event.nativeEvent.layout.y;
+    };
+  }
+
+  function revealErrors(name: SectionName) {
+    setShowsErrors(true);
+    scrollRef.current?.scrollTo({
+      y: sectionOffsets.current[name] - spacing.md,
+    });
+  }
+
+  async function submitBooking() {
+    Keyboard.dismiss();
+    const addressInput = toAddressInput(address);
+    if (addressInput === null) {
+      return revealErrors('address');
+    }
+    if (slotStart === null) {
+      return revealErrors('slot');
+    }
+    if (!uploads.isComplete) {
+      return revealErrors('photos');
+    }
+    setShowsErrors(false);
+    const { data } = await createSaleRequest({
+      body: {
+        idempotencyKey,
+        estimateId: estimate.id,
+        address: addressInput,
+        slotStart,
+        photoIds: uploads.photoIds,
+      },
+    });
+    if (data) {
+      onBooked(data.id);
+    }
+  }
+
+  const footer = (
+    <>
+      <FailureNotice error={creation.error} />
+      <SubmitButton
+        label={
+          slotStart
+            ? t('booking.submitAt', { time: formatDate(slotStart, 'dayTime') })
+            : t('booking.submit')
+        }
+        isBusy={creation.isLoading}
+        onPress={submitBooking}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('booking.title')} footer={footer} scrollRef={scrollRef}>
+      <Card>
+        <VehicleSummary vehicle={estimate.vehicle} />
+      </Card>
+      <View onLayout={trackOffset('address')}>
+        <Section title={t('booking.where')}>
+          <AddressPicker
+            hasMap
+            value={address}
+            onChange={setAddress}
+            errorMessage={addressErrorKey ? t(addressErrorKey) : undefined}
+          />
+        </Section>
+      </View>
+      <View onLayout={trackOffset('slot')}>
+        <Section title={t('booking.when')} detail={t('booking.whenDetail')}>
+          <SlotPicker
+            days={availability.days}
+            value={slotStart}
+            errorMessage={
+              showsErrors && !slotStart
+                ? t('booking.slots.required')
+                : undefined
+            }
+            onChange={start => {
+              setSlotStart(start);
+              if (creation.isError) {
+                creation.reset();
+              }
+            }}
+          />
+        </Section>
+      </View>
+      <View onLayout={trackOffset('photos')}>
+        <Section title={t('booking.photos')} detail={t('booking.photosDetail')}>
+          <PhotoPickerGrid uploads={uploads} />
+          {showsErrors && !uploads.isComplete && (
+            <FieldError message={t('photos.incomplete')} />
+          )}
+        </Section>
+      </View>
+      <DiscardGuard
+        hasUnsavedInput={address.detail !== '' || uploads.photos.length > 0}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import type { SaleRequest } from '../../services/api/generated';
+import {
+  countCompletedSteps,
+  listRemainingSteps,
+} from '../../utils/saleProgress';
+import { Timeline, type TimelineStep } from '../ui';
+
+/** The recorded events with their times, then the steps that remain. */
+export function SaleTimeline({ request }: { request: SaleRequest }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const pastSteps = request.events.map(
+    ({ state, reason, createdAt }): TimelineStep => {
+      const isSetback =
+        countCompletedSteps(state) === 0 ||
+        (reason !== null && reason !== 'rescheduled');
+      return {
+        title: t(`saleRequests.steps.${reason ?? state}`),
+        detail: formatDate(createdAt, 'dayTime'),
+        status: isSetback ? 'terminated' : 'complete',
+      };
+    },
+  );
+  const remainingSteps = listRemainingSteps(request.state).map(
+    (state, index): TimelineStep => ({
+      title: t(`saleRequests.nextSteps.${state}`),
+      status: index === 0 ? 'current' : 'upcoming',
+    }),
+  );
+  return <Timeline steps={[...pastSteps, ...remainingSteps]} />;
+}

@@ -1,0 +1,65 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import type { SaleRequest } from '../../services/api/generated';
+import { Card, Column, Divider, GradientFill, Row, Text } from '../ui';
+
+const GRADIENT_STOPS = [
+  { offset: 0, color: colors.accentDeep, opacity: 0.5 },
+  { offset: 0.8, color: colors.accentDeep, opacity: 0.04 },
+];
+
+interface VisitCardProps {
+  request: Pick<SaleRequest, 'slotStart' | 'address'>;
+  /** True for a visit that is still to come. */
+  isHighlighted: boolean;
+  children?: ReactNode;
+}
+
+export function VisitCard({
+  request,
+  isHighlighted,
+  children,
+}: VisitCardProps) {
+  const { t } = useTranslation();
+  const { formatDate, localize } = useFormat();
+  return (
+    <Card isLarge>
+      {isHighlighted && (
+        <GradientFill direction="diagonal" stops={GRADIENT_STOPS} />
+      )}
+      <Column accessible gap="xs">
+        <Text variant="overline" color="textSecondary">
+          {t('saleRequests.visit')}
+        </Text>
+        {isHighlighted ? (
+          <Row canWrap align="baseline" justify="space-between">
+            <Text variant="title">{formatDate(request.slotStart, 'day')}</Text>
+            <Text variant="headline" hasFigures>
+              {formatDate(request.slotStart, 'time')}
+            </Text>
+          </Row>
+        ) : (
+          <Text variant="subtitle">
+            {formatDate(request.slotStart, 'dayTime')}
+          </Text>
+        )}
+      </Column>
+      <Divider />
+      <Row align="flex-start">
+        <Column style={styles.pin}>
+          <MapPin size={16} color={colors.textSecondary} />
+        </Column>
+        <Column isFlexible>
+          <Text>{localize(request.address)}</Text>
+        </Column>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ pin: { paddingTop: 3 } });

@@ -1,0 +1,104 @@
+const en = {
+  title: 'Book Inspection',
+  where: 'Where is the car?',
+  when: 'When shall we come?',
+  whenDetail: 'Times are in Korea time.',
+  photos: 'Photos',
+  photosDetail: 'Optional. Only you and your appraiser can see them.',
+  submit: 'Book inspection',
+  submitAt: 'Book for {{time}}',
+  slots: {
+    day: 'Day',
+    time: 'Time',
+    full: 'Full',
+    current: 'Current',
+    required: 'Choose a time.',
+    allFull: 'The next 14 days are fully booked. A new day opens at midnight.',
+  },
+  blocked: {
+    noAppraisers: {
+      title: 'No appraiser is available',
+      detail:
+        'We cannot take bookings in the app right now. The customer centre can help you arrange a visit.',
+    },
+    estimateExpired: {
+      title: 'This price is out of date',
+      detail: 'The market has moved since. Get today’s price, then book.',
+    },
+    visitLimit: {
+      title: 'You have reached the booking limit',
+      detail:
+        'You can book this car once another of your inspections is done or cancelled.',
+    },
+    deletionRequested: {
+      title: 'Your account is due to be deleted',
+      detail: 'It cannot start a sale while the deletion request stands.',
+    },
+    newEstimate: 'Get a new price',
+    viewRequests: 'View my requests',
+  },
+  alreadyOpen: 'This car already has an open request.',
+  confirmation: {
+    title: 'Inspection booked',
+    detail: 'Your appraiser’s name and number will appear in your request.',
+    checklist: 'Have these ready',
+    registration: 'Vehicle registration certificate',
+    keys: 'Every key, including spares',
+    records: 'Service records, if you have them',
+    viewRequest: 'View request',
+    goHome: 'Back to Home',
+  },
+};
+
+const ko: typeof en = {
+  title: '방문 평가 예약',
+  where: '차는 어디에 있나요?',
+  when: '언제 방문할까요?',
+  whenDetail: '한국 시간 기준이에요.',
+  photos: '차량 사진',
+  photosDetail: '선택 사항이에요. 나와 담당 평가사만 볼 수 있어요.',
+  submit: '방문 평가 예약하기',
+  submitAt: '{{time}} 예약하기',
+  slots: {
+    day: '날짜',
+    time: '시간',
+    full: '마감',
+    current: '현재 예약',
+    required: '방문 시간을 선택해 주세요.',
+    allFull: '앞으로 14일간 예약이 모두 찼어요. 자정에 새 날짜가 열려요.',
+  },
+  blocked: {
+    noAppraisers: {
+      title: '방문할 수 있는 평가사가 없어요',
+      detail:
+        '지금은 앱에서 예약할 수 없어요. 고객센터에서 방문 일정을 도와드릴게요.',
+    },
+    estimateExpired: {
+      title: '조회한 지 오래된 시세예요',
+      detail: '오늘 시세를 다시 확인한 뒤 예약해 주세요.',
+    },
+    visitLimit: {
+      title: '예약 가능한 건수를 모두 채웠어요',
+      detail: '예약해 둔 평가가 끝나거나 취소되면 이 차도 예약할 수 있어요.',
+    },
+    deletionRequested: {
+      title: '삭제를 요청한 계정이에요',
+      detail: '삭제 요청 중에는 판매를 신청할 수 없어요.',
+    },
+    newEstimate: '시세 다시 조회하기',
+    viewRequests: '판매 내역 보기',
+  },
+  alreadyOpen: '이미 판매를 진행 중인 차량이에요.',
+  confirmation: {
+    title: '예약이 완료됐어요',
+    detail: '담당 평가사가 정해지면 판매 내역에서 알려드릴게요.',
+    checklist: '미리 준비해 주세요',
+    registration: '자동차등록증',
+    keys: '보조 키를 포함한 모든 키',
+    records: '정비 내역서 (있는 경우)',
+    viewRequest: '예약 내역 보기',
+    goHome: '홈으로',
+  },
+};
+
+export const booking = { en, ko };

@@ -1,0 +1,226 @@
+const en = {
+  title: 'Sale requests',
+  detailTitle: 'Your sale',
+  open: 'In progress',
+  closed: 'Past requests',
+  seeAllOpen: 'See all {{total}} open sales',
+  empty: {
+    title: 'No sale requests yet',
+    detail:
+      'See your car’s market price, then book an inspection at your door.',
+    action: 'Price my car',
+  },
+  status: {
+    requested: {
+      label: 'Requested',
+      title: 'Finding your appraiser',
+      detail:
+        'Your time is reserved. The appraiser’s name and number will appear here.',
+    },
+    scheduled: {
+      label: 'Scheduled',
+      title: 'Your visit is confirmed',
+      detail: 'Have the registration certificate and every key ready.',
+    },
+    inspected: {
+      label: 'Inspected',
+      title: 'Your offer is on its way',
+      detail:
+        'The inspection is done and the appraiser is confirming the offer.',
+    },
+    offered: {
+      label: 'Offer ready',
+      title: 'Your offer is ready',
+      detail: 'Accept or decline within 72 hours.',
+    },
+    accepted: {
+      label: 'Accepted',
+      title: 'You accepted the offer',
+      detail: 'The payout is the last step.',
+    },
+    declined: {
+      label: 'Declined',
+      title: 'The offer was declined',
+      detail: 'You can get a new price and book again at any time.',
+    },
+    paid: {
+      label: 'Paid',
+      title: 'Your car is sold',
+      detail: 'The payout has been sent to your account.',
+    },
+    cancelled: {
+      label: 'Cancelled',
+      title: 'This request was cancelled',
+      detail: 'You can get a new price and book again at any time.',
+    },
+    missed: {
+      label: 'New time needed',
+      title: 'The visit did not take place',
+      detail: 'Choose a new time, or cancel the request.',
+    },
+    noAppraiser: {
+      label: 'New time needed',
+      title: 'No appraiser is free then',
+      detail:
+        'We are sorry: our schedule has changed. Please choose another time.',
+    },
+  },
+  steps: {
+    requested: 'Inspection requested',
+    scheduled: 'Appraiser assigned',
+    inspected: 'Car inspected',
+    offered: 'Offer made',
+    accepted: 'Offer accepted',
+    declined: 'Offer declined',
+    paid: 'Payout sent',
+    cancelled: 'Request cancelled',
+    rescheduled: 'Visit rescheduled',
+    visitMissed: 'Visit missed',
+    appraiserDeactivated: 'Appraiser unavailable',
+    expired: 'Closed after its deadline',
+  },
+  nextSteps: {
+    requested: 'Booking',
+    scheduled: 'Assigning an appraiser',
+    inspected: 'Inspection',
+    offered: 'Final offer',
+    accepted: 'Your decision',
+    paid: 'Payout',
+  },
+  stepCount: 'Step {{step}} of {{total}}',
+  progress: 'Progress',
+  visit: 'Inspection visit',
+  marketPrice: 'Market price',
+  finalOffer: 'Final offer',
+  photos: 'Your photos',
+  appraiser: { role: 'Certified appraiser', call: 'Call {{name}}' },
+  reschedule: {
+    action: 'Change time',
+    title: 'Choose a new time',
+    submit: 'Move the visit',
+    submitAt: 'Move to {{time}}',
+    appraiserNote: 'A different appraiser may come at the new time.',
+    done: 'Your visit has been moved.',
+  },
+  cancel: {
+    action: 'Cancel request',
+    title: 'Cancel this request?',
+    detail: 'Your time on {{time}} will be released. You can book again later.',
+    confirm: 'Yes, cancel it',
+    keep: 'Keep request',
+    done: 'Your request has been cancelled.',
+  },
+};
+
+const ko: typeof en = {
+  title: '판매 내역',
+  detailTitle: '내 차 판매',
+  open: '진행 중',
+  closed: '지난 내역',
+  seeAllOpen: '진행 중인 판매 {{total}}건 모두 보기',
+  empty: {
+    title: '아직 판매 내역이 없어요',
+    detail: '내 차 시세를 확인하고 집 앞에서 평가받아 보세요.',
+    action: '내 차 시세 보기',
+  },
+  status: {
+    requested: {
+      label: '예약 접수',
+      title: '평가사를 찾고 있어요',
+      detail:
+        '시간은 확보해 두었어요. 배정되면 이름과 연락처를 여기서 알려드릴게요.',
+    },
+    scheduled: {
+      label: '방문 예정',
+      title: '방문이 확정됐어요',
+      detail: '자동차등록증과 모든 키를 준비해 주세요.',
+    },
+    inspected: {
+      label: '평가 완료',
+      title: '매입가를 정하고 있어요',
+      detail: '평가를 마치고 평가사가 최종 매입가를 확인하고 있어요.',
+    },
+    offered: {
+      label: '제안 도착',
+      title: '매입가가 나왔어요',
+      detail: '72시간 안에 수락 여부를 정해 주세요.',
+    },
+    accepted: {
+      label: '제안 수락',
+      title: '제안을 수락했어요',
+      detail: '이제 입금만 남았어요.',
+    },
+    declined: {
+      label: '제안 거절',
+      title: '제안이 거절됐어요',
+      detail: '언제든 시세를 다시 조회하고 예약할 수 있어요.',
+    },
+    paid: {
+      label: '입금 완료',
+      title: '판매가 완료됐어요',
+      detail: '판매 대금을 계좌로 보내드렸어요.',
+    },
+    cancelled: {
+      label: '취소',
+      title: '신청이 취소됐어요',
+      detail: '언제든 시세를 다시 조회하고 예약할 수 있어요.',
+    },
+    missed: {
+      label: '일정 변경 필요',
+      title: '방문하지 못했어요',
+      detail: '새 시간을 선택하거나 신청을 취소해 주세요.',
+    },
+    noAppraiser: {
+      label: '일정 변경 필요',
+      title: '방문이 어려워졌어요',
+      detail: '죄송해요. 평가사 일정이 바뀌었어요. 다른 시간을 선택해 주세요.',
+    },
+  },
+  steps: {
+    requested: '방문 평가 신청',
+    scheduled: '평가사 배정 완료',
+    inspected: '차량 평가 완료',
+    offered: '매입가 제안',
+    accepted: '제안 수락',
+    declined: '제안 거절',
+    paid: '입금 완료',
+    cancelled: '신청 취소',
+    rescheduled: '방문 일정 변경',
+    visitMissed: '방문 미진행',
+    appraiserDeactivated: '평가사 배정 해제',
+    expired: '기한 만료로 종료',
+  },
+  nextSteps: {
+    requested: '방문 평가 신청',
+    scheduled: '평가사 배정',
+    inspected: '차량 평가',
+    offered: '매입가 제안',
+    accepted: '판매 결정',
+    paid: '판매 대금 입금',
+  },
+  stepCount: '{{total}}단계 중 {{step}}단계',
+  progress: '진행 상황',
+  visit: '방문 평가',
+  marketPrice: '시세',
+  finalOffer: '최종 매입가',
+  photos: '올린 사진',
+  appraiser: { role: '담당 인증 평가사', call: '{{name}} 평가사에게 전화하기' },
+  reschedule: {
+    action: '일정 변경',
+    title: '새 방문 시간 선택',
+    submit: '일정 변경하기',
+    submitAt: '{{time}} 변경하기',
+    appraiserNote: '시간을 바꾸면 담당 평가사가 달라질 수 있어요.',
+    done: '방문 일정을 변경했어요.',
+  },
+  cancel: {
+    action: '신청 취소',
+    title: '신청을 취소할까요?',
+    detail: '{{time}} 방문 예약이 취소돼요. 나중에 다시 예약할 수 있어요.',
+    confirm: '취소하기',
+    keep: '예약 유지',
+    done: '신청을 취소했어요.',
+  },
+};
+
+export const saleRequests = { en, ko };

@@ -1,0 +1,70 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { VisitCard } from '../../components/sale-requests/VisitCard';
+import {
+  Button,
+  Column,
+  IconTile,
+  ListGroup,
+  ListRow,
+  PageHeading,
+  QueryView,
+  Screen,
+  Skeleton,
+} from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import type { RootScreenProps } from '../../navigation/types';
+import { useGetSaleRequestQuery } from '../../services/api/generated';
+
+export function BookingConfirmationScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BookingConfirmation'>) {
+  const { t } = useTranslation();
+  const query = useGetSaleRequestQuery({ id: route.params.saleRequestId });
+  const footer = (
+    <>
+      <Button
+        label={t('booking.confirmation.viewRequest')}
+        onPress={() => navigation.replace('SaleRequestDetail', route.params)}
+      />
+      <Button
+        label={t('booking.confirmation.goHome')}
+        variant="plain"
+        isCompact
+        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      />
+    </>
+  );
+  return (
+    <Screen header={<View style={styles.header} />} footer={footer}>
+      <Column gap="lg">
+        <IconTile icon={CalendarCheck} tone="positive" size={56} />
+        <PageHeading
+          title={t('booking.confirmation.title')}
+          detail={t('booking.confirmation.detail')}
+        />
+      </Column>
+      <QueryView
+        query={query}
+        skeleton={<Skeleton height={140} radius="cardLarge" />}
+      >
+        {request => <VisitCard request={request} isHighlighted />}
+      </QueryView>
+      <ListGroup title={t('booking.confirmation.checklist')}>
+        <ListRow
+          icon={FileText}
+          title={t('booking.confirmation.registration')}
+        />
+        <ListRow icon={KeyRound} title={t('booking.confirmation.keys')} />
+        <ListRow icon={Wrench} title={t('booking.confirmation.records')} />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { height: spacing.md } });

@@ -1,0 +1,46 @@
+import type { Tone } from '../constants/theme';
+
+/** The states of a successful sale, in order. */
+export const SALE_STEPS = [
+  'requested',
+  'scheduled',
+  'inspected',
+  'offered',
+  'accepted',
+  'paid',
+] as const;
+
+type SaleState = (typeof SALE_STEPS)[number] | 'declined' | 'cancelled';
+type SlotProblem = 'missed' | 'noAppraiser';
+
+const STATUS_TONES: Record<SaleState | SlotProblem, Tone> = {
+  requested: 'accent',
+  scheduled: 'accent',
+  inspected: 'accent',
+  offered: 'positive',
+  accepted: 'positive',
+  paid: 'positive',
+  declined: 'neutral',
+  cancelled: 'neutral',
+  missed: 'warning',
+  noAppraiser: 'warning',
+};
+
+/** `name` is a key of `saleRequests.status`. A slot problem takes precedence, since the seller must act. */
+export function getSaleStatus(request: {
+  state: SaleState;
+  slotProblem: SlotProblem | null;
+}) {
+  const name = request.slotProblem ?? request.state;
+  return { name, tone: STATUS_TONES[name] };
+}
+
+/** Returns 0 for a sale that was declined or cancelled. */
+export function countCompletedSteps(state: SaleState): number {
+  return SALE_STEPS.findIndex(step => step === state) + 1;
+}
+
+export function listRemainingSteps(state: SaleState) {
+  const completedCount = countCompletedSteps(state);
+  return completedCount === 0 ? [] : SALE_STEPS.slice(completedCount);
+}
