@@ -2,6 +2,7 @@ import { accountsFeature } from './accounts/index.js';
 import { appraisersFeature } from './appraisers/index.js';
 import type { Feature } from './feature.js';
 import { districtsFeature } from './districts/index.js';
+import { inspectionsFeature } from './inspections/index.js';
 import { photosFeature } from './photos/index.js';
 import { pricingFeature } from './pricing/index.js';
 import { saleRequestsFeature } from './sale-requests/index.js';
@@ -21,6 +22,7 @@ export const features: Feature[] = [
   trendsFeature,
   appraisersFeature,
   saleRequestsFeature,
+  inspectionsFeature,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

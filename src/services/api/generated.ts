@@ -11,6 +11,8 @@ export const addTagTypes = [
   'ConnectedCar',
   'Trends',
   'SaleRequests',
+  'AppraiserJobs',
+  'MileageQuotes',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -359,6 +361,55 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['SaleRequests'],
       }),
+      getAppraiserSchedule: build.query<
+        GetAppraiserScheduleApiResponse,
+        GetAppraiserScheduleApiArg
+      >({
+        query: () => ({ url: `/appraiser/jobs` }),
+        providesTags: ['AppraiserJobs'],
+      }),
+      getAppraiserJob: build.query<
+        GetAppraiserJobApiResponse,
+        GetAppraiserJobApiArg
+      >({
+        query: queryArg => ({
+          url: `/appraiser/jobs/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['AppraiserJobs'],
+      }),
+      getMileageQuote: build.query<
+        GetMileageQuoteApiResponse,
+        GetMileageQuoteApiArg
+      >({
+        query: queryArg => ({
+          url: `/appraiser/jobs/${encodeURIComponent(String(queryArg.id))}/mileage-quote`,
+          params: {
+            mileage: queryArg.mileage,
+          },
+        }),
+        providesTags: ['MileageQuotes'],
+      }),
+      submitInspection: build.mutation<
+        SubmitInspectionApiResponse,
+        SubmitInspectionApiArg
+      >({
+        query: queryArg => ({
+          url: `/appraiser/jobs/${encodeURIComponent(String(queryArg.id))}/inspection`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['AppraiserJobs'],
+      }),
+      confirmOffer: build.mutation<ConfirmOfferApiResponse, ConfirmOfferApiArg>(
+        {
+          query: queryArg => ({
+            url: `/appraiser/jobs/${encodeURIComponent(String(queryArg.id))}/offer`,
+            method: 'POST',
+            body: queryArg.body,
+          }),
+          invalidatesTags: ['AppraiserJobs'],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -542,6 +593,39 @@ export type CancelSaleRequestApiResponse =
   /** status 200 Success */ SaleRequest;
 export type CancelSaleRequestApiArg = {
   id: string;
+};
+export type GetAppraiserScheduleApiResponse =
+  /** status 200 Success */ AppraiserSchedule;
+export type GetAppraiserScheduleApiArg = void;
+export type GetAppraiserJobApiResponse =
+  /** status 200 Success */ AppraiserJobDetail;
+export type GetAppraiserJobApiArg = {
+  id: string;
+};
+export type GetMileageQuoteApiResponse = /** status 200 Success */ MileageQuote;
+export type GetMileageQuoteApiArg = {
+  id: string;
+  mileage: string;
+};
+export type SubmitInspectionApiResponse =
+  /** status 200 Success */ AppraiserJobDetail;
+export type SubmitInspectionApiArg = {
+  id: string;
+  body: {
+    mileage: string;
+    notes: string;
+    photoIds: string[];
+    lines: ManualOfferLine[];
+  };
+};
+export type ConfirmOfferApiResponse =
+  /** status 200 Success */ AppraiserJobDetail;
+export type ConfirmOfferApiArg = {
+  id: string;
+  body: {
+    offerKrw: number;
+    isDeviationConfirmed?: boolean;
+  };
 };
 export type ErrorBody = {
   code: string;
@@ -867,6 +951,93 @@ export type SaleRequestSummary = {
   createdAt: string;
   updatedAt: string;
 };
+export type AppraiserJob = {
+  id: string;
+  status: 'scheduled' | 'inspected' | 'offered';
+  slotStart: string;
+  estimate: Estimate;
+  districtName: LocalizedText;
+  location: {
+    address: LocalizedText;
+    lat: number;
+    lng: number;
+  } | null;
+  finalOfferKrw: number | null;
+};
+export type AppraiserSchedule = {
+  date: string;
+  unfinished: AppraiserJob[];
+  today: AppraiserJob[];
+  upcoming: AppraiserJob[];
+};
+export type Findings = {
+  mileageKm: number;
+  notes: string;
+  photos: Photo[];
+  submittedAt: string;
+};
+export type OfferLine = {
+  reason:
+    | 'mileage'
+    | 'bodywork'
+    | 'accidentRepair'
+    | 'tires'
+    | 'interior'
+    | 'mechanical'
+    | 'equipment'
+    | 'serviceHistory'
+    | 'condition'
+    | 'other';
+  detail: string;
+  amountKrw: number;
+};
+export type ItemizedOffer = {
+  baseKrw: number;
+  lines: OfferLine[];
+  totalKrw: number;
+};
+export type AppraiserJobDetail = {
+  id: string;
+  status: 'scheduled' | 'inspected' | 'offered';
+  slotStart: string;
+  estimate: Estimate;
+  districtName: LocalizedText;
+  location: {
+    address: LocalizedText;
+    lat: number;
+    lng: number;
+  } | null;
+  finalOfferKrw: number | null;
+  seller: {
+    name: string;
+    phone: string;
+  } | null;
+  sellerPhotos: Photo[];
+  canInspect: boolean;
+  inspection: {
+    findings: Findings;
+    offer: ItemizedOffer;
+  } | null;
+  offerExpiresAt: string | null;
+};
+export type MileageQuote = {
+  mileageKm: number;
+  amountKrw: number | null;
+};
+export type ManualOfferLine = {
+  reason:
+    | 'bodywork'
+    | 'accidentRepair'
+    | 'tires'
+    | 'interior'
+    | 'mechanical'
+    | 'equipment'
+    | 'serviceHistory'
+    | 'condition'
+    | 'other';
+  detail: string;
+  amountKrw: number;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -924,4 +1095,12 @@ export const {
   useLazyGetSaleRequestPhotoQuery,
   useRescheduleSaleRequestMutation,
   useCancelSaleRequestMutation,
+  useGetAppraiserScheduleQuery,
+  useLazyGetAppraiserScheduleQuery,
+  useGetAppraiserJobQuery,
+  useLazyGetAppraiserJobQuery,
+  useGetMileageQuoteQuery,
+  useLazyGetMileageQuoteQuery,
+  useSubmitInspectionMutation,
+  useConfirmOfferMutation,
 } = injectedRtkApi;

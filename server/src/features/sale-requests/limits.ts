@@ -18,5 +18,10 @@ export const MISSED_VISIT_GRACE_MS = 12 * HOUR_MS;
 
 export const MAXIMUM_LISTED_REQUESTS = 50;
 
+/** Exceeds the 150 slots of today and the bookable days. */
+export const MAXIMUM_LISTED_JOBS = 200;
+
+export const OFFER_VALIDITY_MS = 72 * HOUR_MS;
+
 /** Time after a missed slot at which a request that has no new slot is cancelled. */
 export const ABANDONMENT_MS = 14 * DAY_MS;

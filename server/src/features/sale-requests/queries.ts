@@ -16,6 +16,7 @@ export interface SaleRequestRow {
   isUnassignable: boolean;
   state: SaleState;
   finalOfferKrw: number | null;
+  offerExpiresAt: Date | null;
   createdAt: Date;
   updatedAt: Date;
 }
@@ -27,6 +28,7 @@ type NewSaleRequest = Omit<
   | 'isUnassignable'
   | 'state'
   | 'finalOfferKrw'
+  | 'offerExpiresAt'
   | 'updatedAt'
 > & { idempotencyKey: string };
 
@@ -34,7 +36,7 @@ export const SALE_REQUEST_COLUMNS = `id, user_id AS "userId", vehicle_id AS "veh
   estimate_id AS "estimateId", district_code AS "districtCode", address_detail AS "addressDetail", lat, lng,
   slot_start AS "slotStart", appraiser_id AS "appraiserId",
   is_unassignable AS "isUnassignable", state, final_offer_krw AS "finalOfferKrw",
-  created_at AS "createdAt", updated_at AS "updatedAt"`;
+  offer_expires_at AS "offerExpiresAt", created_at AS "createdAt", updated_at AS "updatedAt"`;
 
 export async function insertSaleRequest(
   database: Database,

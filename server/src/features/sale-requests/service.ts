@@ -4,6 +4,7 @@ import { createNotFoundError } from '../../http/errors.js';
 import type { User } from '../accounts/user.js';
 import { findUserById } from '../accounts/userService.js';
 import { formatAddress } from '../districts/service.js';
+import { listInspectionPhotoIds } from '../inspections/service.js';
 import type { PhotoSize } from '../photos/schemas.js';
 import { describePhoto, readPhoto } from '../photos/service.js';
 import type { Estimate } from '../vehicles/schemas.js';
@@ -127,10 +128,12 @@ export async function readSaleRequestPhoto(
   photoId: string,
   size: PhotoSize,
 ): Promise<Buffer> {
-  const [request, photoIds] = await Promise.all([
+  const [request, sellerPhotoIds, inspectionPhotoIds] = await Promise.all([
     selectSaleRequest(context.pool, id),
     selectPhotoIds(context.pool, id),
+    listInspectionPhotoIds(context.pool, id),
   ]);
+  const photoIds = [...sellerPhotoIds, ...inspectionPhotoIds];
   const isSeller = request?.userId === user.id;
   const isAssignedAppraiser =
     user.role === 'appraiser' && request?.appraiserId === user.id;
