@@ -15,6 +15,20 @@ interface SelectFieldProps {
   onPress(): void;
 }
 
+export function SelectValue({
+  value,
+  placeholder,
+}: Pick<SelectFieldProps, 'value' | 'placeholder'>) {
+  return (
+    <>
+      <Text color={value ? 'text' : 'textTertiary'} style={styles.value}>
+        {value ?? placeholder}
+      </Text>
+      <ChevronDown size={18} color={colors.textSecondary} />
+    </>
+  );
+}
+
 /** A field that shows the current choice and opens a sheet. */
 export function SelectField({
   label,
@@ -33,10 +47,7 @@ export function SelectField({
         aria-label={`${label}, ${value ?? placeholder}`}
         style={[fieldStyles.frame, !!errorMessage && fieldStyles.invalid]}
       >
-        <Text color={value ? 'text' : 'textTertiary'} style={styles.value}>
-          {value ?? placeholder}
-        </Text>
-        <ChevronDown size={18} color={colors.textSecondary} />
+        <SelectValue value={value} placeholder={placeholder} />
       </Touchable>
       <FieldError message={errorMessage} />
     </Column>

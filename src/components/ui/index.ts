@@ -11,6 +11,7 @@ export * from './IconTile';
 export * from './ListRow';
 export * from './Notice';
 export * from './OptionRow';
+export * from './PickerField';
 export * from './QueryView';
 export * from './Screen';
 export * from './ScreenHeader';
