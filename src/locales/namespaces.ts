@@ -8,4 +8,5 @@ export { home } from './home';
 export { insights } from './insights';
 export { photos } from './photos';
 export { saleRequests } from './saleRequests';
+export { search } from './search';
 export { trends } from './trends';
