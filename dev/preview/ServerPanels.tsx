@@ -35,8 +35,10 @@ export function LatestCodes() {
       )}
       {codeMessages?.slice(0, VISIBLE_CODE_COUNT).map(({ recipient, code }) => (
         <div className="row" key={recipient + code}>
-          <span>{formatPhone(recipient)}</span>
-          <code>{code}</code>
+          <span>
+            <code>{code}</code>
+            <small>{formatPhone(recipient)}</small>
+          </span>
           <CopyButton text={code ?? ''} />
         </div>
       ))}

@@ -73,6 +73,7 @@ code {
 .row > span {
   flex: 1;
   overflow-wrap: anywhere;
+  word-break: keep-all;
 }
 
 button,

@@ -133,7 +133,7 @@ const ko: typeof en = {
   recipient: {
     overline: '로그인 · 회원가입',
     title: '인증번호 하나로\n바로 시작해요',
-    detail: '비밀번호는 필요 없어요. 처음이라면 가입까지 한 번에 끝나요.',
+    detail: '비밀번호는 필요 없어요.\n처음이라면 가입까지 한 번에 끝나요.',
     expiredDetail:
       '로그인이 만료됐어요. 다시 로그인하면 하던 일을 이어갈 수 있어요.',
     method: '로그인 방법',

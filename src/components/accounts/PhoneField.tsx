@@ -17,6 +17,7 @@ import {
   IconButton,
   Notice,
   OptionRow,
+  Text,
   TextField,
   type TextFieldProps,
 } from '../ui';
@@ -110,6 +111,14 @@ export function PhoneField<Values extends FieldValues>({
           role="radiogroup"
           aria-label={t('accounts.phone.chooseNumber')}
         >
+          <Text
+            aria-hidden
+            variant="label"
+            color="accent"
+            style={styles.choicesTitle}
+          >
+            {t('accounts.phone.chooseNumber')}
+          </Text>
           {phoneChoices.map(phone => (
             <OptionRow
               key={phone}
@@ -126,4 +135,5 @@ export function PhoneField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   contactsButton: { marginRight: -spacing.sm },
+  choicesTitle: { paddingHorizontal: 14, paddingTop: spacing.md },
 });

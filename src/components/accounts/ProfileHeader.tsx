@@ -23,6 +23,7 @@ import {
 } from '../ui';
 
 const AVATAR_SIZE = 60;
+const LONG_NAME_LENGTH = 12;
 const GLOW_STOPS = [
   { offset: 0, color: colors.accentDeep, opacity: 0.42 },
   { offset: 0.75, color: colors.accentDeep, opacity: 0 },
@@ -70,7 +71,11 @@ function MemberCard({ user }: { user: User }) {
           </Text>
         </View>
         <Column isFlexible gap="xs" align="flex-start">
-          <Text variant="title" numberOfLines={2} style={styles.line}>
+          <Text
+            variant={user.name.length > LONG_NAME_LENGTH ? 'subtitle' : 'title'}
+            numberOfLines={3}
+            style={styles.line}
+          >
             {user.name}
           </Text>
           <Text

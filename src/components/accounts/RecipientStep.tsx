@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   parseEmail,
   parseMobilePhone,
@@ -22,6 +23,8 @@ interface RecipientStepProps {
   codeRequest: CodeRequest;
   heading: ReactNode;
   channelPicker?: ReactNode;
+  /** Centred in the space below the field, so it never pushes the field under the keyboard. */
+  artwork?: ReactNode;
 }
 
 export function RecipientStep({
@@ -29,6 +32,7 @@ export function RecipientStep({
   codeRequest,
   heading,
   channelPicker,
+  artwork,
 }: RecipientStepProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -87,6 +91,15 @@ export function RecipientStep({
           />
         )}
       </Column>
+      {!!artwork && (
+        <Column justify="center" style={styles.artwork}>
+          {artwork}
+        </Column>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  artwork: { flexGrow: 1 },
+});

@@ -12,6 +12,7 @@ import {
   useCodeRequest,
   type Channel,
 } from '../../components/accounts/useCodeRequest';
+import { CarArtwork } from '../../components/artwork';
 import {
   LoadingState,
   PageHeading,
@@ -140,6 +141,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
       channel={hasSms ? chosenChannel : 'email'}
       codeRequest={codeRequest}
       heading={heading}
+      artwork={<CarArtwork bodyType="sedan" paint="blue" />}
       channelPicker={
         hasSms && (
           <SegmentedControl
