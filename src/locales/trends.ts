@@ -29,6 +29,8 @@ const en = {
   change: { up: 'up {{percent}}', down: 'down {{percent}}', flat: 'level' },
   comparison: {
     versus: 'vs {{month}}',
+    versusDays_one: 'vs 1 {{month}}',
+    versusDays_other: 'vs 1–{{count}} {{month}}',
     versusYear: 'vs last year',
     wholeMonth: '{{change}} on {{month}}',
     sameDays: '{{change}} on the same days of {{month}}',
@@ -85,6 +87,9 @@ const en = {
   },
   model: {
     chart: 'The last 12 months',
+    share: '{{percent}} share',
+    soFar: '{{label}} so far',
+    partialLegend: 'Dashed: {{month}} is partial',
     noFigure: 'No figures',
     bestMonth: 'Best month',
     average: 'Monthly average',
@@ -94,7 +99,7 @@ const en = {
     stopComparing: 'Stop comparing',
     priceMyCar: 'Price my car',
     noComparison: 'no month to compare with',
-    mixedSources: 'Other months have another source',
+    mixedSources: 'Sources differ between months',
   },
 };
 
@@ -130,6 +135,8 @@ const ko: typeof en = {
   change: { up: '{{percent}} 증가', down: '{{percent}} 감소', flat: '동일' },
   comparison: {
     versus: '{{month}} 대비',
+    versusDays_one: '{{month}} 1일 대비',
+    versusDays_other: '{{month}} 1~{{count}}일 대비',
     versusYear: '전년 대비',
     wholeMonth: '{{month}} 대비 {{change}}',
     sameDays: '{{month}} 같은 기간 대비 {{change}}',
@@ -149,9 +156,9 @@ const ko: typeof en = {
     changeSeparator: ', ',
     sentence: '{{opening}} {{figures}}예요.',
     withRiser_one:
-      '{{opening}} {{figures}}이고, {{model}} 순위가 한 계단으로 가장 많이 올랐어요.',
+      '{{opening}} {{figures}}이고, {{model}} 순위가 한 계단 올라 상승 폭이 가장 컸어요.',
     withRiser_other:
-      '{{opening}} {{figures}}이고, {{model}} 순위가 {{count}}계단으로 가장 많이 올랐어요.',
+      '{{opening}} {{figures}}이고, {{model}} 순위가 {{count}}계단 올라 상승 폭이 가장 컸어요.',
   },
   ranking: {
     modelColumn: '모델 · 점유율',
@@ -186,8 +193,11 @@ const ko: typeof en = {
   },
   model: {
     chart: '최근 12개월',
+    share: '점유율 {{percent}}',
+    soFar: '{{label}} · 집계 중',
+    partialLegend: '점선: {{month}} 집계 중',
     noFigure: '통계 없음',
-    bestMonth: '최고 기록',
+    bestMonth: '가장 많았던 달',
     average: '월평균',
     bestRank: '최고 순위',
     compare: '다른 모델과 비교하기',

@@ -21,7 +21,7 @@ const SERIES_GAP = 2;
 const LABEL_FONT_SCALE = 1.3;
 
 export function getSeriesColor(seriesIndex: number): string {
-  return seriesIndex === 0 ? colors.accent : colors.premium;
+  return seriesIndex === 0 ? colors.accent : colors.text;
 }
 
 export interface ChartColumn {
@@ -58,7 +58,7 @@ function VerticalBar({
     const length = getBarLength(animatedFraction.value, PLOT_HEIGHT);
     return { y: BASELINE_Y - length, height: length + CORNER_RADIUS };
   }, [animatedFraction]);
-  const opacity = isSelected ? 1 : 0.56;
+  const opacity = isSelected ? 1 : 0.62;
   return (
     <AnimatedRect
       {...geometry}

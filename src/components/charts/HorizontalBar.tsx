@@ -42,6 +42,13 @@ export function HorizontalBar({
             <Stop offset={1} stopColor={colors.accent} />
           </LinearGradient>
         </Defs>
+        <Rect
+          x={-CORNER_RADIUS}
+          width={axisLength + CORNER_RADIUS}
+          height={height}
+          rx={CORNER_RADIUS}
+          fill={colors.border}
+        />
         <AnimatedRect
           animatedProps={animatedProps}
           x={-CORNER_RADIUS}

@@ -8,7 +8,7 @@ interface FigureCell {
   color?: ColorName;
 }
 
-/** Labelled figures side by side, along the bottom edge of a flush card. */
+/** Labelled figures side by side, for a flush card. */
 export function FigureStrip({ cells }: { cells: FigureCell[] }) {
   return (
     <Row gap="none" align="stretch" style={styles.strip}>
@@ -42,8 +42,6 @@ const styles = StyleSheet.create({
   strip: {
     paddingVertical: spacing.md,
     paddingLeft: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
   },
   cell: {
     flexGrow: 1,

@@ -1,68 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radii } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { ModelTrend, ModelTrendMonth } from '../../services/api/generated';
-import { formatInteger } from '../../utils/formatNumbers';
 import {
   ColumnChart,
   getSeriesColor,
   type ChartColumn,
 } from '../charts/ColumnChart';
-import { Column, Row, Text } from '../ui';
+import { Card, Column, Row, Text } from '../ui';
+import { AccentGlow } from './AccentGlow';
+import { MonthReadout } from './MonthReadout';
 import { MonthStepButtons } from './MonthStepButtons';
-import { PartialBadge } from './PartialBadge';
-import { formatPercent, getChangeColor, MISSING_FIGURE } from './trendText';
 import { useTrendText } from './useTrendText';
-
-interface MonthReadoutProps {
-  trend: ModelTrend;
-  figures: ModelTrendMonth;
-  seriesIndex: number;
-}
-
-function MonthReadout({ trend, figures, seriesIndex }: MonthReadoutProps) {
-  const { t } = useTranslation();
-  const { localize } = useFormat();
-  const { describeModelChange } = useTrendText();
-  const { value, rank, share, change } = figures;
-  const standing = [
-    value === null && t('trends.model.noFigure'),
-    rank !== null && t('trends.ranking.rank', { rank }),
-    share !== null &&
-      t('trends.ranking.share', { percent: formatPercent(share) }),
-  ];
-  return (
-    <Column accessible isFlexible gap="none">
-      <Row>
-        <View
-          style={[
-            styles.swatch,
-            { backgroundColor: getSeriesColor(seriesIndex) },
-          ]}
-        />
-        <Text variant="label" style={styles.text}>
-          {localize(trend.name)}
-        </Text>
-      </Row>
-      <Text
-        variant="headline"
-        hasFigures
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {value === null ? MISSING_FIGURE : formatInteger(value)}
-      </Text>
-      <Text variant="caption" color="textSecondary">
-        {standing.filter(Boolean).join(' · ')}
-      </Text>
-      <Text variant="caption" color={getChangeColor(change)}>
-        {describeModelChange(figures) ?? t('trends.model.noComparison')}
-      </Text>
-    </Column>
-  );
-}
 
 /** Twelve months of one or two models, which must cover the same months and metric. */
 export function ModelChart({
@@ -106,49 +55,60 @@ export function ModelChart({
     };
   }
 
+  const partialMonth = months.find(({ isPartial }) => isPartial);
   const sources = new Set(
     months.filter(({ value }) => value !== null).map(({ source }) => source),
   );
+  const sourceNotes = [
+    selectedFigures.value !== null && describeSource(selectedFigures.source),
+    sources.size > 1 && t('trends.model.mixedSources'),
+  ];
   return (
     <Column>
       <Row>
-        <Row isFlexible canWrap>
-          <Text role="heading" aria-live="polite" variant="subtitle">
+        <Column isFlexible>
+          <Text role="heading" aria-live="polite" variant="title">
             {formatDate(selectedFigures.month, 'month')}
           </Text>
-          {selectedFigures.isPartial && <PartialBadge />}
-        </Row>
+        </Column>
         <MonthStepButtons
           month={selectedFigures.month}
           availableMonths={monthKeys}
           onChange={month => setSelectedIndex(monthKeys.indexOf(month))}
         />
       </Row>
-      <Row align="flex-start" gap="md">
-        {series.map((trend, seriesIndex) => (
-          <MonthReadout
-            key={trend.model}
-            trend={trend}
-            figures={trend.months[selectedIndex] ?? selectedFigures}
-            seriesIndex={seriesIndex}
-          />
-        ))}
-      </Row>
+      <Card isLarge>
+        <AccentGlow />
+        <Row align="flex-start" gap="md">
+          {series.map((trend, seriesIndex) => (
+            <MonthReadout
+              key={trend.model}
+              trend={trend}
+              figures={trend.months[selectedIndex] ?? selectedFigures}
+              color={getSeriesColor(seriesIndex)}
+              isCompared={series.length > 1}
+            />
+          ))}
+        </Row>
+      </Card>
       <ColumnChart
         label={t('trends.model.chart')}
         columns={months.map(createColumn)}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
-      <Text variant="micro" color="textTertiary">
-        {describeSource(selectedFigures.source)}
-        {sources.size > 1 && ` · ${t('trends.model.mixedSources')}`}
-      </Text>
+      <Row justify="space-between" canWrap>
+        <Text variant="micro" color="textTertiary">
+          {sourceNotes.filter(Boolean).join(' · ')}
+        </Text>
+        {partialMonth && (
+          <Text variant="micro" color="textTertiary">
+            {t('trends.model.partialLegend', {
+              month: formatDate(partialMonth.month, 'monthName'),
+            })}
+          </Text>
+        )}
+      </Row>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  swatch: { width: 8, height: 8, borderRadius: radii.full },
-  text: { flexShrink: 1 },
-});

@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { ModelTrend } from '../../services/api/generated';
 import { formatInteger } from '../../utils/formatNumbers';
-import { CarArtwork, getModelPaint } from '../artwork';
 import { Card } from '../ui';
-import { AccentGlow } from './AccentGlow';
 import { FigureStrip } from './FigureStrip';
 import { MISSING_FIGURE } from './trendText';
 
-/** The model's picture above its records over the whole months of the period. */
+/** A model's records over the whole months of the period. */
 export function ModelRecords({ trend }: { trend: ModelTrend }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
@@ -23,14 +19,7 @@ export function ModelRecords({ trend }: { trend: ModelTrend }) {
   const bestMonth = wholeMonths[values.lastIndexOf(Math.max(...values))];
   const hasRecords = bestMonth !== undefined && total > 0;
   return (
-    <Card isLarge isFlush>
-      <AccentGlow />
-      <View style={styles.artwork}>
-        <CarArtwork
-          bodyType={trend.bodyType}
-          paint={getModelPaint(trend.model)}
-        />
-      </View>
+    <Card isFlush>
       <FigureStrip
         cells={[
           {
@@ -56,7 +45,3 @@ export function ModelRecords({ trend }: { trend: ModelTrend }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  artwork: { width: '60%', alignSelf: 'center', marginTop: spacing.sm },
-});

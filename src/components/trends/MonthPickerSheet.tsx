@@ -19,7 +19,7 @@ function listMonthsOfYear(year: string): string[] {
   );
 }
 
-/** A calendar of months, latest year first. A month without data is disabled. */
+/** A calendar of months, latest year first. It ends at the latest month with data; a gap is disabled. */
 export function MonthPickerSheet({
   month: selectedMonth,
   availableMonths,
@@ -64,7 +64,9 @@ export function MonthPickerSheet({
             {t('trends.month.year', { year })}
           </Text>
           <Row canWrap gap="none" style={styles.grid}>
-            {listMonthsOfYear(year).map(renderMonth)}
+            {listMonthsOfYear(year)
+              .filter(month => availableMonths.some(other => other >= month))
+              .map(renderMonth)}
           </Row>
         </Column>
       ))}

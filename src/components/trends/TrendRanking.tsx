@@ -8,7 +8,7 @@ import { HorizontalBar } from '../charts/HorizontalBar';
 import { RankedList } from '../charts/RankedList';
 import { Column, Row, Text, Touchable } from '../ui';
 import { RankChange } from './RankChange';
-import { formatChange, formatPercent, getChangeColor } from './trendText';
+import { formatChange, formatShare, getChangeColor } from './trendText';
 import { useTrendText } from './useTrendText';
 
 const RANK_WIDTH = 30;
@@ -21,8 +21,8 @@ interface TrendRankingProps {
 
 export function TrendRanking({ trends, onOpenModel }: TrendRankingProps) {
   const { t } = useTranslation();
-  const { formatDate, localize } = useFormat();
-  const { describeItem } = useTrendText();
+  const { localize } = useFormat();
+  const { describeItem, getComparisonLabel } = useTrendText();
   // Equal side columns give every bar the same axis.
   const fontScale = Math.min(
     useWindowDimensions().fontScale,
@@ -58,7 +58,7 @@ export function TrendRanking({ trends, onOpenModel }: TrendRankingProps) {
               {localize(item.name)}
             </Text>
             <Text variant="caption" color="textTertiary" style={styles.share}>
-              {formatPercent(item.share)}
+              {formatShare(item.share)}
             </Text>
             <Text variant="bodyStrong" hasFigures>
               {formatInteger(item.value)}
@@ -91,9 +91,7 @@ export function TrendRanking({ trends, onOpenModel }: TrendRankingProps) {
         </Text>
         <Text variant="micro" color="textTertiary">
           {t(`trends.${trends.metric}.name`)} ·{' '}
-          {t('trends.comparison.versus', {
-            month: formatDate(trends.previousMonth.month, 'monthShort'),
-          })}
+          {getComparisonLabel(trends.previousMonth)}
         </Text>
       </Row>
       <RankedList

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { TrendItem, Trends } from '../../services/api/generated';
 import { formatInteger } from '../../utils/formatNumbers';
 import { CarArtwork, getModelPaint } from '../artwork';
-import { Badge, Card, Column, Row, Text } from '../ui';
+import { Badge, Card, Column, Divider, Row, Text } from '../ui';
 import { AccentGlow } from './AccentGlow';
 import { FigureStrip } from './FigureStrip';
 import { PartialBadge } from './PartialBadge';
@@ -20,19 +20,18 @@ export function TrendSummary({
   leader: TrendItem;
 }) {
   const { t } = useTranslation();
-  const { formatDate, localize } = useFormat();
-  const { describeSource, describeSummary } = useTrendText();
+  const { localize } = useFormat();
+  const { describeSource, describeSummary, getComparisonLabel } =
+    useTrendText();
   const { metric, previousMonth, sameMonthLastYear } = trends;
   return (
     <Card isLarge isFlush>
       <AccentGlow />
       <Column gap="sm" style={styles.body}>
-        <Row>
-          <Column accessible isFlexible gap="none">
+        <Row justify="space-between">
+          <Column accessible gap="none" style={styles.leader}>
             <Text variant="overline">{t(`trends.${metric}.leader`)}</Text>
-            <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>
-              {localize(leader.name)}
-            </Text>
+            <Text variant="headline">{localize(leader.name)}</Text>
           </Column>
           <View style={styles.artwork}>
             <CarArtwork
@@ -41,9 +40,7 @@ export function TrendSummary({
             />
           </View>
         </Row>
-        <Text variant="caption" color="textSecondary">
-          {describeSummary(trends)}
-        </Text>
+        <Text variant="caption">{describeSummary(trends)}</Text>
         {(trends.isPartial || trends.source !== null) && (
           <Row canWrap gap="xs">
             {trends.isPartial && (
@@ -55,6 +52,7 @@ export function TrendSummary({
           </Row>
         )}
       </Column>
+      <Divider />
       <FigureStrip
         cells={[
           {
@@ -62,9 +60,7 @@ export function TrendSummary({
             value: formatInteger(trends.total),
           },
           {
-            label: t('trends.comparison.versus', {
-              month: formatDate(previousMonth.month, 'monthShort'),
-            }),
+            label: getComparisonLabel(previousMonth),
             value: formatChange(previousMonth.change),
             color: getChangeColor(previousMonth.change),
           },
@@ -81,5 +77,6 @@ export function TrendSummary({
 
 const styles = StyleSheet.create({
   body: { padding: spacing.lg, paddingVertical: spacing.md },
-  artwork: { width: '46%' },
+  leader: { flexShrink: 1 },
+  artwork: { flex: 1, minWidth: 64, maxWidth: 176 },
 });

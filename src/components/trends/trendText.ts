@@ -13,8 +13,8 @@ import { formatInteger } from '../../utils/formatNumbers';
 
 export const MISSING_FIGURE = '–';
 
-/** Changes smaller than this round to 0.0%. */
-const FLAT_CHANGE_THRESHOLD = 0.0005;
+/** Fractions smaller than this round to 0.0%. */
+const ROUNDING_THRESHOLD = 0.0005;
 const CHANGE_SIGNS = { up: '+', down: '−', flat: '' };
 const CHANGE_COLORS = {
   up: 'positive',
@@ -22,8 +22,8 @@ const CHANGE_COLORS = {
   flat: 'textTertiary',
 } as const;
 
-export function getDirection(change: number | null): 'up' | 'down' | 'flat' {
-  if (change === null || Math.abs(change) < FLAT_CHANGE_THRESHOLD) {
+function getDirection(change: number | null): 'up' | 'down' | 'flat' {
+  if (change === null || Math.abs(change) < ROUNDING_THRESHOLD) {
     return 'flat';
   }
   return change > 0 ? 'up' : 'down';
@@ -34,9 +34,16 @@ export function getChangeColor(change: number | null): ColorName {
 }
 
 /** Formats the magnitude of `fraction`, with one decimal below 100%. */
-export function formatPercent(fraction: number): string {
+function formatPercent(fraction: number): string {
   const percent = Math.abs(fraction) * 100;
   return `${percent < 99.95 ? percent.toFixed(1) : formatInteger(percent)}%`;
+}
+
+/** Formats a share, never as 0.0% for a model that was counted. */
+export function formatShare(share: number): string {
+  return share > 0 && share < ROUNDING_THRESHOLD
+    ? '<0.1%'
+    : formatPercent(share);
 }
 
 export function formatChange(change: number | null): string {
@@ -98,7 +105,7 @@ export function createTrendText(t: TFunction, language: Language) {
       t('trends.ranking.rank', { rank: item.rank }),
       item.name[language],
       formatCount(trends.metric, item.value),
-      t('trends.ranking.share', { percent: formatPercent(item.share) }),
+      t('trends.ranking.share', { percent: formatShare(item.share) }),
       describeRankChange(item),
       item.previousValue === 0
         ? t('trends.comparison.fromZero', {
@@ -157,6 +164,17 @@ export function createTrendText(t: TFunction, language: Language) {
       : t('trends.comparison.dayWindow', { count: dayCount });
   }
 
+  /** A column label such as "vs Dec", or "vs 1–10 Dec" for the running month. */
+  function getComparisonLabel({ month, dayCount }: TrendComparison): string {
+    const monthName = formatDate(month, 'monthShort', language);
+    return dayCount === null
+      ? t('trends.comparison.versus', { month: monthName })
+      : t('trends.comparison.versusDays', {
+          month: monthName,
+          count: dayCount,
+        });
+  }
+
   function describeSource(source: string | null): string {
     return source === null
       ? t('trends.source.own')
@@ -165,6 +183,7 @@ export function createTrendText(t: TFunction, language: Language) {
 
   return {
     formatCount,
+    getComparisonLabel,
     describeComparisonBasis,
     describeItem,
     describeModelChange,

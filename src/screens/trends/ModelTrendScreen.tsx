@@ -102,7 +102,7 @@ export function ModelTrendScreen({
                   onPress={() => setComparedModel(null)}
                 />
               )}
-              <ModelRecords trend={trend} />
+              {!comparedTrend && <ModelRecords trend={trend} />}
             </StaleContent>
           )}
         </QueryView>
