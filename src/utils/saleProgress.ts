@@ -44,3 +44,20 @@ export function listRemainingSteps(state: SaleState) {
   const completedCount = countCompletedSteps(state);
   return completedCount === 0 ? [] : SALE_STEPS.slice(completedCount);
 }
+
+/** Returns a sale that awaits the seller's action, or else the one with the earliest visit. */
+export function findMostUrgentSale<
+  Sale extends {
+    state: SaleState;
+    slotProblem: SlotProblem | null;
+    slotStart: string;
+  },
+>(openSales: Sale[]): Sale | undefined {
+  const salesBySlot = [...openSales].sort(
+    (left, right) => Date.parse(left.slotStart) - Date.parse(right.slotStart),
+  );
+  return (
+    salesBySlot.find(sale => sale.state === 'offered' || sale.slotProblem) ??
+    salesBySlot[0]
+  );
+}

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSaleRequestsQuery } from '../../hooks/useSaleRequests';
+import { findMostUrgentSale } from '../../utils/saleProgress';
 import { Button, Column } from '../ui';
 import { SaleProgressCard } from './SaleProgressCard';
 
-/** The member's open sale on Home, preferring one that awaits their action. Renders nothing without one. */
+/** The member's most urgent open sale on Home. Renders nothing without one. */
 export function OpenSaleCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openRequests =
     useSaleRequestsQuery().currentData?.filter(({ isOpen }) => isOpen) ?? [];
-  const request =
-    openRequests.find(
-      ({ state, slotProblem }) => state === 'offered' || slotProblem,
-    ) ?? openRequests[0];
+  const request = findMostUrgentSale(openRequests);
   if (!request) {
     return null;
   }

@@ -6,13 +6,14 @@ import { colors, radii, tones } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useVehicleText } from '../../hooks/useVehicleText';
 import type { SaleRequestSummary } from '../../services/api/generated';
+import { formatPlate } from '../../utils/formatPlate';
 import {
   countCompletedSteps,
   getSaleStatus,
   SALE_STEPS,
 } from '../../utils/saleProgress';
-import { CarArtwork } from '../artwork/CarArtwork';
 import { Card, Column, Row, Text } from '../ui';
+import { ModelArtwork } from '../vehicles/ModelArtwork';
 import { SaleStatusBadge } from './SaleStatusBadge';
 
 /** An open sale, on Home and in the list. */
@@ -43,7 +44,12 @@ export function SaleProgressCard({ request }: { request: SaleRequestSummary }) {
           </Text>
         </Column>
         <View style={styles.artwork}>
-          <CarArtwork bodyType={vehicle.bodyType} />
+          <ModelArtwork car={vehicle} />
+          {!!vehicle.plate && (
+            <Text variant="micro" color="textSecondary" isCentered>
+              {formatPlate(vehicle.plate)}
+            </Text>
+          )}
         </View>
       </Row>
       <Row aria-hidden gap="xs">

@@ -8,6 +8,7 @@ import { VisitCard } from '../../components/sale-requests/VisitCard';
 import {
   Button,
   Column,
+  Divider,
   IconTile,
   ListGroup,
   ListRow,
@@ -16,6 +17,7 @@ import {
   Screen,
   Skeleton,
 } from '../../components/ui';
+import { VehicleSummary } from '../../components/vehicles/VehicleSummary';
 import { spacing } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetSaleRequestQuery } from '../../services/api/generated';
@@ -51,9 +53,14 @@ export function BookingConfirmationScreen({
       </Column>
       <QueryView
         query={query}
-        skeleton={<Skeleton height={140} radius="cardLarge" />}
+        skeleton={<Skeleton height={230} radius="cardLarge" />}
       >
-        {request => <VisitCard request={request} isHighlighted />}
+        {request => (
+          <VisitCard request={request} isHighlighted>
+            <Divider />
+            <VehicleSummary vehicle={request.estimate.vehicle} />
+          </VisitCard>
+        )}
       </QueryView>
       <ListGroup title={t('booking.confirmation.checklist')}>
         <ListRow

@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Headset from 'lucide-react-native/icons/headset';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { AppraiserCard } from '../../components/sale-requests/AppraiserCard';
 import { CancelSheet } from '../../components/sale-requests/CancelSheet';
@@ -21,6 +22,7 @@ import {
   Section,
   SubmitButton,
 } from '../../components/ui';
+import { tones } from '../../constants/theme';
 import { useCustomerCenter } from '../../hooks/useCustomerCenter';
 import { useSaleRequestQuery } from '../../hooks/useSaleRequests';
 import type { RootScreenProps } from '../../navigation/types';
@@ -77,8 +79,9 @@ export function SaleRequestDetailScreen({
               <SubmitButton
                 label={t('saleRequests.reschedule.action')}
                 icon={CalendarClock}
-                variant="secondary"
+                variant="plain"
                 isCompact
+                style={styles.rescheduleButton}
                 onPress={() => setOpenSheet('reschedule')}
               />
             )}
@@ -130,3 +133,7 @@ export function SaleRequestDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  rescheduleButton: { backgroundColor: tones.accent.background },
+});

@@ -1,4 +1,8 @@
-import { getSaleStatus, listRemainingSteps } from '../saleProgress';
+import {
+  findMostUrgentSale,
+  getSaleStatus,
+  listRemainingSteps,
+} from '../saleProgress';
 
 test('lists the steps that follow the current state', () => {
   expect(listRemainingSteps('offered')).toEqual(['accepted', 'paid']);
@@ -15,5 +19,24 @@ test('reports a slot problem in place of the state', () => {
   expect(getSaleStatus({ state: 'requested', slotProblem: 'missed' })).toEqual({
     name: 'missed',
     tone: 'warning',
+  });
+});
+
+describe('findMostUrgentSale', () => {
+  const earlier = {
+    state: 'scheduled',
+    slotProblem: null,
+    slotStart: '2027-03-11T01:00:00.000Z',
+  };
+  const later = { ...earlier, slotStart: '2027-03-12T01:00:00.000Z' };
+
+  test('returns the earliest visit', () => {
+    expect(findMostUrgentSale([later, earlier])).toBe(earlier);
+  });
+
+  test('prefers a sale that needs a new slot', () => {
+    const unassigned = { ...later, slotProblem: 'noAppraiser' };
+
+    expect(findMostUrgentSale([earlier, unassigned])).toBe(unassigned);
   });
 });

@@ -1,0 +1,274 @@
+import { formatDate } from '../src/utils/formatDates';
+import { formatPhone } from '../src/utils/formatPhone';
+import { delayRequests, failRequests } from './support/device';
+import { expect, test } from './support/fixtures';
+import {
+  bookInspection,
+  createRequestedSale,
+  createScheduledSale,
+  DAY_MS,
+  getSlot,
+  getSlotStart,
+  listSaleRequests,
+} from './support/saleRequests';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name });
+}
+
+function getStatusHeading(page, t, status) {
+  return page.getByRole('heading', {
+    name: t(`saleRequests.status.${status}.title`),
+  });
+}
+
+async function submitNewSlot(page, t, time) {
+  await getSlot(page, time).click();
+  await getButton(
+    page,
+    new RegExp(t('saleRequests.reschedule.submitAt', { time: `.+${time}` })),
+  ).click();
+  await expect(page.getByText(t('saleRequests.reschedule.done'))).toBeVisible();
+}
+
+test.describe('Request Detail', () => {
+  test("shows the appraiser's contact with a call button", async ({
+    page,
+    t,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const { saleRequest, appraiser } = await createScheduledSale(
+      backend,
+      await signIn(),
+    );
+
+    await page.goto(`/sales/${saleRequest.id}`);
+
+    await expect(
+      page.getByText(formatPhone(appraiser.user.phone)),
+    ).toBeVisible();
+    await expect(
+      getButton(
+        page,
+        t('saleRequests.appraiser.call', { name: appraiser.user.name }),
+      ),
+    ).toBeEnabled();
+    await checkScreen('sale-scheduled');
+  });
+
+  test('shows an assignment without a manual refresh', async ({
+    page,
+    t,
+    backend,
+    signIn,
+  }) => {
+    const { saleRequest } = await createRequestedSale(backend, await signIn());
+    await page.clock.install();
+    await page.goto(`/sales/${saleRequest.id}`);
+    await expect(getStatusHeading(page, t, 'requested')).toBeVisible();
+
+    await backend.runJob('assignAppraisers');
+    await page.clock.fastForward(20_000);
+
+    await expect(getStatusHeading(page, t, 'scheduled')).toBeVisible();
+  });
+
+  test('cancels after a confirmation', async ({
+    page,
+    t,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const { saleRequest } = await createScheduledSale(backend, await signIn());
+    await page.goto(`/sales/${saleRequest.id}`);
+
+    await getButton(page, t('saleRequests.cancel.action')).click();
+    await expect(getButton(page, t('saleRequests.cancel.keep'))).toBeVisible();
+    await checkScreen('sale-cancel-sheet');
+    await getButton(page, t('saleRequests.cancel.confirm')).click();
+
+    await expect(getStatusHeading(page, t, 'cancelled')).toBeVisible();
+    await checkScreen('sale-cancelled');
+  });
+
+  test('moves the visit to another day', async ({
+    page,
+    t,
+    language,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const seller = await signIn();
+    const { saleRequest } = await createScheduledSale(backend, seller);
+    const slotStart = getSlotStart(3, 15);
+    await page.goto(`/sales/${saleRequest.id}`);
+
+    await getButton(page, t('saleRequests.reschedule.action')).click();
+    await expect(
+      getSlot(page, `10:00, ${t('booking.slots.current')}`),
+    ).toBeDisabled();
+    await checkScreen('sale-reschedule-sheet');
+    await getSlot(page, formatDate(slotStart, 'day', language)).click();
+    await submitNewSlot(page, t, '15:00');
+
+    await expect(
+      page.getByText(t('saleRequests.steps.rescheduled')),
+    ).toBeVisible();
+    expect(await listSaleRequests(backend, seller)).toMatchObject([
+      { state: 'requested', slotStart },
+    ]);
+  });
+
+  test('books a new time after a missed visit', async ({
+    page,
+    t,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const { saleRequest } = await createScheduledSale(backend, await signIn());
+    await backend.advanceClock(3 * DAY_MS);
+    await backend.runJob('assignAppraisers');
+    await page.goto(`/sales/${saleRequest.id}`);
+    await expect(getStatusHeading(page, t, 'missed')).toBeVisible();
+    await checkScreen('sale-missed');
+
+    await getButton(page, t('saleRequests.reschedule.title')).click();
+    await submitNewSlot(page, t, '11:00');
+
+    await expect(getStatusHeading(page, t, 'requested')).toBeVisible();
+  });
+
+  test('explains that the only appraiser has left', async ({
+    page,
+    t,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const { saleRequest, appraiser } = await createScheduledSale(
+      backend,
+      await signIn(),
+    );
+    await backend.runCommand('deactivate-appraiser', appraiser.user.email);
+
+    await page.goto(`/sales/${saleRequest.id}`);
+    await expect(getStatusHeading(page, t, 'noAppraiser')).toBeVisible();
+    await checkScreen('sale-no-appraiser');
+    await getButton(page, t('saleRequests.reschedule.title')).click();
+
+    await expect(
+      page.getByText(t('booking.blocked.noAppraisers.title')),
+    ).toBeVisible();
+    await checkScreen('sale-reschedule-no-appraisers');
+  });
+
+  test('stays readable offline with its actions disabled', async ({
+    page,
+    context,
+    t,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const { saleRequest } = await createScheduledSale(backend, await signIn());
+    await page.goto(`/sales/${saleRequest.id}`);
+    await expect(getStatusHeading(page, t, 'scheduled')).toBeVisible();
+    await page.route('**/api/sale-requests/*', route => route.abort());
+    await page.reload();
+    await expect(getStatusHeading(page, t, 'scheduled')).toBeVisible();
+
+    await context.setOffline(true);
+
+    await expect(
+      getButton(page, t('saleRequests.reschedule.action')),
+    ).toBeDisabled();
+    await expect(
+      getButton(page, t('saleRequests.cancel.action')),
+    ).toBeDisabled();
+    await checkScreen('sale-offline');
+  });
+});
+
+test.describe('Sale requests', () => {
+  test('opens from My Page and lists open and past requests', async ({
+    page,
+    t,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const seller = await signIn();
+    await createScheduledSale(backend, seller);
+    await bookInspection(backend, seller, { slotStart: getSlotStart(2, 14) });
+    const { id } = await bookInspection(backend, seller, {
+      slotStart: getSlotStart(3),
+    });
+    await backend.sendRequest('POST', `/sale-requests/${id}/cancel`, {
+      token: seller.token,
+    });
+    await page.goto('/');
+    await expect(
+      getButton(page, t('saleRequests.seeAllOpen', { total: 2 })),
+    ).toBeVisible();
+    await checkScreen('home-open-sales');
+
+    await page.getByRole('tab', { name: t('common.tabs.MyPage') }).click();
+    await getButton(page, t('saleRequests.title')).click();
+    await expect(
+      getButton(page, t('saleRequests.status.scheduled.title')),
+    ).toBeVisible();
+    await checkScreen('sales-list');
+    await getButton(page, t('saleRequests.status.cancelled.label')).click();
+
+    await expect(getStatusHeading(page, t, 'cancelled')).toBeVisible();
+  });
+
+  test('offers a price check when there is no request', async ({
+    page,
+    t,
+    signIn,
+    checkScreen,
+  }) => {
+    await signIn();
+
+    await page.goto('/sales');
+
+    await expect(getButton(page, t('saleRequests.empty.action'))).toBeVisible();
+    await checkScreen('sales-empty');
+  });
+});
+
+for (const screenName of ['sale', 'sales']) {
+  test(`${screenName} shows a skeleton, then an error with a retry`, async ({
+    page,
+    t,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const { saleRequest } = await createRequestedSale(backend, await signIn());
+    const urlPattern = /api\/sale-requests/;
+    await failRequests(page, urlPattern);
+    const releaseRequests = await delayRequests(page, urlPattern);
+    await page.goto(
+      screenName === 'sale' ? `/sales/${saleRequest.id}` : '/sales',
+    );
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await checkScreen(`${screenName}-loading`);
+    releaseRequests();
+    await expect(page.getByText(t('common.failure.title'))).toBeVisible();
+    await checkScreen(`${screenName}-error`);
+
+    await page.unrouteAll();
+    await getButton(page, t('common.retry')).click();
+
+    await expect(
+      page.getByText(t('saleRequests.status.requested.title')).last(),
+    ).toBeVisible();
+  });
+}
