@@ -6,6 +6,9 @@ import { inspectionsFeature } from './inspections/index.js';
 import { photosFeature } from './photos/index.js';
 import { pricingFeature } from './pricing/index.js';
 import { saleRequestsFeature } from './sale-requests/index.js';
+import { favoritesFeature } from './favorites/index.js';
+import { listingsFeature } from './listings/index.js';
+import { recommendationsFeature } from './recommendations/index.js';
 import { systemFeature } from './system/index.js';
 import { vehiclesFeature } from './vehicles/index.js';
 import { connectedCarFeature } from './connected-car/index.js';
@@ -22,6 +25,9 @@ export const features: Feature[] = [
   trendsFeature,
   appraisersFeature,
   saleRequestsFeature,
+  listingsFeature,
+  favoritesFeature,
+  recommendationsFeature,
   inspectionsFeature,
 ];
 

@@ -11,6 +11,10 @@ export const addTagTypes = [
   'ConnectedCar',
   'Trends',
   'SaleRequests',
+  'Listings',
+  'Favorites',
+  'Recommendations',
+  'Preferences',
   'AppraiserJobs',
   'MileageQuotes',
 ] as const;
@@ -361,6 +365,147 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['SaleRequests'],
       }),
+      searchListings: build.query<
+        SearchListingsApiResponse,
+        SearchListingsApiArg
+      >({
+        query: queryArg => ({
+          url: `/listings`,
+          params: {
+            query: queryArg.query,
+            brand: queryArg.brand,
+            models: queryArg.models,
+            hashtags: queryArg.hashtags,
+            minYear: queryArg.minYear,
+            maxYear: queryArg.maxYear,
+            minPriceKrw: queryArg.minPriceKrw,
+            maxPriceKrw: queryArg.maxPriceKrw,
+            minMileageKm: queryArg.minMileageKm,
+            maxMileageKm: queryArg.maxMileageKm,
+            sort: queryArg.sort,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Listings'],
+      }),
+      countListings: build.query<CountListingsApiResponse, CountListingsApiArg>(
+        {
+          query: queryArg => ({
+            url: `/listings/count`,
+            params: {
+              query: queryArg.query,
+              brand: queryArg.brand,
+              models: queryArg.models,
+              hashtags: queryArg.hashtags,
+              minYear: queryArg.minYear,
+              maxYear: queryArg.maxYear,
+              minPriceKrw: queryArg.minPriceKrw,
+              maxPriceKrw: queryArg.maxPriceKrw,
+              minMileageKm: queryArg.minMileageKm,
+              maxMileageKm: queryArg.maxMileageKm,
+            },
+          }),
+          providesTags: ['Listings'],
+        },
+      ),
+      getListingFilters: build.query<
+        GetListingFiltersApiResponse,
+        GetListingFiltersApiArg
+      >({
+        query: () => ({ url: `/listings/filters` }),
+        providesTags: [],
+      }),
+      getListing: build.query<GetListingApiResponse, GetListingApiArg>({
+        query: queryArg => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Listings'],
+      }),
+      getListingDiagnosis: build.query<
+        GetListingDiagnosisApiResponse,
+        GetListingDiagnosisApiArg
+      >({
+        query: queryArg => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}/diagnosis`,
+        }),
+        providesTags: [],
+      }),
+      getListingMedia: build.query<
+        GetListingMediaApiResponse,
+        GetListingMediaApiArg
+      >({
+        query: queryArg => ({
+          url: `/media/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: [],
+      }),
+      listFavorites: build.query<ListFavoritesApiResponse, ListFavoritesApiArg>(
+        {
+          query: () => ({ url: `/favorites` }),
+          providesTags: ['Favorites', 'Listings'],
+        },
+      ),
+      addFavorite: build.mutation<AddFavoriteApiResponse, AddFavoriteApiArg>({
+        query: queryArg => ({
+          url: `/favorites/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['Favorites'],
+      }),
+      removeFavorite: build.mutation<
+        RemoveFavoriteApiResponse,
+        RemoveFavoriteApiArg
+      >({
+        query: queryArg => ({
+          url: `/favorites/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Favorites'],
+      }),
+      getRecommendations: build.query<
+        GetRecommendationsApiResponse,
+        GetRecommendationsApiArg
+      >({
+        query: () => ({ url: `/recommendations` }),
+        providesTags: ['Recommendations', 'Listings'],
+      }),
+      getPreferences: build.query<
+        GetPreferencesApiResponse,
+        GetPreferencesApiArg
+      >({
+        query: () => ({ url: `/me/preferences` }),
+        providesTags: ['Preferences'],
+      }),
+      savePreferences: build.mutation<
+        SavePreferencesApiResponse,
+        SavePreferencesApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/preferences`,
+          method: 'PUT',
+          body: queryArg.preferences,
+        }),
+        invalidatesTags: ['Preferences', 'Recommendations'],
+      }),
+      recordListingView: build.mutation<
+        RecordListingViewApiResponse,
+        RecordListingViewApiArg
+      >({
+        query: queryArg => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}/views`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      clearRecentViews: build.mutation<
+        ClearRecentViewsApiResponse,
+        ClearRecentViewsApiArg
+      >({
+        query: () => ({ url: `/me/recent-views`, method: 'DELETE' }),
+        invalidatesTags: ['Recommendations'],
+      }),
       getAppraiserSchedule: build.query<
         GetAppraiserScheduleApiResponse,
         GetAppraiserScheduleApiArg
@@ -594,6 +739,79 @@ export type CancelSaleRequestApiResponse =
 export type CancelSaleRequestApiArg = {
   id: string;
 };
+export type SearchListingsApiResponse = /** status 200 Success */ ListingPage;
+export type SearchListingsApiArg = {
+  query?: string;
+  brand?: 'main' | 'premium';
+  models?: string[];
+  hashtags?: HashtagCode[];
+  minYear?: number;
+  maxYear?: number;
+  minPriceKrw?: number;
+  maxPriceKrw?: number;
+  minMileageKm?: number;
+  maxMileageKm?: number;
+  sort?: 'newest' | 'price_asc' | 'price_desc' | 'mileage_asc' | 'year_desc';
+  cursor?: string;
+  limit?: number;
+};
+export type CountListingsApiResponse = /** status 200 Success */ ListingCount;
+export type CountListingsApiArg = {
+  query?: string;
+  brand?: 'main' | 'premium';
+  models?: string[];
+  hashtags?: HashtagCode[];
+  minYear?: number;
+  maxYear?: number;
+  minPriceKrw?: number;
+  maxPriceKrw?: number;
+  minMileageKm?: number;
+  maxMileageKm?: number;
+};
+export type GetListingFiltersApiResponse =
+  /** status 200 Success */ ListingFilters;
+export type GetListingFiltersApiArg = void;
+export type GetListingApiResponse = /** status 200 Success */ ListingDetail;
+export type GetListingApiArg = {
+  id: string;
+};
+export type GetListingDiagnosisApiResponse =
+  /** status 200 Success */ Diagnosis;
+export type GetListingDiagnosisApiArg = {
+  id: string;
+};
+export type GetListingMediaApiResponse = /** status 200 Success */ Blob;
+export type GetListingMediaApiArg = {
+  fileName: string;
+};
+export type ListFavoritesApiResponse = /** status 200 Success */ FavoriteList;
+export type ListFavoritesApiArg = void;
+export type AddFavoriteApiResponse = unknown;
+export type AddFavoriteApiArg = {
+  id: string;
+};
+export type RemoveFavoriteApiResponse = unknown;
+export type RemoveFavoriteApiArg = {
+  id: string;
+};
+export type GetRecommendationsApiResponse =
+  /** status 200 Success */ RecommendationList;
+export type GetRecommendationsApiArg = void;
+export type GetPreferencesApiResponse = /** status 200 Success */ Preferences;
+export type GetPreferencesApiArg = void;
+export type SavePreferencesApiResponse = /** status 200 Success */ Preferences;
+export type SavePreferencesApiArg = {
+  preferences: Preferences;
+};
+export type RecordListingViewApiResponse = unknown;
+export type RecordListingViewApiArg = {
+  id: string;
+  body: {
+    installationId?: string;
+  };
+};
+export type ClearRecentViewsApiResponse = unknown;
+export type ClearRecentViewsApiArg = void;
 export type GetAppraiserScheduleApiResponse =
   /** status 200 Success */ AppraiserSchedule;
 export type GetAppraiserScheduleApiArg = void;
@@ -951,6 +1169,265 @@ export type SaleRequestSummary = {
   createdAt: string;
   updatedAt: string;
 };
+export type HashtagCode =
+  | 'family'
+  | 'first_car'
+  | 'commute'
+  | 'camping'
+  | 'eco'
+  | 'fuel_saver'
+  | 'low_mileage'
+  | 'nearly_new'
+  | 'one_owner'
+  | 'fully_loaded'
+  | 'business'
+  | 'sporty';
+export type Hashtag = {
+  code: HashtagCode;
+  name: LocalizedText;
+};
+export type ListingSummary = {
+  id: string;
+  brand: 'main' | 'premium';
+  model: string;
+  modelName: LocalizedText;
+  trimName: {
+    en: string;
+    ko: string;
+  } | null;
+  bodyType:
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
+  year: number;
+  fuel: 'gasoline' | 'diesel' | 'hybrid' | 'lpg' | 'electric' | 'hydrogen';
+  fuelName: LocalizedText;
+  color:
+    | 'white'
+    | 'silver'
+    | 'gray'
+    | 'black'
+    | 'blue'
+    | 'red'
+    | 'green'
+    | 'beige'
+    | 'brown'
+    | 'orange'
+    | 'yellow';
+  mileageKm: number;
+  priceKrw: number;
+  hashtags: Hashtag[];
+  thumbnailUrl: string;
+  photoUrl: string;
+  state: 'available' | 'reserved' | 'sold';
+  market: {
+    level: 'below' | 'fair' | 'above';
+    marketPriceKrw: number;
+    lowKrw: number;
+    highKrw: number;
+    differenceKrw: number;
+  } | null;
+};
+export type ListingPage = {
+  items: ListingSummary[];
+  nextCursor: string | null;
+};
+export type ListingCount = {
+  count: number;
+  isCapped: boolean;
+};
+export type ListingFilters = {
+  hashtags: Hashtag[];
+  bounds: {
+    year: {
+      min: number;
+      max: number;
+    };
+    priceKrw: {
+      min: number;
+      max: number;
+    };
+    mileageKm: {
+      min: number;
+      max: number;
+    };
+  } | null;
+};
+export type DiagnosisItem = {
+  code: string;
+  name: LocalizedText;
+  result: 'pass' | 'repaired' | 'replaced';
+};
+export type DiagnosisSummary = {
+  itemTotal: number;
+  passedCount: number;
+  repairedCount: number;
+  replacedCount: number;
+  inspectedOn: string;
+  categories: {
+    code:
+      | 'exterior'
+      | 'frame'
+      | 'interior'
+      | 'electronics'
+      | 'engine_room'
+      | 'underbody'
+      | 'wheels'
+      | 'road_test';
+    name: LocalizedText;
+    itemTotal: number;
+    passedCount: number;
+    repairedCount: number;
+    replacedCount: number;
+  }[];
+  findings: DiagnosisItem[];
+};
+export type Sensory = {
+  tireTreadMm: {
+    frontLeft: number;
+    frontRight: number;
+    rearLeft: number;
+    rearRight: number;
+  };
+  airQualityIndex: number;
+  engineNoiseDb: number;
+  engineAudioUrl: string;
+};
+export type ListingDetail = {
+  id: string;
+  brand: 'main' | 'premium';
+  model: string;
+  modelName: LocalizedText;
+  trimName: {
+    en: string;
+    ko: string;
+  } | null;
+  bodyType:
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
+  year: number;
+  fuel: 'gasoline' | 'diesel' | 'hybrid' | 'lpg' | 'electric' | 'hydrogen';
+  fuelName: LocalizedText;
+  color:
+    | 'white'
+    | 'silver'
+    | 'gray'
+    | 'black'
+    | 'blue'
+    | 'red'
+    | 'green'
+    | 'beige'
+    | 'brown'
+    | 'orange'
+    | 'yellow';
+  mileageKm: number;
+  priceKrw: number;
+  hashtags: Hashtag[];
+  thumbnailUrl: string;
+  photoUrl: string;
+  state: 'available' | 'reserved' | 'sold';
+  market: {
+    level: 'below' | 'fair' | 'above';
+    marketPriceKrw: number;
+    lowKrw: number;
+    highKrw: number;
+    differenceKrw: number;
+  } | null;
+  plate: string;
+  brandName: LocalizedText;
+  trimId: string | null;
+  colorName: LocalizedText;
+  options: {
+    code: string;
+    name: LocalizedText;
+  }[];
+  photos: {
+    url: string;
+    thumbnailUrl: string;
+  }[];
+  listedAt: string;
+  diagnosis: DiagnosisSummary;
+  sensory: Sensory;
+  history: {
+    ownershipStatus: 'normal' | 'seized' | 'mortgaged';
+    maintenanceCount: number;
+    lastMaintenanceDate: string | null;
+    accidentCount: number;
+    accidentCostKrw: number;
+    inspectionCount: number;
+    lastInspection: {
+      date: string;
+      result: 'pass' | 'fail';
+    } | null;
+    fetchedAt: string;
+  } | null;
+  isReservedByViewer: boolean;
+  reservedUntil: string | null;
+};
+export type DiagnosisCategory = {
+  code:
+    | 'exterior'
+    | 'frame'
+    | 'interior'
+    | 'electronics'
+    | 'engine_room'
+    | 'underbody'
+    | 'wheels'
+    | 'road_test';
+  name: LocalizedText;
+  itemTotal: number;
+  passedCount: number;
+  repairedCount: number;
+  replacedCount: number;
+  items: DiagnosisItem[];
+};
+export type Diagnosis = {
+  itemTotal: number;
+  passedCount: number;
+  repairedCount: number;
+  replacedCount: number;
+  inspectedOn: string;
+  categories: DiagnosisCategory[];
+};
+export type FavoriteList = {
+  items: ListingSummary[];
+};
+export type RecommendationReason =
+  | {
+      type: 'similar_to_favorite';
+      modelName: LocalizedText;
+    }
+  | {
+      type: 'similar_to_viewed';
+      modelName: LocalizedText;
+    }
+  | {
+      type: 'similar_to_owned';
+      modelName: LocalizedText;
+    }
+  | {
+      type: 'hashtag';
+      hashtagName: LocalizedText;
+    }
+  | {
+      type: 'within_budget';
+      budgetKrw: number;
+    }
+  | {
+      type: 'popular';
+    }
+  | {
+      type: 'new_arrival';
+    };
+export type Recommendation = {
+  listing: ListingSummary;
+  reason: RecommendationReason;
+};
+export type RecommendationList = {
+  isPersonalized: boolean;
+  items: Recommendation[];
+};
+export type Preferences = {
+  budgetKrw: number | null;
+  hashtags: HashtagCode[];
+};
 export type AppraiserJob = {
   id: string;
   status: 'scheduled' | 'inspected' | 'offered';
@@ -1095,6 +1572,29 @@ export const {
   useLazyGetSaleRequestPhotoQuery,
   useRescheduleSaleRequestMutation,
   useCancelSaleRequestMutation,
+  useSearchListingsQuery,
+  useLazySearchListingsQuery,
+  useCountListingsQuery,
+  useLazyCountListingsQuery,
+  useGetListingFiltersQuery,
+  useLazyGetListingFiltersQuery,
+  useGetListingQuery,
+  useLazyGetListingQuery,
+  useGetListingDiagnosisQuery,
+  useLazyGetListingDiagnosisQuery,
+  useGetListingMediaQuery,
+  useLazyGetListingMediaQuery,
+  useListFavoritesQuery,
+  useLazyListFavoritesQuery,
+  useAddFavoriteMutation,
+  useRemoveFavoriteMutation,
+  useGetRecommendationsQuery,
+  useLazyGetRecommendationsQuery,
+  useGetPreferencesQuery,
+  useLazyGetPreferencesQuery,
+  useSavePreferencesMutation,
+  useRecordListingViewMutation,
+  useClearRecentViewsMutation,
   useGetAppraiserScheduleQuery,
   useLazyGetAppraiserScheduleQuery,
   useGetAppraiserJobQuery,

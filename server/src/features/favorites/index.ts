@@ -1,0 +1,4 @@
+import type { Feature } from '../feature.js';
+import { favoriteRoutes } from './routes.js';
+
+export const favoritesFeature: Feature = { routes: favoriteRoutes };

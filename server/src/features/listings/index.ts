@@ -1,0 +1,7 @@
+import type { Feature } from '../feature.js';
+import { mediaRoutes } from './mediaRoutes.js';
+import { listingRoutes } from './routes.js';
+
+export const listingsFeature: Feature = {
+  routes: [...listingRoutes, ...mediaRoutes],
+};
