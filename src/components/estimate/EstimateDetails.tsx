@@ -83,6 +83,10 @@ function PriceBasis({ estimate }: { estimate: Estimate }) {
         label={t('estimate.result.dataMonth')}
         value={formatDate(estimate.dataMonth, 'month')}
       />
+      <ValueRow
+        label={t('estimate.result.date')}
+        value={formatDate(estimate.createdAt, 'date')}
+      />
       <Notice tone="neutral" message={t('estimate.result.basisDetail')} />
     </Section>
   );

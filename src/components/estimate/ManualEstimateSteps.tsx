@@ -3,19 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import type { ManualEstimateForm } from '../../hooks/useManualEstimateForm';
 import type { Catalog, CatalogModel } from '../../services/api/generated';
-import {
-  Card,
-  Chip,
-  ChipGroup,
-  Column,
-  QueryView,
-  Row,
-  Skeleton,
-  Text,
-} from '../ui';
+import { Card, Column, QueryView, Row, Skeleton, Text } from '../ui';
 import { ModelArtwork } from '../vehicles/ModelArtwork';
 import { CarDetailFields } from './CarDetailFields';
 import { ModelPicker } from './ModelPicker';
+import { YearPicker } from './YearPicker';
 
 const FIELDS_SKELETON = (
   <>
@@ -58,7 +50,6 @@ export function ManualEstimateSteps({
   catalog: Catalog;
   form: ManualEstimateForm;
 }) {
-  const { t } = useTranslation();
   const { model, year, trimsQuery, chooseModel, chooseYear } = form.selection;
   if (!model) {
     return <ModelPicker catalog={catalog} onChoose={chooseModel} />;
@@ -66,21 +57,7 @@ export function ManualEstimateSteps({
   return (
     <>
       <ChosenModelCard model={model} onPress={() => chooseModel()} />
-      <Column gap="xs" role="radiogroup" aria-label={t('estimate.manual.year')}>
-        <Text variant="label" color="textSecondary">
-          {t('estimate.manual.year')}
-        </Text>
-        <ChipGroup>
-          {model.years.map(entry => (
-            <Chip
-              key={entry}
-              label={String(entry)}
-              isSelected={entry === year}
-              onPress={() => chooseYear(entry)}
-            />
-          ))}
-        </ChipGroup>
-      </Column>
+      <YearPicker years={model.years} value={year} onChange={chooseYear} />
       {year !== undefined && (
         <QueryView query={trimsQuery} skeleton={FIELDS_SKELETON}>
           {({ trims }) => (

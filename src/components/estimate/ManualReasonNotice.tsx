@@ -14,7 +14,7 @@ export function ManualReasonNotice({
   const navigation = useNavigation();
   const { activeLink, isSupported } = useConnectedCar();
   const needsLink = reason === 'unlinked' || reason === 'linkUnavailable';
-  if (!isSupported || (reason === 'unlinked' && activeLink)) {
+  if (!isSupported || (needsLink && activeLink)) {
     return null;
   }
   const linkAction = {

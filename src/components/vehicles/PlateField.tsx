@@ -16,7 +16,7 @@ import {
 } from '../../constants/theme';
 import { Column, FieldError, Text } from '../ui';
 
-const PLACEHOLDER_COLOR = applyOpacity(colors.background, 0.45);
+const PLACEHOLDER_COLOR = applyOpacity(colors.background, 0.56);
 
 type PlateFieldProps<Values extends FieldValues> = Pick<
   UseControllerProps<Values>,

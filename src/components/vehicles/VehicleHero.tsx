@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { Card, Column, Row, Text } from '../ui';
 import { ModelArtwork, type ModelAppearance } from './ModelArtwork';
@@ -17,24 +17,25 @@ export function VehicleHero({ car, name, detail, badge }: VehicleHeroProps) {
   return (
     <Card isLarge isFlush>
       <ModelArtwork car={car} hasBackdrop />
-      <View style={styles.badge}>{badge}</View>
-      <Column gap="xs" style={styles.caption}>
+      <Column gap="sm" style={styles.caption}>
         <Row justify="space-between" canWrap>
-          <Text role="heading" variant="subtitle" style={styles.name}>
+          <Text role="heading" variant="subtitle" style={styles.text}>
             {name}
           </Text>
           {!!car.plate && <PlateBadge plate={car.plate} />}
         </Row>
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
+        <Row justify="space-between" canWrap>
+          <Text variant="caption" color="textSecondary" style={styles.text}>
+            {detail}
+          </Text>
+          {badge}
+        </Row>
       </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   caption: { padding: spacing.lg },
-  name: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });
