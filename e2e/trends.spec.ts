@@ -301,6 +301,24 @@ test('shows the last figures offline after a cold start', async ({
   await checkScreen('trends-offline');
 });
 
+test('returns from an unsaved brand to the saved figures offline', async ({
+  page,
+  context,
+  t,
+  trendsPage,
+}) => {
+  await page.goto('/insights/trends');
+  const premiumChip = trendsPage.getRadio(/Genesis|제네시스/);
+  await expect(premiumChip).toBeVisible();
+  await context.setOffline(true);
+  await premiumChip.click();
+  await expect(page.getByText(t('common.failure.offlineTitle'))).toBeVisible();
+
+  await trendsPage.getRadio(t('trends.brand.all')).click();
+
+  await expect(trendsPage.getBar(1)).toBeVisible();
+});
+
 test("reads a month of a model's chart", async ({
   page,
   trendsPage,

@@ -15,7 +15,7 @@ const BRANDS = ['all', 'main', 'premium'] as const;
 const RANKING_SIZE = 10;
 const SKELETON_BAR_WIDTHS = ['84%', '70%', '62%', '48%', '40%'] as const;
 
-function BrandFilter() {
+export function BrandFilter() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const getBrandName = useBrandName();

@@ -5,6 +5,7 @@ import { MetricSwitch } from '../../components/trends/MetricSwitch';
 import { MonthSelector } from '../../components/trends/MonthSelector';
 import { StaleContent } from '../../components/trends/StaleContent';
 import {
+  BrandFilter,
   TrendsReport,
   TrendsSkeleton,
 } from '../../components/trends/TrendsReport';
@@ -14,7 +15,10 @@ import { useBottomPadding } from '../../hooks/useContentPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useGetTrendsQuery } from '../../services/api/generated';
-import { trendSelectionChanged } from '../../store/trendsSlice';
+import {
+  DEFAULT_TREND_SELECTION,
+  trendSelectionChanged,
+} from '../../store/trendsSlice';
 
 // The month selector stays in reach while all ten bars are in view.
 const STICKY_INDICES = [1];
@@ -26,7 +30,12 @@ export function TrendsScreen() {
   const query = keepPreviousData(useGetTrendsQuery(selection));
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useBottomPadding();
-  const availableMonths = query.data?.availableMonths ?? [];
+  // A selection that fails, such as an unsaved one offline, keeps its controls so that it can be undone.
+  const hasFailed = query.isError && !query.currentData;
+  const { data: defaultTrends } = useGetTrendsQuery(DEFAULT_TREND_SELECTION, {
+    skip: !hasFailed || selection.month === undefined,
+  });
+  const availableMonths = (query.data ?? defaultTrends)?.availableMonths ?? [];
   const latestMonth = availableMonths[availableMonths.length - 1];
   const selectedMonth = selection.month ?? latestMonth;
 
@@ -48,7 +57,7 @@ export function TrendsScreen() {
       >
         <MetricSwitch />
         <View style={styles.monthSelector}>
-          {selectedMonth !== undefined && query.data && (
+          {selectedMonth !== undefined && latestMonth !== undefined && (
             <MonthSelector
               month={selectedMonth}
               displayedMonth={query.currentData?.month ?? selectedMonth}
@@ -58,6 +67,7 @@ export function TrendsScreen() {
             />
           )}
         </View>
+        {hasFailed && selection.brand !== 'all' && <BrandFilter />}
         <QueryView query={query} skeleton={<TrendsSkeleton />}>
           {trends => (
             <StaleContent isStale={query.isStale}>
