@@ -38,6 +38,10 @@ export function createControlRouter(context: DevContext): Router {
     context.connectedCarService.expireLatestToken();
     response.json({});
   });
+  router.post('/payments/next-outcome', (request, response) => {
+    context.paymentGateway.setNextOutcome(request.body.outcome);
+    response.json({});
+  });
   router.post('/clock/advance', (request, response) => {
     context.clock.advance(request.body.durationMs);
     response.json({ now: context.clock.now() });

@@ -3,9 +3,11 @@ import type { AppContext } from '../src/context.js';
 import { createPool } from '../src/db/pool.js';
 import { createDiskStorage } from '../src/gateways/fileStorage.js';
 import { createKeyring } from '../src/security/keyring.js';
+import { fakeCheckoutSettings } from './fakes/checkoutSettings.js';
 import type { AdjustableClock } from './fakes/clock.js';
 import { createFakeConnectedCarService } from './fakes/connectedCar.js';
 import { createOutbox } from './fakes/outbox.js';
+import { createFakePaymentGateway } from './fakes/paymentGateway.js';
 
 interface DevContextOptions {
   databaseUrl: string;
@@ -32,13 +34,14 @@ export function createDevContext(options: DevContextOptions) {
     mailer: outbox,
     smsGateway: outbox,
     connectedCarService: createFakeConnectedCarService(publicUrl),
-    paymentGateway: null,
+    paymentGateway: createFakePaymentGateway(),
     // One trusted proxy lets each test choose its client address with X-Forwarded-For.
     settings: {
       publicUrl,
       appLinkPrefix,
       trustedProxyCount: 1,
       customerCenterPhone: '02-0000-0000',
+      checkout: fakeCheckoutSettings,
     },
   } satisfies AppContext;
 }

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { CheckoutSettings } from './features/orders/settings.js';
 import type { ConnectedCarService } from './gateways/connectedCarService.js';
 import type { FileStorage } from './gateways/fileStorage.js';
 import type { Mailer } from './gateways/mailer.js';
@@ -27,6 +28,7 @@ export interface HttpSettings {
   appLinkPrefix: string;
   trustedProxyCount: number;
   customerCenterPhone: string;
+  checkout: CheckoutSettings;
 }
 
 /** Dependencies of the HTTP server. */

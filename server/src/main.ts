@@ -10,6 +10,7 @@ import type { AppContext } from './context.js';
 import { applyMigrations } from './db/migrate.js';
 import { createPool } from './db/pool.js';
 import { jobs } from './features/index.js';
+import { checkoutEnvironmentSchema } from './features/orders/settings.js';
 import { createDiskStorage } from './gateways/fileStorage.js';
 import { createSmtpMailer } from './gateways/mailer.js';
 import { vendorGateways } from './gateways/vendorGateways.js';
@@ -22,6 +23,7 @@ import { systemClock } from './time/clock.js';
 await runMain(async () => {
   loadEnvironmentFile();
   const environment = parseEnvironment(productionEnvironmentSchema);
+  const checkout = parseEnvironment(checkoutEnvironmentSchema);
   const logger = createLogger(environment.LOG_LEVEL);
   await applyMigrations(environment.DATABASE_URL);
 
@@ -38,6 +40,7 @@ await runMain(async () => {
       appLinkPrefix: 'carchi://',
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
       customerCenterPhone: environment.CUSTOMER_CENTER_PHONE,
+      checkout,
     },
   };
 

@@ -3,6 +3,7 @@ import { appraisersFeature } from './appraisers/index.js';
 import type { Feature } from './feature.js';
 import { districtsFeature } from './districts/index.js';
 import { inspectionsFeature } from './inspections/index.js';
+import { ordersFeature } from './orders/index.js';
 import { photosFeature } from './photos/index.js';
 import { pricingFeature } from './pricing/index.js';
 import { saleRequestsFeature } from './sale-requests/index.js';
@@ -29,6 +30,7 @@ export const features: Feature[] = [
   favoritesFeature,
   recommendationsFeature,
   inspectionsFeature,
+  ordersFeature,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

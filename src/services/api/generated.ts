@@ -17,6 +17,7 @@ export const addTagTypes = [
   'Preferences',
   'AppraiserJobs',
   'MileageQuotes',
+  'Orders',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -555,6 +556,78 @@ const injectedRtkApi = api
           invalidatesTags: ['AppraiserJobs'],
         },
       ),
+      startCheckout: build.mutation<
+        StartCheckoutApiResponse,
+        StartCheckoutApiArg
+      >({
+        query: queryArg => ({
+          url: `/checkouts`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Orders', 'Listings'],
+      }),
+      getCheckout: build.query<GetCheckoutApiResponse, GetCheckoutApiArg>({
+        query: queryArg => ({
+          url: `/checkouts/${encodeURIComponent(String(queryArg.listingId))}`,
+        }),
+        providesTags: ['Orders'],
+      }),
+      releaseReservation: build.mutation<
+        ReleaseReservationApiResponse,
+        ReleaseReservationApiArg
+      >({
+        query: queryArg => ({
+          url: `/checkouts/${encodeURIComponent(String(queryArg.listingId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Orders', 'Listings'],
+      }),
+      getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
+        query: queryArg => ({
+          url: `/checkouts/${encodeURIComponent(String(queryArg.listingId))}/quote`,
+          params: {
+            depositKrw: queryArg.depositKrw,
+          },
+        }),
+        providesTags: ['Orders'],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: queryArg => ({
+          url: `/orders`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Orders'],
+      }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: () => ({ url: `/orders` }),
+        providesTags: ['Orders'],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: queryArg => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Orders'],
+      }),
+      payDepositByCard: build.mutation<
+        PayDepositByCardApiResponse,
+        PayDepositByCardApiArg
+      >({
+        query: queryArg => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/card-payment`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Orders', 'Listings'],
+      }),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: queryArg => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Orders', 'Listings'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -844,6 +917,65 @@ export type ConfirmOfferApiArg = {
     offerKrw: number;
     isDeviationConfirmed?: boolean;
   };
+};
+export type StartCheckoutApiResponse = /** status 201 Success */ Checkout;
+export type StartCheckoutApiArg = {
+  body: {
+    listingId: string;
+    replacesReservation?: boolean;
+  };
+};
+export type GetCheckoutApiResponse = /** status 200 Success */ Checkout;
+export type GetCheckoutApiArg = {
+  listingId: string;
+};
+export type ReleaseReservationApiResponse = unknown;
+export type ReleaseReservationApiArg = {
+  listingId: string;
+};
+export type GetQuoteApiResponse = /** status 200 Success */ Quote;
+export type GetQuoteApiArg = {
+  listingId: string;
+  depositKrw?: number | null;
+};
+export type CreateOrderApiResponse = /** status 201 Success */ Order;
+export type CreateOrderApiArg = {
+  body: {
+    idempotencyKey: string;
+    listingId: string;
+    depositKrw: number;
+    payment:
+      | {
+          method: 'instalment';
+          termMonths: number;
+          depositChannel: DepositChannel;
+        }
+      | {
+          method: 'card';
+        }
+      | {
+          method: 'cash';
+        };
+    address: AddressInput;
+    contactPhone: string;
+  };
+};
+export type ListOrdersApiResponse = /** status 200 Success */ OrderSummary[];
+export type ListOrdersApiArg = void;
+export type GetOrderApiResponse = /** status 200 Success */ Order;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type PayDepositByCardApiResponse = /** status 200 Success */ Order;
+export type PayDepositByCardApiArg = {
+  id: string;
+  body: {
+    cardCode: string;
+  };
+};
+export type CancelOrderApiResponse = /** status 200 Success */ Order;
+export type CancelOrderApiArg = {
+  id: string;
 };
 export type ErrorBody = {
   code: string;
@@ -1515,6 +1647,98 @@ export type ManualOfferLine = {
   detail: string;
   amountKrw: number;
 };
+export type AffiliatedCard = {
+  code: string;
+  name: LocalizedText;
+};
+export type Checkout = {
+  listing: ListingSummary;
+  status: 'active' | 'expired' | 'released' | 'completed';
+  expiresAt: string;
+  remainingMs: number;
+  durationMs: number;
+  orderId: string | null;
+  priceKrw: number;
+  depositRange: {
+    minimumKrw: number;
+    maximumKrw: number;
+  };
+  depositPresets: {
+    percent: number;
+    amountKrw: number;
+  }[];
+  cards: AffiliatedCard[];
+};
+export type Instalment = {
+  termMonths: number;
+  aprPct: number;
+  monthlyKrw: number;
+  totalInterestKrw: number;
+};
+export type Quote = {
+  depositKrw: number;
+  balanceKrw: number;
+  instalments: Instalment[];
+};
+export type OrderState =
+  'pending' | 'deposit_paid' | 'contracted' | 'delivered' | 'cancelled';
+export type PaymentMethod = 'instalment' | 'card' | 'cash';
+export type DepositChannel = 'card' | 'transfer';
+export type DepositPayment = {
+  channel: DepositChannel;
+  state:
+    'processing' | 'declined' | 'failed' | 'paid' | 'refund_due' | 'refunded';
+  paymentRef: string | null;
+  receivedAt: string | null;
+  refundedAt: string | null;
+};
+export type Order = {
+  id: string;
+  number: string;
+  state: OrderState;
+  isOpen: boolean;
+  isExpired: boolean;
+  expiresAt: string;
+  listing: ListingSummary;
+  priceKrw: number;
+  createdAt: string;
+  remainingMs: number;
+  durationMs: number;
+  method: PaymentMethod;
+  depositChannel: DepositChannel;
+  depositKrw: number;
+  balanceKrw: number;
+  instalment: Instalment & (any | null);
+  delivery: {
+    address: LocalizedText;
+    contactPhone: string;
+  } | null;
+  paymentOptions: {
+    cards: AffiliatedCard[];
+    transferAccount: {
+      bank: LocalizedText;
+      number: string;
+      holder: string;
+    };
+  } | null;
+  payments: DepositPayment[];
+  events: {
+    state: OrderState;
+    actor: 'buyer' | 'operator' | 'system';
+    createdAt: string;
+  }[];
+};
+export type OrderSummary = {
+  id: string;
+  number: string;
+  state: OrderState;
+  isOpen: boolean;
+  isExpired: boolean;
+  expiresAt: string;
+  listing: ListingSummary;
+  priceKrw: number;
+  createdAt: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1603,4 +1827,17 @@ export const {
   useLazyGetMileageQuoteQuery,
   useSubmitInspectionMutation,
   useConfirmOfferMutation,
+  useStartCheckoutMutation,
+  useGetCheckoutQuery,
+  useLazyGetCheckoutQuery,
+  useReleaseReservationMutation,
+  useGetQuoteQuery,
+  useLazyGetQuoteQuery,
+  useCreateOrderMutation,
+  useListOrdersQuery,
+  useLazyListOrdersQuery,
+  useGetOrderQuery,
+  useLazyGetOrderQuery,
+  usePayDepositByCardMutation,
+  useCancelOrderMutation,
 } = injectedRtkApi;

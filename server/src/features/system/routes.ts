@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
+import { listCards } from '../orders/service.js';
 
 const capabilitiesSchema = z
   .object({
@@ -32,7 +33,7 @@ export const systemRoutes = [
     handle: ({ context }) => ({
       hasSms: context.smsGateway !== null,
       hasConnectedCar: context.connectedCarService !== null,
-      hasCardPayment: context.paymentGateway !== null,
+      hasCardPayment: listCards(context).length > 0,
       customerCenterPhone: context.settings.customerCenterPhone,
     }),
   }),
