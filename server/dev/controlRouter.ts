@@ -1,8 +1,10 @@
 import express, { type Router } from 'express';
+import { createListing } from './createListing.js';
 import { createSignedInUser } from './createUser.js';
 import type { DevContext } from './devContext.js';
 import { linkConnectedCar } from './linkConnectedCar.js';
 import { runCommand, runJob } from './runCommand.js';
+import { addListingMedia } from './seed/listingMedia.js';
 import { testLogins } from './testLogins.js';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
@@ -41,6 +43,10 @@ export function createControlRouter(context: DevContext): Router {
   router.post('/payments/next-outcome', (request, response) => {
     context.paymentGateway.setNextOutcome(request.body.outcome);
     response.json({});
+  });
+  router.post('/listings', async (request, response) => {
+    const overrides = await addListingMedia(context, request.body);
+    response.json(await createListing(context, overrides));
   });
   router.post('/clock/advance', (request, response) => {
     context.clock.advance(request.body.durationMs);

@@ -2,6 +2,7 @@ import type { DevContext } from '../devContext.js';
 import { seedTestLogins } from './accounts.js';
 import { seedAppraisers } from './appraisers.js';
 import { seedLinkedSeller } from './connectedCar.js';
+import { seedListings } from './listings.js';
 import { seedTrends } from './trends.js';
 
 /** Run in order at every start, so each step is idempotent. */
@@ -10,6 +11,7 @@ const seedSteps: Array<(context: DevContext) => Promise<void>> = [
   seedAppraisers,
   seedLinkedSeller,
   seedTrends,
+  seedListings,
 ];
 
 export async function seedDatabase(context: DevContext): Promise<void> {
