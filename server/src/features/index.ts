@@ -4,6 +4,7 @@ import type { Feature } from './feature.js';
 import { districtsFeature } from './districts/index.js';
 import { inspectionsFeature } from './inspections/index.js';
 import { ordersFeature } from './orders/index.js';
+import { payoutsFeature } from './payouts/index.js';
 import { photosFeature } from './photos/index.js';
 import { pricingFeature } from './pricing/index.js';
 import { saleRequestsFeature } from './sale-requests/index.js';
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   favoritesFeature,
   recommendationsFeature,
   inspectionsFeature,
+  payoutsFeature,
   ordersFeature,
 ];
 

@@ -16,6 +16,7 @@ import {
   createOpenRequestError,
   createRescheduleExpiredError,
 } from './errors.js';
+import { expireSellerOffers } from './offerService.js';
 import {
   insertEvent,
   insertPhotoLinks,
@@ -43,9 +44,10 @@ export async function getBookingEligibility(
   user: User,
   estimateId: string,
 ): Promise<BookingEligibility> {
+  const now = context.clock.now();
   const [estimate, openRequests] = await Promise.all([
     getOwnedEstimate(context, user.id, estimateId),
-    selectOpenSaleRequests(context.pool, user.id),
+    selectOpenSaleRequests(context.pool, user.id, now),
   ]);
   return {
     estimate,
@@ -56,7 +58,7 @@ export async function getBookingEligibility(
       user,
       estimate,
       openRequests,
-      context.clock.now(),
+      now,
     ),
   };
 }
@@ -84,7 +86,9 @@ async function storeSaleRequest(
   if (seller === null) {
     throw createUnauthenticatedError();
   }
-  const openRequests = await selectOpenSaleRequests(transaction, userId);
+  // `sale_requests_open_vehicle_key` counts an overdue offer as open until its expiry is stored.
+  await expireSellerOffers(transaction, userId, now);
+  const openRequests = await selectOpenSaleRequests(transaction, userId, now);
   if (openRequests.some(({ vehicleId }) => vehicleId === estimate.vehicle.id)) {
     throw createOpenRequestError();
   }

@@ -32,6 +32,13 @@ export function createInvalidTransitionError(): ApiError {
   });
 }
 
+export function createOfferExpiredError(): ApiError {
+  return new ApiError(409, 'offer_expired', {
+    en: 'This offer has expired. You can get a new price and book again.',
+    ko: '제안 기한이 지났어요. 시세를 다시 조회하고 예약할 수 있어요.',
+  });
+}
+
 export function createRescheduleExpiredError(): ApiError {
   return new ApiError(409, 'reschedule_expired', {
     en: 'This request is too old to move. Cancel it and get a new price.',

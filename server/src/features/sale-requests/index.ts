@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../../time/clock.js';
 import type { Feature } from '../feature.js';
 import { assignAppraisers } from './assignmentService.js';
+import { expireOffers } from './offerService.js';
 import { saleRequestRoutes } from './routes.js';
 
 export const saleRequestsFeature: Feature = {
@@ -11,5 +12,6 @@ export const saleRequestsFeature: Feature = {
       intervalMs: 30 * SECOND_MS,
       run: assignAppraisers,
     },
+    { name: 'expireOffers', intervalMs: 60 * SECOND_MS, run: expireOffers },
   ],
 };

@@ -136,17 +136,21 @@ export async function lockSaleRequest(
   return rows[0] ?? null;
 }
 
-/** Open requests first, then the most recent. */
+// $2 is OPEN_STATES and $3 the current time. An overdue offer is closed even before `expireOffers` has run.
+const IS_OPEN_CONDITION = `(state = ANY($2) AND (state = 'offered' AND offer_expires_at <= $3) IS NOT TRUE)`;
+
+/** Requests that are open at `now` first, then the most recent. */
 export async function selectSaleRequests(
   database: Database,
   userId: string,
+  now: Date,
   limit: number,
 ): Promise<SaleRequestRow[]> {
   const { rows } = await database.query<SaleRequestRow>({
     name: 'select-sale-requests',
     text: `SELECT ${SALE_REQUEST_COLUMNS} FROM sale_requests WHERE user_id = $1
-           ORDER BY state = ANY($2) DESC, created_at DESC, id LIMIT $3`,
-    values: [userId, OPEN_STATES, limit],
+           ORDER BY ${IS_OPEN_CONDITION} DESC, created_at DESC, id LIMIT $4`,
+    values: [userId, OPEN_STATES, now, limit],
   });
   return rows;
 }
@@ -154,10 +158,11 @@ export async function selectSaleRequests(
 export async function selectOpenSaleRequests(
   database: Database,
   userId: string,
+  now: Date,
 ): Promise<SaleRequestRow[]> {
   const { rows } = await database.query<SaleRequestRow>(
-    `SELECT ${SALE_REQUEST_COLUMNS} FROM sale_requests WHERE user_id = $1 AND state = ANY($2)`,
-    [userId, OPEN_STATES],
+    `SELECT ${SALE_REQUEST_COLUMNS} FROM sale_requests WHERE user_id = $1 AND ${IS_OPEN_CONDITION}`,
+    [userId, OPEN_STATES, now],
   );
   return rows;
 }

@@ -10,6 +10,7 @@ import {
   rescheduleSaleRequest,
 } from './bookingService.js';
 import { MAXIMUM_LISTED_REQUESTS } from './limits.js';
+import { decideOffer } from './offerService.js';
 import {
   bookingEligibilitySchema,
   newSaleRequestSchema,
@@ -132,5 +133,29 @@ export const saleRequestRoutes = [
     response: saleRequestSchema,
     handle: ({ context, user, params }) =>
       cancelSaleRequest(context, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'acceptOffer',
+    method: 'post',
+    path: '/sale-requests/{id}/accept',
+    summary: 'Accept the offer before its deadline',
+    tags,
+    access: 'member',
+    params: idParamsSchema,
+    response: saleRequestSchema,
+    handle: ({ context, user, params }) =>
+      decideOffer(context, user.id, params.id, 'accepted'),
+  }),
+  defineRoute({
+    operationId: 'declineOffer',
+    method: 'post',
+    path: '/sale-requests/{id}/decline',
+    summary: 'Decline the offer before its deadline',
+    tags,
+    access: 'member',
+    params: idParamsSchema,
+    response: saleRequestSchema,
+    handle: ({ context, user, params }) =>
+      decideOffer(context, user.id, params.id, 'declined'),
   }),
 ];

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { idempotencyKeySchema } from '../../http/validation.js';
 import { localizedTextSchema } from '../../localization.js';
 import { addressSchema } from '../districts/addressSchema.js';
+import { inspectionSchema } from '../inspections/schemas.js';
+import { maskedAccountSchema } from '../payouts/schemas.js';
 import { photoIdsSchema, photoSchema } from '../photos/schemas.js';
 import { estimateSchema } from '../vehicles/schemas.js';
 import { ACTORS, EVENT_REASONS, SALE_STATES } from './states.js';
@@ -62,6 +64,11 @@ export const saleRequestSummarySchema = z
     /** Why the seller must choose another slot. */
     slotProblem: z.enum(['missed', 'noAppraiser']).nullable(),
     finalOfferKrw: z.int().nullable(),
+    offerExpiresAt: z.date().nullable(),
+    /** Distinguishes the two causes of `declined`. */
+    isOfferExpired: z.boolean(),
+    /** True for an accepted sale until the seller has entered an account. */
+    needsPayoutAccount: z.boolean(),
     createdAt: z.date(),
     updatedAt: z.date(),
   })
@@ -76,6 +83,11 @@ export const saleRequestSchema = z
     lng: z.number(),
     photos: z.array(photoSchema),
     appraiser: z.object({ name: z.string(), phone: z.string() }).nullable(),
+    /** Null until the offer is confirmed. */
+    inspection: z.object(inspectionSchema.shape).nullable(),
+    payoutAccount: z.object(maskedAccountSchema.shape).nullable(),
+    /** The reference for the offer's countdown, since the phone's clock may be wrong. */
+    serverTime: z.date(),
     canCancel: z.boolean(),
     canReschedule: z.boolean(),
     events: z.array(

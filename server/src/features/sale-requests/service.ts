@@ -4,12 +4,14 @@ import { createNotFoundError } from '../../http/errors.js';
 import type { User } from '../accounts/user.js';
 import { findUserById } from '../accounts/userService.js';
 import { formatAddress } from '../districts/service.js';
-import { listInspectionPhotoIds } from '../inspections/service.js';
+import { findInspection, listInspectionPhotoIds } from '../inspections/service.js';
+import { findAccount, listSaleIdsWithAccount, maskAccount } from '../payouts/accountService.js';
 import type { PhotoSize } from '../photos/schemas.js';
 import { describePhoto, readPhoto } from '../photos/service.js';
 import type { Estimate } from '../vehicles/schemas.js';
 import { getEstimatesById, getOwnedEstimate } from '../vehicles/service.js';
 import { MAXIMUM_LISTED_REQUESTS } from './limits.js';
+import { applyOfferDeadline, findExpiryEvent, isOfferExpired } from './offerExpiry.js';
 import {
   lockSaleRequest,
   selectEvents,
@@ -42,10 +44,12 @@ export async function lockOwnedSaleRequest(
 }
 
 function toSummary(
-  request: SaleRequestRow,
+  storedRequest: SaleRequestRow,
   estimate: Estimate,
+  hasPayoutAccount: boolean,
   now: Date,
 ): SaleRequestSummary {
+  const request = applyOfferDeadline(storedRequest, now);
   return {
     id: request.id,
     state: request.state,
@@ -54,6 +58,9 @@ function toSummary(
     slotStart: request.slotStart,
     slotProblem: findSlotProblem(request, now),
     finalOfferKrw: request.finalOfferKrw,
+    offerExpiresAt: request.offerExpiresAt,
+    isOfferExpired: isOfferExpired(request, now),
+    needsPayoutAccount: request.state === 'accepted' && !hasPayoutAccount,
     createdAt: request.createdAt,
     updatedAt: request.updatedAt,
   };
@@ -63,22 +70,24 @@ export async function listSaleRequests(
   context: Context,
   userId: string,
 ): Promise<SaleRequestSummary[]> {
+  const now = context.clock.now();
   const requests = await selectSaleRequests(
     context.pool,
     userId,
+    now,
     MAXIMUM_LISTED_REQUESTS,
   );
   if (requests.length === 0) {
     return [];
   }
-  const estimates = await getEstimatesById(
-    context,
-    requests.map(request => request.estimateId),
-  );
-  const now = context.clock.now();
+  const [estimates, idsWithAccount] = await Promise.all([
+    getEstimatesById(context, requests.map(request => request.estimateId)),
+    listSaleIdsWithAccount(context.pool, requests.filter(({ state }) => state === 'accepted').map(({ id }) => id)),
+  ]);
   return requests.flatMap(request => {
     const estimate = estimates.get(request.estimateId);
-    return estimate ? [toSummary(request, estimate, now)] : [];
+    const hasAccount = idsWithAccount.includes(request.id);
+    return estimate ? [toSummary(request, estimate, hasAccount, now)] : [];
   });
 }
 
@@ -87,19 +96,27 @@ export async function getSaleRequest(
   userId: string,
   id: string,
 ): Promise<SaleRequest> {
-  const { pool, clock } = context;
+  const { pool, clock, keyring } = context;
   const request = requireOwner(await selectSaleRequest(pool, id), userId);
-  const [estimate, events, photoIds, appraiser] = await Promise.all([
+  const hasOffer = request.finalOfferKrw !== null;
+  const [estimate, events, photoIds, appraiser, storedAccount] = await Promise.all([
     getOwnedEstimate(context, userId, request.estimateId),
     selectEvents(pool, id),
     selectPhotoIds(pool, id),
     request.appraiserId === null
       ? null
       : findUserById(pool, request.appraiserId),
+    hasOffer ? findAccount(pool, keyring, request.id) : null,
   ]);
+  const inspection = hasOffer
+    ? await findInspection(pool, request.id, estimate.baseKrw)
+    : null;
   const now = clock.now();
+  // `events` was read later than `request` and may already include the outcome.
+  const pendingExpiry =
+    events.at(-1)?.state === 'offered' ? findExpiryEvent(request, now) : null;
   return {
-    ...toSummary(request, estimate, now),
+    ...toSummary(request, estimate, storedAccount !== null, now),
     address: formatAddress({
       districtCode: request.districtCode,
       detail: request.addressDetail,
@@ -114,10 +131,13 @@ export async function getSaleRequest(
       appraiser?.role === 'appraiser'
         ? { name: appraiser.name, phone: appraiser.phone }
         : null,
+    inspection,
+    payoutAccount: storedAccount && maskAccount(storedAccount.account),
+    serverTime: now,
     canCancel: canTransition(request.state, 'cancelled'),
     canReschedule:
       isAwaitingVisit(request.state) && isInRescheduleWindow(request, now),
-    events,
+    events: pendingExpiry ? [...events, pendingExpiry] : events,
   };
 }
 
