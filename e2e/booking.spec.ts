@@ -277,12 +277,13 @@ test.describe('eligibility', () => {
 
 test.describe('form', () => {
   test('names the missing fields', async ({ page, t, seller, checkScreen }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
     await page.goto(seller.bookingPath);
     await expect(page.getByText(t('address.status.suggested'))).toBeVisible();
 
     await getBookingButton(page, t).click();
 
-    await expect(page.getByText(t('address.errors.detail'))).toBeVisible();
+    await expect(page.getByText(t('address.errors.detail'))).toBeInViewport();
     await expect(page.getByText(t('booking.slots.required'))).toBeVisible();
     await checkScreen('booking-field-errors');
   });
@@ -341,7 +342,7 @@ test.describe('form', () => {
     const retryButton = getButton(page, t('photos.retry', { number: 3 }));
     await expect(retryButton).toBeVisible();
     await getBookingButton(page, t).click();
-    await expect(page.getByText(t('photos.incomplete'))).toBeVisible();
+    await expect(page.getByText(t('photos.incomplete'))).toBeInViewport();
     await checkScreen('booking-upload-failed');
 
     await page.unroute('**/api/photos');

@@ -90,7 +90,7 @@ test.describe('Request Detail', () => {
     await checkScreen('sale-cancel-sheet');
     await getButton(page, t('saleRequests.cancel.confirm')).click();
 
-    await expect(getStatusHeading(page, t, 'cancelled')).toBeVisible();
+    await expect(getStatusHeading(page, t, 'cancelled')).toBeInViewport();
     await checkScreen('sale-cancelled');
   });
 

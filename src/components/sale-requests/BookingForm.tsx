@@ -35,7 +35,10 @@ import {
 import { VehicleSummary } from '../vehicles/VehicleSummary';
 import { SlotPicker } from './SlotPicker';
 
-type SectionName = 'address' | 'slot' | 'photos';
+type SectionName = 'slot' | 'photos';
+
+// The address fields end their section, and a small screen cannot show them together with the map.
+const ADDRESS_FIELDS_HEIGHT = 280;
 
 interface BookingFormProps {
   estimate: Estimate;
@@ -57,7 +60,7 @@ export function BookingForm({
   const [showsErrors, setShowsErrors] = useState(false);
   const [createSaleRequest, creation] = useCreateSaleRequestMutation();
   const scrollRef = useRef<ScrollView>(null);
-  const sectionOffsets = useRef({ address: 0, slot: 0, photos: 0 });
+  const sectionOffsets = useRef({ slot: 0, photos: 0 });
   const addressErrorKey = showsErrors ? getAddressErrorKey(address) : null;
 
   function trackOffset(name: SectionName) {
@@ -66,24 +69,22 @@ export function BookingForm({
     };
   }
 
-  function revealErrors(name: SectionName) {
+  function revealErrors(scrollOffset: number) {
     setShowsErrors(true);
-    scrollRef.current?.scrollTo({
-      y: sectionOffsets.current[name] - spacing.md,
-    });
+    scrollRef.current?.scrollTo({ y: scrollOffset - spacing.md });
   }
 
   async function submitBooking() {
     Keyboard.dismiss();
     const addressInput = toAddressInput(address);
     if (addressInput === null) {
-      return revealErrors('address');
+      return revealErrors(sectionOffsets.current.slot - ADDRESS_FIELDS_HEIGHT);
     }
     if (slotStart === null) {
-      return revealErrors('slot');
+      return revealErrors(sectionOffsets.current.slot);
     }
     if (!uploads.isComplete) {
-      return revealErrors('photos');
+      return revealErrors(sectionOffsets.current.photos);
     }
     setShowsErrors(false);
     const { data } = await createSaleRequest({
@@ -120,16 +121,15 @@ export function BookingForm({
       <Card>
         <VehicleSummary vehicle={estimate.vehicle} />
       </Card>
-      <View onLayout={trackOffset('address')}>
-        <Section title={t('booking.where')}>
-          <AddressPicker
-            hasMap
-            value={address}
-            onChange={setAddress}
-            errorMessage={addressErrorKey ? t(addressErrorKey) : undefined}
-          />
-        </Section>
-      </View>
+
+      <Section title={t('booking.where')}>
+        <AddressPicker
+          hasMap
+          value={address}
+          onChange={setAddress}
+          errorMessage={addressErrorKey ? t(addressErrorKey) : undefined}
+        />
+      </Section>
       <View onLayout={trackOffset('slot')}>
         <Section title={t('booking.when')} detail={t('booking.whenDetail')}>
           <SlotPicker
@@ -151,10 +151,10 @@ export function BookingForm({
       </View>
       <View onLayout={trackOffset('photos')}>
         <Section title={t('booking.photos')} detail={t('booking.photosDetail')}>
-          <PhotoPickerGrid uploads={uploads} />
           {showsErrors && !uploads.isComplete && (
             <FieldError message={t('photos.incomplete')} />
           )}
+          <PhotoPickerGrid uploads={uploads} />
         </Section>
       </View>
       <DiscardGuard

@@ -1,8 +1,8 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Headset from 'lucide-react-native/icons/headset';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { AppraiserCard } from '../../components/sale-requests/AppraiserCard';
 import { CancelSheet } from '../../components/sale-requests/CancelSheet';
@@ -40,6 +40,13 @@ export function SaleRequestDetailScreen({
     null,
   );
   const closeSheet = () => setOpenSheet(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const state = query.currentData?.state;
+
+  // A new state shows in the heading, and Cancel is at the other end of the screen.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [state]);
 
   function renderFooter(request: SaleRequest) {
     if (request.slotProblem && request.canReschedule) {
@@ -126,6 +133,7 @@ export function SaleRequestDetailScreen({
       }
       footer={query.currentData && renderFooter(query.currentData)}
       onRefresh={query.refetch}
+      scrollRef={scrollRef}
     >
       <QueryView query={query} skeleton={<SaleRequestSkeleton />}>
         {renderContent}
