@@ -11,6 +11,7 @@ import { jobs } from '../src/features/index.js';
 import { startJobs } from '../src/jobs/scheduler.js';
 import { runMain } from '../src/runMain.js';
 import { startDevServer } from './devServer.js';
+import { seedAppraiserJobs } from './seed/appraiserJobs.js';
 import { seedDatabase } from './seed/index.js';
 
 /** Stores a generated key in .env, so restarts and the operator CLI decrypt the same data. */
@@ -37,6 +38,8 @@ await runMain(async () => {
     logLevel: 'warn',
   });
   await seedDatabase(context);
+  // Not a seed step: the end-to-end tests run those, and expect every slot to be free.
+  await seedAppraiserJobs(context);
   startJobs(context, jobs);
   console.log(`API: ${context.settings.publicUrl}`);
 });

@@ -6,6 +6,7 @@ export { connectedCar } from './connectedCar';
 export { estimate } from './estimate';
 export { home } from './home';
 export { insights } from './insights';
+export { inspections } from './inspections';
 export { photos } from './photos';
 export { saleRequests } from './saleRequests';
 export { search } from './search';

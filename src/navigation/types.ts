@@ -39,6 +39,9 @@ export type RootStackParamList = {
   SaleRequests: undefined;
   SaleRequestDetail: { saleRequestId: string };
 
+  JobDetail: { jobId: string };
+  InspectionForm: { jobId: string };
+
   Trends: undefined;
   ModelTrend: { model: string };
 };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { baseApi } from '../services/api/baseApi';
+import { inspectionDraftsSlice } from './inspectionDraftsSlice';
 import { networkSlice } from './networkSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -28,6 +29,7 @@ function persistSlice<State>(
 export function createRootReducer() {
   return combineReducers({
     api: baseApi.reducer,
+    inspectionDrafts: persistSlice(inspectionDraftsSlice),
     network: networkSlice.reducer,
     session: persistSlice(sessionSlice, ['userId']),
     settings: persistSlice(settingsSlice),

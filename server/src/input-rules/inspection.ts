@@ -46,19 +46,15 @@ export function isLineAmountInRange(amountKrw: number): boolean {
   );
 }
 
-/** Returns unsigned whole won, or null for malformed or out-of-range input. */
-export function parseLineAmount(input: string): number | null {
+/** Returns unsigned whole won, or null for malformed input. */
+export function parseAmount(input: string): number | null {
   const digits = AMOUNT_PATTERN.exec(input.normalize('NFKC').trim())?.[1];
-  if (digits === undefined) {
-    return null;
-  }
-  const amountKrw = Number(digits.replace(/,/g, ''));
-  return isLineAmountInRange(amountKrw) ? amountKrw : null;
+  return digits === undefined ? null : Number(digits.replace(/,/g, ''));
 }
 
 /** `other` explains nothing without a detail. */
 export function isLineExplained(line: {
-  reason: string;
+  reason: string | null;
   detail: string;
 }): boolean {
   return line.reason !== 'other' || line.detail.trim() !== '';

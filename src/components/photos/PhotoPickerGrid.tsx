@@ -45,6 +45,7 @@ export function PhotoPickerGrid({ uploads }: { uploads: PhotoUploads }) {
           <View key={photo.key} style={styles.cell}>
             <UploadTile
               uri={photo.uri}
+              thumbnailUrl={photo.thumbnailUrl}
               number={index + 1}
               status={uploads.getStatus(photo)}
               onRetry={() => uploads.retryPhoto(photo)}

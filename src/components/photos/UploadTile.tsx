@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { Text, Touchable } from '../ui';
+import { AuthorizedImage } from './AuthorizedImage';
 import type { UploadStatus } from './usePhotoUploads';
 
 interface UploadTileProps {
   uri: string;
+  thumbnailUrl?: string;
   /** One-based, for the accessibility labels. */
   number: number;
   status: UploadStatus;
@@ -75,16 +77,27 @@ function StatusOverlay({
   }
 }
 
-export function UploadTile({ uri, onRemove, ...props }: UploadTileProps) {
+export function UploadTile({
+  uri,
+  thumbnailUrl,
+  onRemove,
+  ...props
+}: UploadTileProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.tile}>
-      <Image
-        aria-hidden
-        source={{ uri }}
-        resizeMethod="resize"
-        style={StyleSheet.absoluteFill}
-      />
+      {thumbnailUrl ? (
+        <View style={StyleSheet.absoluteFill}>
+          <AuthorizedImage path={thumbnailUrl} />
+        </View>
+      ) : (
+        <Image
+          aria-hidden
+          source={{ uri }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <StatusOverlay {...props} />
       <Touchable
         aria-label={t('photos.remove', { number: props.number })}

@@ -12,6 +12,8 @@ export interface PhotoUpload extends PickedPhoto {
   key: string;
   /** The server's ID, or null until the upload succeeds. */
   photoId: string | null;
+  /** Shown in place of `uri` for a photo that exists only on the server. */
+  thumbnailUrl?: string;
 }
 
 export type UploadStatus =

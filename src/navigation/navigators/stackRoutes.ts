@@ -9,6 +9,8 @@ import { PlateEntryScreen } from '../../screens/estimate/PlateEntryScreen';
 import { EditProfileScreen } from '../../screens/accounts/EditProfileScreen';
 import { SignInScreen } from '../../screens/accounts/SignInScreen';
 import { VerifyContactScreen } from '../../screens/accounts/VerifyContactScreen';
+import { InspectionFormScreen } from '../../screens/inspections/InspectionFormScreen';
+import { JobDetailScreen } from '../../screens/inspections/JobDetailScreen';
 import { BookInspectionScreen } from '../../screens/sale-requests/BookInspectionScreen';
 import { BookingConfirmationScreen } from '../../screens/sale-requests/BookingConfirmationScreen';
 import { SaleRequestDetailScreen } from '../../screens/sale-requests/SaleRequestDetailScreen';
@@ -50,6 +52,16 @@ export const stackRoutes: StackRoutes = {
   VerifyContact: {
     component: VerifyContactScreen,
     path: 'profile/verify/:channel',
+    isMembersOnly: true,
+  },
+  JobDetail: {
+    component: JobDetailScreen,
+    path: 'jobs/:jobId',
+    isMembersOnly: true,
+  },
+  InspectionForm: {
+    component: InspectionFormScreen,
+    path: 'jobs/:jobId/inspection',
     isMembersOnly: true,
   },
   BookInspection: {

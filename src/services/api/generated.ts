@@ -1,263 +1,263 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "System",
-  "Catalog",
-  "Districts",
-  "Photos",
-  "Auth",
-  "Account",
-  "Estimates",
-  "Vehicles",
-  "ConnectedCar",
-  "Trends",
-  "SaleRequests",
-  "Listings",
-  "Favorites",
-  "Recommendations",
-  "Preferences",
-  "AppraiserJobs",
-  "MileageQuotes",
-  "Orders",
+  'System',
+  'Catalog',
+  'Districts',
+  'Photos',
+  'Auth',
+  'Account',
+  'Estimates',
+  'Vehicles',
+  'ConnectedCar',
+  'Trends',
+  'SaleRequests',
+  'Listings',
+  'Favorites',
+  'Recommendations',
+  'Preferences',
+  'AppraiserJobs',
+  'MileageQuotes',
+  'Orders',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: (build) => ({
+    endpoints: build => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["System"],
+        providesTags: ['System'],
       }),
       getCapabilities: build.query<
         GetCapabilitiesApiResponse,
         GetCapabilitiesApiArg
       >({
         query: () => ({ url: `/capabilities` }),
-        providesTags: ["System"],
+        providesTags: ['System'],
       }),
       getCatalog: build.query<GetCatalogApiResponse, GetCatalogApiArg>({
         query: () => ({ url: `/catalog` }),
-        providesTags: ["Catalog"],
+        providesTags: ['Catalog'],
       }),
       getTrims: build.query<GetTrimsApiResponse, GetTrimsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/catalog/trims`,
           params: {
             model: queryArg.model,
             year: queryArg.year,
           },
         }),
-        providesTags: ["Catalog"],
+        providesTags: ['Catalog'],
       }),
       searchDistricts: build.query<
         SearchDistrictsApiResponse,
         SearchDistrictsApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/districts`,
           params: {
             query: queryArg.query,
           },
         }),
-        providesTags: ["Districts"],
+        providesTags: ['Districts'],
       }),
       listNearbyDistricts: build.query<
         ListNearbyDistrictsApiResponse,
         ListNearbyDistrictsApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/districts/nearby`,
           params: {
             lat: queryArg.lat,
             lng: queryArg.lng,
           },
         }),
-        providesTags: ["Districts"],
+        providesTags: ['Districts'],
       }),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/photos`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Photos"],
+        invalidatesTags: ['Photos'],
       }),
       getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
           params: {
             size: queryArg.size,
           },
         }),
-        providesTags: ["Photos"],
+        providesTags: ['Photos'],
       }),
       requestSignInCode: build.mutation<
         RequestSignInCodeApiResponse,
         RequestSignInCodeApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/code`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.contact,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
       verifySignInCode: build.mutation<
         VerifySignInCodeApiResponse,
         VerifySignInCodeApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.codeSubmission,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/signup`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.signUpRequest,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/signout`, method: "POST" }),
-        invalidatesTags: ["Auth"],
+        query: () => ({ url: `/auth/signout`, method: 'POST' }),
+        invalidatesTags: ['Auth'],
       }),
       getCurrentUser: build.query<
         GetCurrentUserApiResponse,
         GetCurrentUserApiArg
       >({
         query: () => ({ url: `/me` }),
-        providesTags: ["Account"],
+        providesTags: ['Account'],
       }),
       updateProfile: build.mutation<
         UpdateProfileApiResponse,
         UpdateProfileApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.profileChanges,
         }),
-        invalidatesTags: ["Account"],
+        invalidatesTags: ['Account'],
       }),
       requestContactCode: build.mutation<
         RequestContactCodeApiResponse,
         RequestContactCodeApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/contact/code`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.contact,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
       verifyContact: build.mutation<
         VerifyContactApiResponse,
         VerifyContactApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/contact/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.codeSubmission,
         }),
-        invalidatesTags: ["Account"],
+        invalidatesTags: ['Account'],
       }),
       getEstimate: build.query<GetEstimateApiResponse, GetEstimateApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/estimates/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Estimates"],
+        providesTags: ['Estimates'],
       }),
       estimateByPlate: build.mutation<
         EstimateByPlateApiResponse,
         EstimateByPlateApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/vehicles/by-plate`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Vehicles", "ConnectedCar"],
+        invalidatesTags: ['Vehicles', 'ConnectedCar'],
       }),
       estimateManually: build.mutation<
         EstimateManuallyApiResponse,
         EstimateManuallyApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/vehicles/manual`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Vehicles"],
+        invalidatesTags: ['Vehicles'],
       }),
       listMyVehicles: build.query<
         ListMyVehiclesApiResponse,
         ListMyVehiclesApiArg
       >({
         query: () => ({ url: `/me/vehicles` }),
-        providesTags: ["Vehicles"],
+        providesTags: ['Vehicles'],
       }),
       repeatEstimate: build.mutation<
         RepeatEstimateApiResponse,
         RepeatEstimateApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/vehicles/${encodeURIComponent(String(queryArg.id))}/estimates`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Vehicles", "ConnectedCar"],
+        invalidatesTags: ['Vehicles', 'ConnectedCar'],
       }),
       removeMyVehicle: build.mutation<
         RemoveMyVehicleApiResponse,
         RemoveMyVehicleApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/vehicles/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Vehicles"],
+        invalidatesTags: ['Vehicles'],
       }),
       getConnectedCar: build.query<
         GetConnectedCarApiResponse,
         GetConnectedCarApiArg
       >({
         query: () => ({ url: `/me/connected-car` }),
-        providesTags: ["ConnectedCar"],
+        providesTags: ['ConnectedCar'],
       }),
       linkConnectedCar: build.mutation<
         LinkConnectedCarApiResponse,
         LinkConnectedCarApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/connected-car`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.body,
         }),
-        invalidatesTags: ["ConnectedCar"],
+        invalidatesTags: ['ConnectedCar'],
       }),
       unlinkConnectedCar: build.mutation<
         UnlinkConnectedCarApiResponse,
         UnlinkConnectedCarApiArg
       >({
-        query: () => ({ url: `/me/connected-car`, method: "DELETE" }),
-        invalidatesTags: ["ConnectedCar"],
+        query: () => ({ url: `/me/connected-car`, method: 'DELETE' }),
+        invalidatesTags: ['ConnectedCar'],
       }),
       startConnectedCarConsent: build.mutation<
         StartConnectedCarConsentApiResponse,
         StartConnectedCarConsentApiArg
       >({
-        query: () => ({ url: `/me/connected-car/consents`, method: "POST" }),
+        query: () => ({ url: `/me/connected-car/consents`, method: 'POST' }),
         invalidatesTags: [],
       }),
       returnFromConnectedCarConsent: build.query<
         ReturnFromConnectedCarConsentApiResponse,
         ReturnFromConnectedCarConsentApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/connected-car/callback`,
           params: {
             state: queryArg.state,
@@ -268,7 +268,7 @@ const injectedRtkApi = api
         providesTags: [],
       }),
       getTrends: build.query<GetTrendsApiResponse, GetTrendsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/insights/trends`,
           params: {
             month: queryArg.month,
@@ -276,18 +276,18 @@ const injectedRtkApi = api
             brand: queryArg.brand,
           },
         }),
-        providesTags: ["Trends"],
+        providesTags: ['Trends'],
       }),
       getModelTrend: build.query<GetModelTrendApiResponse, GetModelTrendApiArg>(
         {
-          query: (queryArg) => ({
+          query: queryArg => ({
             url: `/insights/trends/${encodeURIComponent(String(queryArg.model))}`,
             params: {
               month: queryArg.month,
               metric: queryArg.metric,
             },
           }),
-          providesTags: ["Trends"],
+          providesTags: ['Trends'],
         },
       ),
       getInspectionSlots: build.query<
@@ -295,98 +295,98 @@ const injectedRtkApi = api
         GetInspectionSlotsApiArg
       >({
         query: () => ({ url: `/inspection-slots` }),
-        providesTags: ["SaleRequests"],
+        providesTags: ['SaleRequests'],
       }),
       getBookingEligibility: build.query<
         GetBookingEligibilityApiResponse,
         GetBookingEligibilityApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/estimates/${encodeURIComponent(String(queryArg.id))}/booking-eligibility`,
         }),
-        providesTags: ["SaleRequests"],
+        providesTags: ['SaleRequests'],
       }),
       createSaleRequest: build.mutation<
         CreateSaleRequestApiResponse,
         CreateSaleRequestApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/sale-requests`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["SaleRequests"],
+        invalidatesTags: ['SaleRequests'],
       }),
       listSaleRequests: build.query<
         ListSaleRequestsApiResponse,
         ListSaleRequestsApiArg
       >({
         query: () => ({ url: `/sale-requests` }),
-        providesTags: ["SaleRequests"],
+        providesTags: ['SaleRequests'],
       }),
       getSaleRequest: build.query<
         GetSaleRequestApiResponse,
         GetSaleRequestApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["SaleRequests"],
+        providesTags: ['SaleRequests'],
       }),
       getSaleRequestPhoto: build.query<
         GetSaleRequestPhotoApiResponse,
         GetSaleRequestPhotoApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/photos/${encodeURIComponent(String(queryArg.photoId))}`,
           params: {
             size: queryArg.size,
           },
         }),
-        providesTags: ["SaleRequests"],
+        providesTags: ['SaleRequests'],
       }),
       rescheduleSaleRequest: build.mutation<
         RescheduleSaleRequestApiResponse,
         RescheduleSaleRequestApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/reschedule`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["SaleRequests"],
+        invalidatesTags: ['SaleRequests'],
       }),
       cancelSaleRequest: build.mutation<
         CancelSaleRequestApiResponse,
         CancelSaleRequestApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/cancel`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["SaleRequests"],
+        invalidatesTags: ['SaleRequests'],
       }),
       acceptOffer: build.mutation<AcceptOfferApiResponse, AcceptOfferApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/accept`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["SaleRequests"],
+        invalidatesTags: ['SaleRequests'],
       }),
       declineOffer: build.mutation<DeclineOfferApiResponse, DeclineOfferApiArg>(
         {
-          query: (queryArg) => ({
+          query: queryArg => ({
             url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/decline`,
-            method: "POST",
+            method: 'POST',
           }),
-          invalidatesTags: ["SaleRequests"],
+          invalidatesTags: ['SaleRequests'],
         },
       ),
       searchListings: build.query<
         SearchListingsApiResponse,
         SearchListingsApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/listings`,
           params: {
             query: queryArg.query,
@@ -404,11 +404,11 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Listings"],
+        providesTags: ['Listings'],
       }),
       countListings: build.query<CountListingsApiResponse, CountListingsApiArg>(
         {
-          query: (queryArg) => ({
+          query: queryArg => ({
             url: `/listings/count`,
             params: {
               query: queryArg.query,
@@ -423,7 +423,7 @@ const injectedRtkApi = api
               maxMileageKm: queryArg.maxMileageKm,
             },
           }),
-          providesTags: ["Listings"],
+          providesTags: ['Listings'],
         },
       ),
       getListingFilters: build.query<
@@ -434,16 +434,16 @@ const injectedRtkApi = api
         providesTags: [],
       }),
       getListing: build.query<GetListingApiResponse, GetListingApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/listings/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Listings"],
+        providesTags: ['Listings'],
       }),
       getListingDiagnosis: build.query<
         GetListingDiagnosisApiResponse,
         GetListingDiagnosisApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/listings/${encodeURIComponent(String(queryArg.id))}/diagnosis`,
         }),
         providesTags: [],
@@ -452,7 +452,7 @@ const injectedRtkApi = api
         GetListingMediaApiResponse,
         GetListingMediaApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/media/${encodeURIComponent(String(queryArg.fileName))}`,
         }),
         providesTags: [],
@@ -460,58 +460,58 @@ const injectedRtkApi = api
       listFavorites: build.query<ListFavoritesApiResponse, ListFavoritesApiArg>(
         {
           query: () => ({ url: `/favorites` }),
-          providesTags: ["Favorites", "Listings"],
+          providesTags: ['Favorites', 'Listings'],
         },
       ),
       addFavorite: build.mutation<AddFavoriteApiResponse, AddFavoriteApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/favorites/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
         }),
-        invalidatesTags: ["Favorites"],
+        invalidatesTags: ['Favorites'],
       }),
       removeFavorite: build.mutation<
         RemoveFavoriteApiResponse,
         RemoveFavoriteApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/favorites/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Favorites"],
+        invalidatesTags: ['Favorites'],
       }),
       getRecommendations: build.query<
         GetRecommendationsApiResponse,
         GetRecommendationsApiArg
       >({
         query: () => ({ url: `/recommendations` }),
-        providesTags: ["Recommendations", "Listings"],
+        providesTags: ['Recommendations', 'Listings'],
       }),
       getPreferences: build.query<
         GetPreferencesApiResponse,
         GetPreferencesApiArg
       >({
         query: () => ({ url: `/me/preferences` }),
-        providesTags: ["Preferences"],
+        providesTags: ['Preferences'],
       }),
       savePreferences: build.mutation<
         SavePreferencesApiResponse,
         SavePreferencesApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/preferences`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.preferences,
         }),
-        invalidatesTags: ["Preferences", "Recommendations"],
+        invalidatesTags: ['Preferences', 'Recommendations'],
       }),
       recordListingView: build.mutation<
         RecordListingViewApiResponse,
         RecordListingViewApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/listings/${encodeURIComponent(String(queryArg.id))}/views`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -520,147 +520,147 @@ const injectedRtkApi = api
         ClearRecentViewsApiResponse,
         ClearRecentViewsApiArg
       >({
-        query: () => ({ url: `/me/recent-views`, method: "DELETE" }),
-        invalidatesTags: ["Recommendations"],
+        query: () => ({ url: `/me/recent-views`, method: 'DELETE' }),
+        invalidatesTags: ['Recommendations'],
       }),
       getAppraiserSchedule: build.query<
         GetAppraiserScheduleApiResponse,
         GetAppraiserScheduleApiArg
       >({
         query: () => ({ url: `/appraiser/jobs` }),
-        providesTags: ["AppraiserJobs"],
+        providesTags: ['AppraiserJobs'],
       }),
       getAppraiserJob: build.query<
         GetAppraiserJobApiResponse,
         GetAppraiserJobApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/appraiser/jobs/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["AppraiserJobs"],
+        providesTags: ['AppraiserJobs'],
       }),
       getMileageQuote: build.query<
         GetMileageQuoteApiResponse,
         GetMileageQuoteApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/appraiser/jobs/${encodeURIComponent(String(queryArg.id))}/mileage-quote`,
           params: {
             mileage: queryArg.mileage,
           },
         }),
-        providesTags: ["MileageQuotes"],
+        providesTags: ['MileageQuotes'],
       }),
       submitInspection: build.mutation<
         SubmitInspectionApiResponse,
         SubmitInspectionApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/appraiser/jobs/${encodeURIComponent(String(queryArg.id))}/inspection`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.body,
         }),
-        invalidatesTags: ["AppraiserJobs"],
+        invalidatesTags: ['AppraiserJobs'],
       }),
       confirmOffer: build.mutation<ConfirmOfferApiResponse, ConfirmOfferApiArg>(
         {
-          query: (queryArg) => ({
+          query: queryArg => ({
             url: `/appraiser/jobs/${encodeURIComponent(String(queryArg.id))}/offer`,
-            method: "POST",
+            method: 'POST',
             body: queryArg.body,
           }),
-          invalidatesTags: ["AppraiserJobs"],
+          invalidatesTags: ['AppraiserJobs'],
         },
       ),
       savePayoutAccount: build.mutation<
         SavePayoutAccountApiResponse,
         SavePayoutAccountApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/sale-requests/${encodeURIComponent(String(queryArg.id))}/payout-account`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.body,
         }),
-        invalidatesTags: ["SaleRequests"],
+        invalidatesTags: ['SaleRequests'],
       }),
       startCheckout: build.mutation<
         StartCheckoutApiResponse,
         StartCheckoutApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/checkouts`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Orders", "Listings"],
+        invalidatesTags: ['Orders', 'Listings'],
       }),
       getCheckout: build.query<GetCheckoutApiResponse, GetCheckoutApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/checkouts/${encodeURIComponent(String(queryArg.listingId))}`,
         }),
-        providesTags: ["Orders"],
+        providesTags: ['Orders'],
       }),
       releaseReservation: build.mutation<
         ReleaseReservationApiResponse,
         ReleaseReservationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/checkouts/${encodeURIComponent(String(queryArg.listingId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Orders", "Listings"],
+        invalidatesTags: ['Orders', 'Listings'],
       }),
       getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/checkouts/${encodeURIComponent(String(queryArg.listingId))}/quote`,
           params: {
             depositKrw: queryArg.depositKrw,
           },
         }),
-        providesTags: ["Orders"],
+        providesTags: ['Orders'],
       }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/orders`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Orders"],
+        invalidatesTags: ['Orders'],
       }),
       listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
         query: () => ({ url: `/orders` }),
-        providesTags: ["Orders"],
+        providesTags: ['Orders'],
       }),
       getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Orders"],
+        providesTags: ['Orders'],
       }),
       payDepositByCard: build.mutation<
         PayDepositByCardApiResponse,
         PayDepositByCardApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/orders/${encodeURIComponent(String(queryArg.id))}/card-payment`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Orders", "Listings"],
+        invalidatesTags: ['Orders', 'Listings'],
       }),
       cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Orders", "Listings"],
+        invalidatesTags: ['Orders', 'Listings'],
       }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 Success */ {
-  status: "ok";
+  status: 'ok';
 };
 export type GetHealthApiArg = void;
 export type GetCapabilitiesApiResponse = /** status 200 Success */ Capabilities;
@@ -691,7 +691,7 @@ export type UploadPhotoApiArg = {
 export type GetPhotoApiResponse = /** status 200 Success */ Blob;
 export type GetPhotoApiArg = {
   id: string;
-  size?: "full" | "thumbnail";
+  size?: 'full' | 'thumbnail';
 };
 export type RequestSignInCodeApiResponse =
   /** status 200 Success */ CodeDelivery;
@@ -824,7 +824,7 @@ export type GetSaleRequestPhotoApiResponse = /** status 200 Success */ Blob;
 export type GetSaleRequestPhotoApiArg = {
   id: string;
   photoId: string;
-  size?: "full" | "thumbnail";
+  size?: 'full' | 'thumbnail';
 };
 export type RescheduleSaleRequestApiResponse =
   /** status 200 Success */ SaleRequest;
@@ -850,7 +850,7 @@ export type DeclineOfferApiArg = {
 export type SearchListingsApiResponse = /** status 200 Success */ ListingPage;
 export type SearchListingsApiArg = {
   query?: string;
-  brand?: "main" | "premium";
+  brand?: 'main' | 'premium';
   models?: string[];
   hashtags?: HashtagCode[];
   minYear?: number;
@@ -859,14 +859,14 @@ export type SearchListingsApiArg = {
   maxPriceKrw?: number;
   minMileageKm?: number;
   maxMileageKm?: number;
-  sort?: "newest" | "price_asc" | "price_desc" | "mileage_asc" | "year_desc";
+  sort?: 'newest' | 'price_asc' | 'price_desc' | 'mileage_asc' | 'year_desc';
   cursor?: string;
   limit?: number;
 };
 export type CountListingsApiResponse = /** status 200 Success */ ListingCount;
 export type CountListingsApiArg = {
   query?: string;
-  brand?: "main" | "premium";
+  brand?: 'main' | 'premium';
   models?: string[];
   hashtags?: HashtagCode[];
   minYear?: number;
@@ -991,15 +991,15 @@ export type CreateOrderApiArg = {
     depositKrw: number;
     payment:
       | {
-          method: "instalment";
+          method: 'instalment';
           termMonths: number;
           depositChannel: DepositChannel;
         }
       | {
-          method: "card";
+          method: 'card';
         }
       | {
-          method: "cash";
+          method: 'cash';
         };
     address: AddressInput;
     contactPhone: string;
@@ -1043,16 +1043,16 @@ export type LocalizedText = {
 export type CatalogModel = {
   model: string;
   name: LocalizedText;
-  brand: "main" | "premium";
+  brand: 'main' | 'premium';
   bodyType:
-    "cityCar" | "sedan" | "fastback" | "compactSuv" | "largeSuv" | "van";
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
   years: number[];
 };
 export type Catalog = {
   modelVersion: string;
   dataMonth: string;
   brands: {
-    brand: "main" | "premium";
+    brand: 'main' | 'premium';
     name: LocalizedText;
   }[];
   options: {
@@ -1065,7 +1065,7 @@ export type Trim = {
   trimId: string;
   name: LocalizedText;
   generation: string;
-  fuel: "gasoline" | "diesel" | "hybrid" | "lpg" | "electric" | "hydrogen";
+  fuel: 'gasoline' | 'diesel' | 'hybrid' | 'lpg' | 'electric' | 'hydrogen';
   sampleCount: number;
   usualOptions: string[];
 };
@@ -1095,17 +1095,17 @@ export type CodeDelivery = {
 };
 export type Contact =
   | {
-      channel: "sms";
+      channel: 'sms';
       recipient: string;
     }
   | {
-      channel: "email";
+      channel: 'email';
       recipient: string;
     };
-export type AccountType = "individual" | "corporate";
+export type AccountType = 'individual' | 'corporate';
 export type User = {
   id: string;
-  role: "member" | "corporate" | "appraiser";
+  role: 'member' | 'corporate' | 'appraiser';
   accountType: AccountType;
   name: string;
   phone: string;
@@ -1121,11 +1121,11 @@ export type Session = {
 };
 export type SignInResult =
   | {
-      status: "signedIn";
+      status: 'signedIn';
       session: Session;
     }
   | {
-      status: "signUpRequired";
+      status: 'signUpRequired';
       signUpToken: string;
     };
 export type CodeSubmission = {
@@ -1145,11 +1145,11 @@ export type ProfileChanges = {
 export type Vehicle = {
   id: string;
   plate: string | null;
-  brand: "main" | "premium";
+  brand: 'main' | 'premium';
   model: string;
   modelName: LocalizedText;
   bodyType:
-    "cityCar" | "sedan" | "fastback" | "compactSuv" | "largeSuv" | "van";
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
   year: number;
   trimId: string | null;
   trimName: {
@@ -1158,7 +1158,7 @@ export type Vehicle = {
   } | null;
   mileageKm: number;
   options: string[];
-  source: "connected" | "manual";
+  source: 'connected' | 'manual';
 };
 export type Estimate = {
   id: string;
@@ -1182,16 +1182,16 @@ export type ConnectedCarLink = {
   model: string;
   modelName: LocalizedText;
   bodyType:
-    "cityCar" | "sedan" | "fastback" | "compactSuv" | "largeSuv" | "van";
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
   year: number;
   plate: string;
   linkedAt: string;
   isExpired: boolean;
 };
-export type TrendMetric = "views" | "sales";
-export type TrendBrandFilter = "all" | "main" | "premium";
+export type TrendMetric = 'views' | 'sales';
+export type TrendBrandFilter = 'all' | 'main' | 'premium';
 export type TrendComparisonStatus =
-  "comparable" | "no_data" | "other_source" | "incomplete";
+  'comparable' | 'no_data' | 'other_source' | 'incomplete';
 export type TrendComparison = {
   month: string;
   status: TrendComparisonStatus;
@@ -1207,9 +1207,9 @@ export type TrendItem = {
   /** The English name, which identifies the model. */
   model: string;
   name: LocalizedText;
-  brand: "main" | "premium";
+  brand: 'main' | 'premium';
   bodyType:
-    "cityCar" | "sedan" | "fastback" | "compactSuv" | "largeSuv" | "van";
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
   value: number;
   share: number;
   previousValue: number | null;
@@ -1262,9 +1262,9 @@ export type ModelTrend = {
   /** The English name, which identifies the model. */
   model: string;
   name: LocalizedText;
-  brand: "main" | "premium";
+  brand: 'main' | 'premium';
   bodyType:
-    "cityCar" | "sedan" | "fastback" | "compactSuv" | "largeSuv" | "van";
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
   metric: TrendMetric;
   /** Twelve months, oldest first. */
   months: ModelTrendMonth[];
@@ -1283,17 +1283,17 @@ export type BookingEligibility = {
   estimate: Estimate;
   openSaleRequestId: string | null;
   blocker:
-    ("deletionRequested" | "estimateExpired" | "visitLimit" | null) | null;
+    ('deletionRequested' | 'estimateExpired' | 'visitLimit' | null) | null;
 };
 export type SaleState =
-  | "requested"
-  | "scheduled"
-  | "inspected"
-  | "offered"
-  | "accepted"
-  | "declined"
-  | "paid"
-  | "cancelled";
+  | 'requested'
+  | 'scheduled'
+  | 'inspected'
+  | 'offered'
+  | 'accepted'
+  | 'declined'
+  | 'paid'
+  | 'cancelled';
 export type Findings = {
   mileageKm: number;
   notes: string;
@@ -1302,16 +1302,16 @@ export type Findings = {
 };
 export type OfferLine = {
   reason:
-    | "mileage"
-    | "bodywork"
-    | "accidentRepair"
-    | "tires"
-    | "interior"
-    | "mechanical"
-    | "equipment"
-    | "serviceHistory"
-    | "condition"
-    | "other";
+    | 'mileage'
+    | 'bodywork'
+    | 'accidentRepair'
+    | 'tires'
+    | 'interior'
+    | 'mechanical'
+    | 'equipment'
+    | 'serviceHistory'
+    | 'condition'
+    | 'other';
   detail: string;
   amountKrw: number;
 };
@@ -1321,37 +1321,37 @@ export type ItemizedOffer = {
   totalKrw: number;
 };
 export type BankCode =
-  | "004"
-  | "088"
-  | "020"
-  | "081"
-  | "011"
-  | "003"
-  | "090"
-  | "092"
-  | "089"
-  | "023"
-  | "027"
-  | "031"
-  | "032"
-  | "039"
-  | "034"
-  | "037"
-  | "035"
-  | "007"
-  | "002"
-  | "012"
-  | "045"
-  | "048"
-  | "050"
-  | "071";
+  | '004'
+  | '088'
+  | '020'
+  | '081'
+  | '011'
+  | '003'
+  | '090'
+  | '092'
+  | '089'
+  | '023'
+  | '027'
+  | '031'
+  | '032'
+  | '039'
+  | '034'
+  | '037'
+  | '035'
+  | '007'
+  | '002'
+  | '012'
+  | '045'
+  | '048'
+  | '050'
+  | '071';
 export type SaleRequest = {
   id: string;
   state: SaleState;
   isOpen: boolean;
   estimate: Estimate;
   slotStart: string;
-  slotProblem: ("missed" | "noAppraiser" | null) | null;
+  slotProblem: ('missed' | 'noAppraiser' | null) | null;
   finalOfferKrw: number | null;
   offerExpiresAt: string | null;
   isOfferExpired: boolean;
@@ -1380,13 +1380,13 @@ export type SaleRequest = {
   canReschedule: boolean;
   events: {
     state: SaleState;
-    actor: "seller" | "appraiser" | "operator" | "system";
+    actor: 'seller' | 'appraiser' | 'operator' | 'system';
     reason:
       | (
-          | "rescheduled"
-          | "visitMissed"
-          | "appraiserDeactivated"
-          | "expired"
+          | 'rescheduled'
+          | 'visitMissed'
+          | 'appraiserDeactivated'
+          | 'expired'
           | null
         )
       | null;
@@ -1405,7 +1405,7 @@ export type SaleRequestSummary = {
   isOpen: boolean;
   estimate: Estimate;
   slotStart: string;
-  slotProblem: ("missed" | "noAppraiser" | null) | null;
+  slotProblem: ('missed' | 'noAppraiser' | null) | null;
   finalOfferKrw: number | null;
   offerExpiresAt: string | null;
   isOfferExpired: boolean;
@@ -1414,25 +1414,25 @@ export type SaleRequestSummary = {
   updatedAt: string;
 };
 export type HashtagCode =
-  | "family"
-  | "first_car"
-  | "commute"
-  | "camping"
-  | "eco"
-  | "fuel_saver"
-  | "low_mileage"
-  | "nearly_new"
-  | "one_owner"
-  | "fully_loaded"
-  | "business"
-  | "sporty";
+  | 'family'
+  | 'first_car'
+  | 'commute'
+  | 'camping'
+  | 'eco'
+  | 'fuel_saver'
+  | 'low_mileage'
+  | 'nearly_new'
+  | 'one_owner'
+  | 'fully_loaded'
+  | 'business'
+  | 'sporty';
 export type Hashtag = {
   code: HashtagCode;
   name: LocalizedText;
 };
 export type ListingSummary = {
   id: string;
-  brand: "main" | "premium";
+  brand: 'main' | 'premium';
   model: string;
   modelName: LocalizedText;
   trimName: {
@@ -1440,30 +1440,30 @@ export type ListingSummary = {
     ko: string;
   } | null;
   bodyType:
-    "cityCar" | "sedan" | "fastback" | "compactSuv" | "largeSuv" | "van";
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
   year: number;
-  fuel: "gasoline" | "diesel" | "hybrid" | "lpg" | "electric" | "hydrogen";
+  fuel: 'gasoline' | 'diesel' | 'hybrid' | 'lpg' | 'electric' | 'hydrogen';
   fuelName: LocalizedText;
   color:
-    | "white"
-    | "silver"
-    | "gray"
-    | "black"
-    | "blue"
-    | "red"
-    | "green"
-    | "beige"
-    | "brown"
-    | "orange"
-    | "yellow";
+    | 'white'
+    | 'silver'
+    | 'gray'
+    | 'black'
+    | 'blue'
+    | 'red'
+    | 'green'
+    | 'beige'
+    | 'brown'
+    | 'orange'
+    | 'yellow';
   mileageKm: number;
   priceKrw: number;
   hashtags: Hashtag[];
   thumbnailUrl: string;
   photoUrl: string;
-  state: "available" | "reserved" | "sold";
+  state: 'available' | 'reserved' | 'sold';
   market: {
-    level: "below" | "fair" | "above";
+    level: 'below' | 'fair' | 'above';
     marketPriceKrw: number;
     lowKrw: number;
     highKrw: number;
@@ -1498,7 +1498,7 @@ export type ListingFilters = {
 export type DiagnosisItem = {
   code: string;
   name: LocalizedText;
-  result: "pass" | "repaired" | "replaced";
+  result: 'pass' | 'repaired' | 'replaced';
 };
 export type DiagnosisSummary = {
   itemTotal: number;
@@ -1508,14 +1508,14 @@ export type DiagnosisSummary = {
   inspectedOn: string;
   categories: {
     code:
-      | "exterior"
-      | "frame"
-      | "interior"
-      | "electronics"
-      | "engine_room"
-      | "underbody"
-      | "wheels"
-      | "road_test";
+      | 'exterior'
+      | 'frame'
+      | 'interior'
+      | 'electronics'
+      | 'engine_room'
+      | 'underbody'
+      | 'wheels'
+      | 'road_test';
     name: LocalizedText;
     itemTotal: number;
     passedCount: number;
@@ -1537,7 +1537,7 @@ export type Sensory = {
 };
 export type ListingDetail = {
   id: string;
-  brand: "main" | "premium";
+  brand: 'main' | 'premium';
   model: string;
   modelName: LocalizedText;
   trimName: {
@@ -1545,30 +1545,30 @@ export type ListingDetail = {
     ko: string;
   } | null;
   bodyType:
-    "cityCar" | "sedan" | "fastback" | "compactSuv" | "largeSuv" | "van";
+    'cityCar' | 'sedan' | 'fastback' | 'compactSuv' | 'largeSuv' | 'van';
   year: number;
-  fuel: "gasoline" | "diesel" | "hybrid" | "lpg" | "electric" | "hydrogen";
+  fuel: 'gasoline' | 'diesel' | 'hybrid' | 'lpg' | 'electric' | 'hydrogen';
   fuelName: LocalizedText;
   color:
-    | "white"
-    | "silver"
-    | "gray"
-    | "black"
-    | "blue"
-    | "red"
-    | "green"
-    | "beige"
-    | "brown"
-    | "orange"
-    | "yellow";
+    | 'white'
+    | 'silver'
+    | 'gray'
+    | 'black'
+    | 'blue'
+    | 'red'
+    | 'green'
+    | 'beige'
+    | 'brown'
+    | 'orange'
+    | 'yellow';
   mileageKm: number;
   priceKrw: number;
   hashtags: Hashtag[];
   thumbnailUrl: string;
   photoUrl: string;
-  state: "available" | "reserved" | "sold";
+  state: 'available' | 'reserved' | 'sold';
   market: {
-    level: "below" | "fair" | "above";
+    level: 'below' | 'fair' | 'above';
     marketPriceKrw: number;
     lowKrw: number;
     highKrw: number;
@@ -1590,7 +1590,7 @@ export type ListingDetail = {
   diagnosis: DiagnosisSummary;
   sensory: Sensory;
   history: {
-    ownershipStatus: "normal" | "seized" | "mortgaged";
+    ownershipStatus: 'normal' | 'seized' | 'mortgaged';
     maintenanceCount: number;
     lastMaintenanceDate: string | null;
     accidentCount: number;
@@ -1598,7 +1598,7 @@ export type ListingDetail = {
     inspectionCount: number;
     lastInspection: {
       date: string;
-      result: "pass" | "fail";
+      result: 'pass' | 'fail';
     } | null;
     fetchedAt: string;
   } | null;
@@ -1607,14 +1607,14 @@ export type ListingDetail = {
 };
 export type DiagnosisCategory = {
   code:
-    | "exterior"
-    | "frame"
-    | "interior"
-    | "electronics"
-    | "engine_room"
-    | "underbody"
-    | "wheels"
-    | "road_test";
+    | 'exterior'
+    | 'frame'
+    | 'interior'
+    | 'electronics'
+    | 'engine_room'
+    | 'underbody'
+    | 'wheels'
+    | 'road_test';
   name: LocalizedText;
   itemTotal: number;
   passedCount: number;
@@ -1635,30 +1635,30 @@ export type FavoriteList = {
 };
 export type RecommendationReason =
   | {
-      type: "similar_to_favorite";
+      type: 'similar_to_favorite';
       modelName: LocalizedText;
     }
   | {
-      type: "similar_to_viewed";
+      type: 'similar_to_viewed';
       modelName: LocalizedText;
     }
   | {
-      type: "similar_to_owned";
+      type: 'similar_to_owned';
       modelName: LocalizedText;
     }
   | {
-      type: "hashtag";
+      type: 'hashtag';
       hashtagName: LocalizedText;
     }
   | {
-      type: "within_budget";
+      type: 'within_budget';
       budgetKrw: number;
     }
   | {
-      type: "popular";
+      type: 'popular';
     }
   | {
-      type: "new_arrival";
+      type: 'new_arrival';
     };
 export type Recommendation = {
   listing: ListingSummary;
@@ -1674,7 +1674,7 @@ export type Preferences = {
 };
 export type AppraiserJob = {
   id: string;
-  status: "scheduled" | "inspected" | "offered";
+  status: 'scheduled' | 'inspected' | 'offered';
   slotStart: string;
   estimate: Estimate;
   districtName: LocalizedText;
@@ -1693,7 +1693,7 @@ export type AppraiserSchedule = {
 };
 export type AppraiserJobDetail = {
   id: string;
-  status: "scheduled" | "inspected" | "offered";
+  status: 'scheduled' | 'inspected' | 'offered';
   slotStart: string;
   estimate: Estimate;
   districtName: LocalizedText;
@@ -1721,15 +1721,15 @@ export type MileageQuote = {
 };
 export type ManualOfferLine = {
   reason:
-    | "bodywork"
-    | "accidentRepair"
-    | "tires"
-    | "interior"
-    | "mechanical"
-    | "equipment"
-    | "serviceHistory"
-    | "condition"
-    | "other";
+    | 'bodywork'
+    | 'accidentRepair'
+    | 'tires'
+    | 'interior'
+    | 'mechanical'
+    | 'equipment'
+    | 'serviceHistory'
+    | 'condition'
+    | 'other';
   detail: string;
   amountKrw: number;
 };
@@ -1744,7 +1744,7 @@ export type AffiliatedCard = {
 };
 export type Checkout = {
   listing: ListingSummary;
-  status: "active" | "expired" | "released" | "completed";
+  status: 'active' | 'expired' | 'released' | 'completed';
   expiresAt: string;
   remainingMs: number;
   durationMs: number;
@@ -1772,13 +1772,13 @@ export type Quote = {
   instalments: Instalment[];
 };
 export type OrderState =
-  "pending" | "deposit_paid" | "contracted" | "delivered" | "cancelled";
-export type PaymentMethod = "instalment" | "card" | "cash";
-export type DepositChannel = "card" | "transfer";
+  'pending' | 'deposit_paid' | 'contracted' | 'delivered' | 'cancelled';
+export type PaymentMethod = 'instalment' | 'card' | 'cash';
+export type DepositChannel = 'card' | 'transfer';
 export type DepositPayment = {
   channel: DepositChannel;
   state:
-    "processing" | "declined" | "failed" | "paid" | "refund_due" | "refunded";
+    'processing' | 'declined' | 'failed' | 'paid' | 'refund_due' | 'refunded';
   paymentRef: string | null;
   receivedAt: string | null;
   refundedAt: string | null;
@@ -1815,7 +1815,7 @@ export type Order = {
   payments: DepositPayment[];
   events: {
     state: OrderState;
-    actor: "buyer" | "operator" | "system";
+    actor: 'buyer' | 'operator' | 'system';
     createdAt: string;
   }[];
 };

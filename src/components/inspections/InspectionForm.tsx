@@ -1,0 +1,136 @@
+import { useTranslation } from 'react-i18next';
+import { MAXIMUM_NOTES_LENGTH } from '../../../server/src/input-rules/inspection';
+import {
+  MAXIMUM_MILEAGE_KM,
+  parseMileage,
+} from '../../../server/src/input-rules/mileage';
+import { useFormat } from '../../hooks/useFormat';
+import {
+  useInspectionForm,
+  type InspectionFormState,
+} from '../../hooks/useInspectionForm';
+import type { AppraiserJobDetail } from '../../services/api/generated';
+import { formatInteger } from '../../utils/formatNumbers';
+import { PhotoPickerGrid } from '../photos/PhotoPickerGrid';
+import {
+  Card,
+  Column,
+  FailureNotice,
+  FieldError,
+  FormTextField,
+  Screen,
+  Section,
+  SubmitButton,
+  Text,
+  ValueRow,
+} from '../ui';
+import { VehicleSummary } from '../vehicles/VehicleSummary';
+import { OfferLinesEditor } from './OfferLinesEditor';
+
+function FormFooter({ form }: { form: InspectionFormState }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const isPositive = form.totalKrw > 0;
+  const isProvisional = form.correction.status === 'deferred';
+  return (
+    <>
+      <FailureNotice error={form.error} />
+      {form.isBlockedByUploads && (
+        <FieldError message={t('photos.incomplete')} />
+      )}
+      {!isPositive && (
+        <FieldError message={t('inspections.form.nonPositive')} />
+      )}
+      <ValueRow
+        isEmphasized
+        label={t(
+          isProvisional
+            ? 'inspections.form.provisionalTotal'
+            : 'inspections.finalOffer',
+        )}
+        value={formatPrice(form.totalKrw)}
+      />
+      <SubmitButton
+        label={t('inspections.form.submit')}
+        disabled={!isPositive}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}
+
+export function InspectionForm({
+  job,
+  onSubmitted,
+}: {
+  job: AppraiserJobDetail;
+  onSubmitted(): void;
+}) {
+  const { t } = useTranslation();
+  const { formatMileage, formatSignedPrice } = useFormat();
+  const form = useInspectionForm(job, onSubmitted);
+  const { vehicle, baseKrw } = job.estimate;
+  const validateMileage = (text: string) =>
+    parseMileage(text) !== null ||
+    t('estimate.manual.mileageInvalid', {
+      maximum: formatInteger(MAXIMUM_MILEAGE_KM),
+    });
+  const notesRules = {
+    validate: (text: string) =>
+      text.trim() !== '' || t('inspections.form.notesRequired'),
+    maxLength: {
+      value: MAXIMUM_NOTES_LENGTH,
+      message: t('inspections.tooLong', { maximum: MAXIMUM_NOTES_LENGTH }),
+    },
+  };
+
+  return (
+    <Screen
+      title={t('inspections.form.title')}
+      footer={<FormFooter form={form} />}
+    >
+      <Column gap="sm">
+        <Card>
+          <VehicleSummary vehicle={vehicle} />
+        </Card>
+        <Text variant="caption" color="textTertiary">
+          {t(`inspections.form.${form.hasDraft ? 'draftSaved' : 'autosave'}`)}
+        </Text>
+      </Column>
+      <FormTextField
+        control={form.control}
+        name="mileage"
+        rules={{ validate: validateMileage }}
+        label={t('inspections.measuredMileage')}
+        hint={t(`inspections.form.correction.${form.correction.status}`, {
+          mileage: formatMileage(vehicle.mileageKm),
+          amount: formatSignedPrice(form.correction.amountKrw),
+        })}
+        keyboardType="number-pad"
+        returnKeyType="done"
+        autoComplete="off"
+        trailing={<Text color="textSecondary">km</Text>}
+      />
+      <FormTextField
+        control={form.control}
+        name="notes"
+        rules={notesRules}
+        label={t('inspections.form.notes')}
+        placeholder={t('inspections.form.notesPlaceholder')}
+        hint={t('inspections.form.notesHint')}
+        multiline
+      />
+      <Section isCompact title={t('inspections.form.photos')}>
+        <PhotoPickerGrid uploads={form.uploads} />
+      </Section>
+      <Section
+        isCompact
+        title={t('inspections.form.adjustments')}
+        detail={t('inspections.form.adjustmentsDetail')}
+      >
+        <OfferLinesEditor form={form} baseKrw={baseKrw} />
+      </Section>
+    </Screen>
+  );
+}

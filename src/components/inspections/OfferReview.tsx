@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { isLargeDeviation } from '../../../server/src/input-rules/inspection';
+import { useInspectionDraft } from '../../hooks/useAppraiserJobs';
+import { useFormat } from '../../hooks/useFormat';
+import { useAppDispatch } from '../../hooks/useStore';
+import type { AppraiserJobDetail } from '../../services/api/generated';
+import { draftCleared } from '../../store/inspectionDraftsSlice';
+import { Card, Column, Divider, Notice, Section, Text } from '../ui';
+import { VehicleSummary } from '../vehicles/VehicleSummary';
+import { FindingsCard } from './FindingsCard';
+import { JobStatusBadge } from './JobStatusBadge';
+import { OfferBreakdown } from './OfferBreakdown';
+import { useDeviationText } from './useDeviationText';
+
+interface OfferReviewProps {
+  job: AppraiserJobDetail;
+  inspection: NonNullable<AppraiserJobDetail['inspection']>;
+}
+
+/** The submitted inspection, before and after its offer is sent. */
+export function OfferReview({ job, inspection }: OfferReviewProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatDate, formatPrice } = useFormat();
+  const draft = useInspectionDraft(job.id);
+  const { findings, offer } = inspection;
+  const { vehicle } = job.estimate;
+  const deviationText = useDeviationText(offer.baseKrw, offer.totalKrw);
+  const isUnsent = job.status === 'inspected';
+  const hasWarning =
+    isUnsent && isLargeDeviation(offer.baseKrw, offer.totalKrw);
+  return (
+    <>
+      <Column align="flex-start" gap="sm">
+        <JobStatusBadge job={job} />
+        <Text role="heading" variant="headline" hasFigures>
+          {formatPrice(offer.totalKrw)}
+        </Text>
+        <Text color={hasWarning ? 'warning' : 'textSecondary'}>
+          {deviationText}
+        </Text>
+      </Column>
+      <Column>
+        {job.offerExpiresAt !== null && (
+          <Notice
+            tone="positive"
+            message={t('inspections.offer.deadline', {
+              deadline: formatDate(job.offerExpiresAt, 'dayTime'),
+            })}
+          />
+        )}
+        {isUnsent && draft && (
+          <Notice
+            tone="warning"
+            message={t('inspections.offer.unsubmittedEdits')}
+            action={{
+              label: t('inspections.offer.discardEdits'),
+              onPress: () => dispatch(draftCleared(job.id)),
+            }}
+          />
+        )}
+        <Card isLarge>
+          <VehicleSummary
+            vehicle={{ ...vehicle, mileageKm: findings.mileageKm }}
+          />
+          <Divider />
+          <OfferBreakdown offer={offer} />
+        </Card>
+      </Column>
+      <Section isCompact title={t('inspections.job.findings')}>
+        <FindingsCard findings={findings} statedMileageKm={vehicle.mileageKm} />
+      </Section>
+    </>
+  );
+}

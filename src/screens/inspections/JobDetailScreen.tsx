@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { EstimateSummary } from '../../components/inspections/EstimateSummary';
+import { JobActions } from '../../components/inspections/JobActions';
+import { JobGate } from '../../components/inspections/JobGate';
+import { JobStatusBadge } from '../../components/inspections/JobStatusBadge';
+import { OfferReview } from '../../components/inspections/OfferReview';
+import { VisitDetails } from '../../components/inspections/VisitDetails';
+import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { Screen, Section } from '../../components/ui';
+import { VehicleHero } from '../../components/vehicles/VehicleHero';
+import { useVehicleText } from '../../hooks/useVehicleText';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>) {
+  const { t } = useTranslation();
+  const { formatName, formatSpecs } = useVehicleText();
+  return (
+    <JobGate
+      jobId={route.params.jobId}
+      title={t('inspections.job.title.scheduled')}
+    >
+      {(job, refetchJob) => (
+        // The key scrolls back to the top, where a new status shows its result.
+        <Screen
+          key={job.status}
+          title={t(`inspections.job.title.${job.status}`)}
+          footer={<JobActions job={job} />}
+          onRefresh={refetchJob}
+        >
+          {job.inspection ? (
+            <OfferReview job={job} inspection={job.inspection} />
+          ) : (
+            <VehicleHero
+              car={job.estimate.vehicle}
+              name={formatName(job.estimate.vehicle)}
+              detail={formatSpecs(job.estimate.vehicle)}
+              badge={<JobStatusBadge job={job} />}
+            />
+          )}
+          <VisitDetails job={job} />
+          {job.inspection === null && (
+            <EstimateSummary estimate={job.estimate} />
+          )}
+          {job.sellerPhotos.length > 0 && (
+            <Section isCompact title={t('inspections.job.sellerPhotos')}>
+              <PhotoStrip photos={job.sellerPhotos} />
+            </Section>
+          )}
+        </Screen>
+      )}
+    </JobGate>
+  );
+}
