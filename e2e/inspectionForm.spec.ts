@@ -110,7 +110,12 @@ test('marks the visit done in the list after its offer', async ({
   ).toBeVisible();
 });
 
-test('names the missing findings', async ({ page, t, backend, checkScreen }) => {
+test('names the missing findings', async ({
+  page,
+  t,
+  backend,
+  checkScreen,
+}) => {
   await openForm(page, backend);
 
   await getButton(page, t('inspections.form.submit')).click();

@@ -74,7 +74,7 @@ async function uploadCarPictures(
 ): Promise<string[]> {
   const pictures = await getCarPictures(bodyType, getModelPaint(model));
   const photos = await Promise.all(
-    pictures.map(picture => uploadPhoto(context, sellerId, picture)),
+    pictures.map(({ full }) => uploadPhoto(context, sellerId, full)),
   );
   return photos.map(photo => photo.id);
 }

@@ -28,6 +28,10 @@ test('keeps the drafts for a user who signs in again later after an expiry', () 
 
 test('clears the drafts when another user signs in after an expiry', () => {
   expect(
-    getRemainingDrafts(sessionExpired(), sessionEnded(), createSignIn('second')),
+    getRemainingDrafts(
+      sessionExpired(),
+      sessionEnded(),
+      createSignIn('second'),
+    ),
   ).toEqual({});
 });

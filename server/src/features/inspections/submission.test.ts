@@ -166,7 +166,11 @@ describe('PUT /appraiser/jobs/{id}/inspection', () => {
     ['21 lines', 'lines', Array(21).fill(LINE)],
     ['a line of 30 won', 'lines.0.amountKrw', [{ ...LINE, amountKrw: 30 }]],
     ['an unexplained line', 'lines.0.detail', [{ ...LINE, reason: 'other' }]],
-    ['a typed mileage line', 'lines.0.reason', [{ ...LINE, reason: 'mileage' }]],
+    [
+      'a typed mileage line',
+      'lines.0.reason',
+      [{ ...LINE, reason: 'mileage' }],
+    ],
   ])('refuses %s', async (_description, fieldName, lines) => {
     const sale = await createDueSale(await startTestServer());
 
