@@ -42,6 +42,10 @@ export type RootStackParamList = {
   JobDetail: { jobId: string };
   InspectionForm: { jobId: string };
 
+  Favorites: undefined;
+  Preferences: undefined;
+  CarDetail: { listingId: string };
+
   Trends: undefined;
   ModelTrend: { model: string };
 };

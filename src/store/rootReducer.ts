@@ -3,6 +3,7 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { baseApi } from '../services/api/baseApi';
 import { inspectionDraftsSlice } from './inspectionDraftsSlice';
+import { listingSearchSlice } from './listingSearchSlice';
 import { networkSlice } from './networkSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -30,6 +31,7 @@ export function createRootReducer() {
   return combineReducers({
     api: baseApi.reducer,
     inspectionDrafts: persistSlice(inspectionDraftsSlice),
+    listingSearch: persistSlice(listingSearchSlice),
     network: networkSlice.reducer,
     session: persistSlice(sessionSlice, ['userId']),
     settings: persistSlice(settingsSlice),

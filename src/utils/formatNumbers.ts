@@ -31,6 +31,16 @@ export function formatPrice(amountKrw: number, language: Language): string {
   return `${amountKrw < 0 ? '−' : ''}${parts.filter(Boolean).join(' ')} 원`;
 }
 
+/** ₩25M or 2,500만 원. For the round amounts of filters and budgets. */
+export function formatShortPrice(
+  amountKrw: number,
+  language: Language,
+): string {
+  return language === 'ko'
+    ? formatPrice(amountKrw, language)
+    : `₩${amountKrw / 1_000_000}M`;
+}
+
 export function formatSignedPrice(
   amountKrw: number,
   language: Language,

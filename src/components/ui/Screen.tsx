@@ -24,6 +24,8 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False when the child is a list, which scrolls itself and applies `useBottomPadding`. */
   isScrollable?: boolean;
+  /** The index of the child that stays at the top while the rest scrolls. */
+  stickyChildIndex?: number;
   onRefresh?(): unknown;
   scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
@@ -33,6 +35,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  stickyChildIndex,
   onRefresh,
   scrollRef,
   children,
@@ -59,6 +62,9 @@ export function Screen({
           ref={activeScrollRef}
           onScroll={trackScroll}
           scrollEventThrottle={100}
+          stickyHeaderIndices={
+            stickyChildIndex === undefined ? undefined : [stickyChildIndex]
+          }
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"

@@ -15,6 +15,8 @@ import { BookInspectionScreen } from '../../screens/sale-requests/BookInspection
 import { BookingConfirmationScreen } from '../../screens/sale-requests/BookingConfirmationScreen';
 import { SaleRequestDetailScreen } from '../../screens/sale-requests/SaleRequestDetailScreen';
 import { SaleRequestsScreen } from '../../screens/sale-requests/SaleRequestsScreen';
+import { FavoritesScreen } from '../../screens/listings/FavoritesScreen';
+import { PreferencesScreen } from '../../screens/recommendations/PreferencesScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -33,6 +35,16 @@ export const stackRoutes: StackRoutes = {
   ConnectedCar: {
     component: ConnectedCarScreen,
     path: 'connected-car',
+    isMembersOnly: true,
+  },
+  Favorites: {
+    component: FavoritesScreen,
+    path: 'my/favorites',
+    isMembersOnly: true,
+  },
+  Preferences: {
+    component: PreferencesScreen,
+    path: 'my/preferences',
     isMembersOnly: true,
   },
   PlateEntry: { component: PlateEntryScreen, path: 'sell' },

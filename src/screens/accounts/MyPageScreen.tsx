@@ -2,6 +2,8 @@ import Headset from 'lucide-react-native/icons/headset';
 import { useTranslation } from 'react-i18next';
 import { ProfileHeader } from '../../components/accounts/ProfileHeader';
 import { SignOutRow } from '../../components/accounts/SignOutRow';
+import { FavoritesRow } from '../../components/listings/FavoritesRow';
+import { PreferencesRow } from '../../components/recommendations/PreferencesRow';
 import { SaleRequestsRow } from '../../components/sale-requests/SaleRequestsRow';
 import { ListGroup, ListRow, PageHeading, Screen } from '../../components/ui';
 import { MyCarRows } from '../../components/vehicles/MyCarRows';
@@ -21,6 +23,8 @@ export function MyPageScreen() {
       <ListGroup title={t('accounts.myPage.activity')}>
         <SaleRequestsRow />
         <MyCarRows />
+        <FavoritesRow />
+        <PreferencesRow />
       </ListGroup>
       <ListGroup title={t('accounts.myPage.support')}>
         <ListRow

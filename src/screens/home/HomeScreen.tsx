@@ -1,17 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionCard } from '../../components/home/ActionCard';
+import { HomeSearch } from '../../components/home/HomeSearch';
+import { RecommendationCarousel } from '../../components/recommendations/RecommendationCarousel';
 import { Wordmark } from '../../components/home/Wordmark';
 import { TrendsTeaser } from '../../components/trends/TrendsTeaser';
 import { OpenSaleCard } from '../../components/sale-requests/OpenSaleCard';
 import { PageHeading, Screen } from '../../components/ui';
+import { useAppDispatch } from '../../hooks/useStore';
+import { addTagTypes, api } from '../../services/api/generated';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  function refreshSections() {
+    dispatch(api.util.invalidateTags([...addTagTypes]));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  }
+
   return (
-    <Screen>
+    <Screen stickyChildIndex={1} onRefresh={refreshSections}>
       <Wordmark />
+      <HomeSearch />
       <PageHeading overline={t('home.overline')} title={t('home.headline')} />
       <OpenSaleCard />
       <ActionCard
@@ -21,6 +33,17 @@ export function HomeScreen() {
         paint="white"
         onPress={() => navigation.navigate('PlateEntry')}
       />
+      <ActionCard
+        isSecondary
+        title={t('home.buy.title')}
+        detail={t('home.buy.detail')}
+        bodyType="largeSuv"
+        paint="blue"
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Buy', params: {} })
+        }
+      />
+      <RecommendationCarousel />
       <TrendsTeaser />
     </Screen>
   );

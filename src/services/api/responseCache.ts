@@ -10,7 +10,7 @@ const MAXIMUM_GROUP_LENGTH = 400_000;
 const CACHE_GROUPS = [
   {
     name: 'reference',
-    pathPattern: /^\/(capabilities|catalog)/,
+    pathPattern: /^\/(capabilities|listings\/filters|catalog)/,
     isPrivate: false,
   },
   { name: 'insights', pathPattern: /^\/insights\//, isPrivate: false },
@@ -19,6 +19,16 @@ const CACHE_GROUPS = [
   {
     name: 'account',
     pathPattern: /^\/(me|sale-requests|favorites|appraiser\/jobs)([/?]|$)/,
+    isPrivate: true,
+  },
+  {
+    name: 'diagnoses',
+    pathPattern: /^\/listings\/.+\/diagnosis/,
+    isPrivate: true,
+  },
+  {
+    name: 'laterListingPages',
+    pathPattern: /^\/listings\?.*cursor=/,
     isPrivate: true,
   },
   {

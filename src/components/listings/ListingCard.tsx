@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { useListingText } from '../../hooks/useListingText';
+import type { ListingSummary } from '../../services/api/generated';
+import { Card, Column, GradientFill, Row, Text } from '../ui';
+import { FavoriteButton } from './FavoriteButton';
+import { ListingPicture } from './ListingPicture';
+import { ListingStateBadge } from './ListingStateBadge';
+import { MarketBadge } from './MarketBadge';
+
+const FADE_STOPS = [
+  { offset: 0.7, color: colors.surface, opacity: 0 },
+  { offset: 1, color: colors.surface },
+];
+
+interface ListingCardProps {
+  listing: ListingSummary;
+  /** Why the car is recommended. Makes the card compact, for a carousel. */
+  reason?: string;
+}
+
+/** The picture card. Its text starts where the picture has faded out, so that it is legible under any photo. */
+export const ListingCard = memo(function ListingCardView({
+  listing,
+  reason,
+}: ListingCardProps) {
+  const navigation = useNavigation();
+  const { localize, formatPrice } = useFormat();
+  const { formatName, formatSpecs } = useListingText();
+  const titleVariant = reason ? 'subtitle' : 'title';
+  const subtitle = [
+    !reason && listing.trimName && localize(listing.trimName),
+    formatSpecs(listing),
+  ];
+  return (
+    <View style={styles.container}>
+      <Card
+        isLarge
+        isFlush
+        onPress={() =>
+          navigation.navigate('CarDetail', { listingId: listing.id })
+        }
+        style={styles.container}
+      >
+        <View>
+          <ListingPicture
+            listing={listing}
+            url={reason ? listing.thumbnailUrl : listing.photoUrl}
+            style={styles.picture}
+          />
+          <GradientFill stops={FADE_STOPS} />
+          <View style={styles.state}>
+            <ListingStateBadge state={listing.state} />
+          </View>
+        </View>
+        <Column gap="sm" justify="space-between" style={styles.details}>
+          <Column gap="none">
+            {!!reason && (
+              <Text variant="label" color="accent" style={styles.reason}>
+                {reason}
+              </Text>
+            )}
+            <Text variant={titleVariant}>{formatName(listing)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {subtitle.filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+          <Row
+            canWrap
+            justify="space-between"
+            style={!!reason && styles.stackedPrice}
+          >
+            <Text variant="title" hasFigures>
+              {formatPrice(listing.priceKrw)}
+            </Text>
+            <MarketBadge listing={listing} />
+          </Row>
+        </Column>
+      </Card>
+      <FavoriteButton
+        listing={listing}
+        background="scrim"
+        style={styles.favorite}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  picture: { width: '100%', aspectRatio: 3 / 2 },
+  state: {
+    position: 'absolute',
+    top: spacing.lg,
+    left: spacing.lg,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+  details: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  reason: { marginBottom: spacing.xs },
+  stackedPrice: { flexDirection: 'column', alignItems: 'flex-start' },
+  favorite: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import {
+  useGetRecommendationsQuery,
+  type RecommendationReason,
+} from '../../services/api/generated';
+import { ListingCard } from '../listings/ListingCard';
+import { FailureNotice, LoadingState, Row, Section, Skeleton } from '../ui';
+
+const CARD_WIDTH = 244;
+
+function getReasonSubject(reason: RecommendationReason) {
+  if ('modelName' in reason) {
+    return reason.modelName;
+  }
+  return 'hashtagName' in reason ? reason.hashtagName : null;
+}
+
+/** Renders nothing when no car is on sale. */
+export function RecommendationCarousel() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { localize } = useFormat();
+  const { currentData, error, isFetching, refetch } =
+    useGetRecommendationsQuery();
+
+  // Views and favorites on other screens change the ranking without invalidating it.
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        refetch();
+      }),
+    [navigation, refetch],
+  );
+
+  function formatReason(reason: RecommendationReason) {
+    const subject = getReasonSubject(reason);
+    return t(`recommendations.reason.${reason.type}`, {
+      subject: subject && localize(subject),
+    });
+  }
+
+  function renderContent() {
+    if (currentData) {
+      return (
+        <FlatList
+          horizontal
+          data={currentData.items}
+          keyExtractor={({ listing }) => listing.id}
+          renderItem={({ item: { listing, reason } }) => (
+            <View style={styles.card}>
+              <ListingCard listing={listing} reason={formatReason(reason)} />
+            </View>
+          )}
+          initialNumToRender={3}
+          snapToInterval={CARD_WIDTH + spacing.md}
+          decelerationRate="fast"
+          showsHorizontalScrollIndicator={false}
+          style={styles.list}
+          contentContainerStyle={styles.content}
+        />
+      );
+    }
+    return error && !isFetching ? (
+      <FailureNotice error={error} onRetry={refetch} />
+    ) : (
+      <LoadingState>
+        <Row gap="md" style={styles.skeleton}>
+          <Skeleton width={CARD_WIDTH} height={308} radius="cardLarge" />
+          <Skeleton width={CARD_WIDTH} height={308} radius="cardLarge" />
+        </Row>
+      </LoadingState>
+    );
+  }
+
+  if (currentData?.items.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title={t(
+        currentData?.isPersonalized
+          ? 'recommendations.personalTitle'
+          : 'recommendations.popularTitle',
+      )}
+      action={{
+        label: t('common.seeAll'),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Buy', params: {} }),
+      }}
+    >
+      {renderContent()}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.page },
+  content: {
+    paddingLeft: spacing.page,
+    paddingRight: spacing.page - spacing.md,
+  },
+  card: { flexGrow: 1, width: CARD_WIDTH, marginRight: spacing.md },
+  skeleton: { marginRight: -spacing.page, overflow: 'hidden' },
+});

@@ -1,0 +1,51 @@
+import Heart from 'lucide-react-native/icons/heart';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ListingList } from '../../components/listings/ListingList';
+import { ListingSkeleton } from '../../components/listings/ListingSkeleton';
+import { EmptyState, QueryView, Screen, Text } from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import { useFavoritesQuery } from '../../hooks/useFavorites';
+import { useListingText } from '../../hooks/useListingText';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function FavoritesScreen({ navigation }: RootScreenProps<'Favorites'>) {
+  const { t } = useTranslation();
+  const { formatCount } = useListingText();
+  const query = useFavoritesQuery();
+  const favorites = query.currentData?.items ?? [];
+
+  const header = (
+    <Text variant="title" hasFigures style={styles.count}>
+      {formatCount({ count: favorites.length, isCapped: false })}
+    </Text>
+  );
+  const emptyState = (
+    <QueryView query={query} skeleton={<ListingSkeleton />}>
+      {() => (
+        <EmptyState
+          icon={Heart}
+          title={t('listings.favorites.empty.title')}
+          detail={t('listings.favorites.empty.detail')}
+          action={{
+            label: t('listings.favorites.empty.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Buy' }),
+          }}
+        />
+      )}
+    </QueryView>
+  );
+
+  return (
+    <Screen title={t('listings.favorites.title')} isScrollable={false}>
+      <ListingList
+        data={favorites}
+        ListHeaderComponent={favorites.length > 0 ? header : undefined}
+        ListEmptyComponent={emptyState}
+        onRefresh={query.refetch}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ count: { paddingVertical: spacing.md } });
