@@ -17,6 +17,7 @@ import { SaleRequestDetailScreen } from '../../screens/sale-requests/SaleRequest
 import { SaleRequestsScreen } from '../../screens/sale-requests/SaleRequestsScreen';
 import { FavoritesScreen } from '../../screens/listings/FavoritesScreen';
 import { PreferencesScreen } from '../../screens/recommendations/PreferencesScreen';
+import { CarDetailScreen } from '../../screens/car-detail/CarDetailScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -29,6 +30,8 @@ type StackRoutes = {
 };
 
 export const stackRoutes: StackRoutes = {
+  CarDetail: { component: CarDetailScreen, path: 'cars/:listingId' },
+
   Trends: { component: TrendsScreen, path: 'insights/trends' },
   ModelTrend: { component: ModelTrendScreen, path: 'insights/trends/:model' },
 
