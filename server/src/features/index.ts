@@ -3,6 +3,8 @@ import { appraisersFeature } from './appraisers/index.js';
 import type { Feature } from './feature.js';
 import { districtsFeature } from './districts/index.js';
 import { inspectionsFeature } from './inspections/index.js';
+import { marketPriceFeature } from './market-price/index.js';
+import { tipsFeature } from './tips/index.js';
 import { ordersFeature } from './orders/index.js';
 import { payoutsFeature } from './payouts/index.js';
 import { photosFeature } from './photos/index.js';
@@ -25,6 +27,8 @@ export const features: Feature[] = [
   vehiclesFeature,
   connectedCarFeature,
   trendsFeature,
+  marketPriceFeature,
+  tipsFeature,
   appraisersFeature,
   saleRequestsFeature,
   listingsFeature,

@@ -10,6 +10,7 @@ export const addTagTypes = [
   'Vehicles',
   'ConnectedCar',
   'Trends',
+  'Tips',
   'SaleRequests',
   'Listings',
   'Favorites',
@@ -290,6 +291,24 @@ const injectedRtkApi = api
           providesTags: ['Trends'],
         },
       ),
+      getMarketPrice: build.query<
+        GetMarketPriceApiResponse,
+        GetMarketPriceApiArg
+      >({
+        query: queryArg => ({
+          url: `/insights/market-price`,
+          params: {
+            model: queryArg.model,
+            year: queryArg.year,
+            trimId: queryArg.trimId,
+          },
+        }),
+        providesTags: ['Catalog'],
+      }),
+      listTips: build.query<ListTipsApiResponse, ListTipsApiArg>({
+        query: () => ({ url: `/tips` }),
+        providesTags: ['Tips'],
+      }),
       getInspectionSlots: build.query<
         GetInspectionSlotsApiResponse,
         GetInspectionSlotsApiArg
@@ -794,6 +813,14 @@ export type GetModelTrendApiArg = {
   month?: string;
   metric?: TrendMetric;
 };
+export type GetMarketPriceApiResponse = /** status 200 Success */ MarketPrice;
+export type GetMarketPriceApiArg = {
+  model?: string;
+  year?: number;
+  trimId?: string;
+};
+export type ListTipsApiResponse = /** status 200 Success */ TipList;
+export type ListTipsApiArg = void;
 export type GetInspectionSlotsApiResponse =
   /** status 200 Success */ SlotAvailability;
 export type GetInspectionSlotsApiArg = void;
@@ -1268,6 +1295,65 @@ export type ModelTrend = {
   metric: TrendMetric;
   /** Twelve months, oldest first. */
   months: ModelTrendMonth[];
+};
+export type PricePoint = {
+  mileageKm: number;
+  lowKrw: number;
+  typicalKrw: number;
+  highKrw: number;
+  estimateLowKrw: number;
+  estimateHighKrw: number;
+};
+export type MarketPrice = {
+  car: CatalogModel;
+  year: number;
+  trim: {
+    trimId: string;
+    name: LocalizedText;
+    generation: string;
+    fuel: 'gasoline' | 'diesel' | 'hybrid' | 'lpg' | 'electric' | 'hydrogen';
+    sampleCount: number;
+    usualOptions: string[];
+  } | null;
+  points: PricePoint[];
+  defaultMileageKm: number;
+  sampleCount: number;
+  isYearInferred: boolean;
+  isDataThin: boolean;
+  dataMonth: string;
+};
+export type TipBlock = {
+  type: 'heading' | 'paragraph' | 'bullet' | 'step' | 'callout';
+  text: string;
+  stepNumber?: number;
+};
+export type Tip = {
+  slug: string;
+  topic: 'buying' | 'selling';
+  cover:
+    | 'chart'
+    | 'checklist'
+    | 'document'
+    | 'tire'
+    | 'coins'
+    | 'shield'
+    | 'key'
+    | 'tag';
+  action: 'browseCars' | 'sellCar' | 'marketPrice' | 'historyLookup';
+  title: LocalizedText;
+  summary: LocalizedText;
+  blocks: {
+    en: TipBlock[];
+    ko: TipBlock[];
+  };
+  readingMinutes: {
+    en: number;
+    ko: number;
+  };
+  publishedAt: string;
+};
+export type TipList = {
+  items: Tip[];
 };
 export type SlotAvailability = {
   hasAppraisers: boolean;
@@ -1874,6 +1960,10 @@ export const {
   useLazyGetTrendsQuery,
   useGetModelTrendQuery,
   useLazyGetModelTrendQuery,
+  useGetMarketPriceQuery,
+  useLazyGetMarketPriceQuery,
+  useListTipsQuery,
+  useLazyListTipsQuery,
   useGetInspectionSlotsQuery,
   useLazyGetInspectionSlotsQuery,
   useGetBookingEligibilityQuery,

@@ -44,11 +44,15 @@ export interface CarDescription extends Omit<CarToPrice, 'trimId'> {
   date: string;
 }
 
+/** A price that rests on fewer listings is reported as thin data. */
+export const RELIABLE_LISTING_COUNT = 10;
+
+export function countYearListings(trims: FittedTrim[], year: number): number {
+  return sumBy(trims, trim => findTrimYear(trim, year)?.sampleCount ?? 0);
+}
+
 function countListings({ trims }: FittedModel, year: number): number {
-  const yearCount = sumBy(
-    trims,
-    trim => findTrimYear(trim, year)?.sampleCount ?? 0,
-  );
+  const yearCount = countYearListings(trims, year);
   // A year without listings is priced from the model's other years.
   return yearCount || sumBy(trims, trim => trim.sampleCount);
 }

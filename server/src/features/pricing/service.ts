@@ -22,13 +22,16 @@ export {
 } from './catalog.js';
 export {
   computeEstimate,
+  countYearListings,
   getPriceSpread,
+  RELIABLE_LISTING_COUNT,
   type CarToPrice,
   type PriceEstimate,
 } from './estimator.js';
-export { OUTSIDE_CATALOG_CODE } from './errors.js';
+export { roundPrice } from './valuation.js';
+export { createUnknownModelError, OUTSIDE_CATALOG_CODE } from './errors.js';
 export { getBundledPriceModel } from './modelFile.js';
-export type { PriceModel, PriceSpread } from './priceModel.js';
+export type { FittedModel, PriceModel, PriceSpread } from './priceModel.js';
 
 type PricingContext = Pick<Context, 'pool' | 'clock'>;
 

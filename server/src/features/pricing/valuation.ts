@@ -40,7 +40,7 @@ const RANGE_FRACTION = 0.04;
 /** Weight of a trim in a year of its generation in which it was not observed. */
 const UNOBSERVED_WEIGHT = 0.01;
 
-function roundPrice(priceKrw: number): number {
+export function roundPrice(priceKrw: number): number {
   return Math.round(priceKrw / PRICE_STEP_KRW) * PRICE_STEP_KRW;
 }
 

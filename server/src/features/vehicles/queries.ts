@@ -1,5 +1,6 @@
 import type { Database } from '../../db/pool.js';
 import { getSingleRow } from '../../db/results.js';
+import { RELIABLE_LISTING_COUNT } from '../pricing/service.js';
 import type {
   Estimate,
   EstimatePrice,
@@ -7,9 +8,6 @@ import type {
   VehicleDetails,
   VehicleInput,
 } from './schemas.js';
-
-/** An estimate that rests on fewer listings is shown as a rough guide. */
-const RELIABLE_LISTING_COUNT = 10;
 
 const ESTIMATE_COLUMNS = `estimates.id, vehicle_snapshot AS vehicle,
   model_value_krw AS "modelValueKrw", option_lines AS "optionLines",

@@ -1,0 +1,4 @@
+import type { Feature } from '../feature.js';
+import { marketPriceRoutes } from './routes.js';
+
+export const marketPriceFeature: Feature = { routes: marketPriceRoutes };
