@@ -8,6 +8,7 @@ export { home } from './home';
 export { insights } from './insights';
 export { inspections } from './inspections';
 export { listings } from './listings';
+export { offers } from './offers';
 export { photos } from './photos';
 export { recommendations } from './recommendations';
 export { saleRequests } from './saleRequests';

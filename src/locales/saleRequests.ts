@@ -31,16 +31,27 @@ const en = {
     offered: {
       label: 'Offer ready',
       title: 'Your offer is ready',
-      detail: 'Accept or decline within 72 hours.',
+      detail: 'Every change to the estimate is listed below.',
     },
     accepted: {
       label: 'Accepted',
-      title: 'You accepted the offer',
-      detail: 'The payout is the last step.',
+      title: 'Your payout is next',
+      detail: 'We have your account. There is nothing more for you to do.',
+    },
+    needsAccount: {
+      label: 'Account needed',
+      title: 'Add your payout account',
+      detail: 'You accepted the offer. Tell us where to send the money.',
+    },
+    expired: {
+      label: 'Expired',
+      title: 'This offer has expired',
+      detail:
+        'It had no answer within 72 hours. You can get a new price and book again.',
     },
     declined: {
       label: 'Declined',
-      title: 'The offer was declined',
+      title: 'You declined the offer',
       detail: 'You can get a new price and book again at any time.',
     },
     paid: {
@@ -91,7 +102,6 @@ const en = {
   progress: 'Progress',
   visit: 'Inspection visit',
   marketPrice: 'Market price',
-  finalOffer: 'Final offer',
   photos: 'Your photos',
   appraiser: { role: 'Certified appraiser', call: 'Call {{name}}' },
   reschedule: {
@@ -143,16 +153,27 @@ const ko: typeof en = {
     offered: {
       label: '제안 도착',
       title: '매입가가 나왔어요',
-      detail: '72시간 안에 수락 여부를 정해 주세요.',
+      detail: '예상 시세와 달라진 금액은 모두 이유를 적어 두었어요.',
     },
     accepted: {
       label: '제안 수락',
-      title: '제안을 수락했어요',
-      detail: '이제 입금만 남았어요.',
+      title: '입금을 준비하고 있어요',
+      detail: '계좌 등록까지 마쳤어요. 이제 입금만 기다리면 돼요.',
+    },
+    needsAccount: {
+      label: '계좌 등록 필요',
+      title: '입금 계좌를 알려 주세요',
+      detail: '제안을 수락했어요. 판매 대금을 받을 계좌만 등록하면 돼요.',
+    },
+    expired: {
+      label: '기한 만료',
+      title: '제안이 만료됐어요',
+      detail:
+        '72시간 동안 응답이 없어 종료됐어요. 시세를 다시 조회하고 예약할 수 있어요.',
     },
     declined: {
       label: '제안 거절',
-      title: '제안이 거절됐어요',
+      title: '제안을 거절했어요',
       detail: '언제든 시세를 다시 조회하고 예약할 수 있어요.',
     },
     paid: {
@@ -202,7 +223,6 @@ const ko: typeof en = {
   progress: '진행 상황',
   visit: '방문 평가',
   marketPrice: '시세',
-  finalOffer: '최종 매입가',
   photos: '올린 사진',
   appraiser: { role: '담당 인증 평가사', call: '{{name}} 평가사에게 전화하기' },
   reschedule: {

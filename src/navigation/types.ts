@@ -38,6 +38,7 @@ export type RootStackParamList = {
   BookingConfirmation: { saleRequestId: string };
   SaleRequests: undefined;
   SaleRequestDetail: { saleRequestId: string };
+  PayoutAccount: { saleRequestId: string };
 
   JobDetail: { jobId: string };
   InspectionForm: { jobId: string };

@@ -5,6 +5,7 @@ import { baseApi } from '../services/api/baseApi';
 import { inspectionDraftsSlice } from './inspectionDraftsSlice';
 import { listingSearchSlice } from './listingSearchSlice';
 import { networkSlice } from './networkSlice';
+import { serverClockSlice } from './serverClockSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
@@ -33,6 +34,7 @@ export function createRootReducer() {
     inspectionDrafts: persistSlice(inspectionDraftsSlice),
     listingSearch: persistSlice(listingSearchSlice),
     network: networkSlice.reducer,
+    serverClock: persistSlice(serverClockSlice),
     session: persistSlice(sessionSlice, ['userId']),
     settings: persistSlice(settingsSlice),
     toast: toastSlice.reducer,

@@ -13,7 +13,16 @@ export const SALE_STEPS = [
 type SaleState = (typeof SALE_STEPS)[number] | 'declined' | 'cancelled';
 type SlotProblem = 'missed' | 'noAppraiser';
 
-const STATUS_TONES: Record<SaleState | SlotProblem, Tone> = {
+type StatusName = SaleState | SlotProblem | 'needsAccount' | 'expired';
+
+interface SaleStatusFields {
+  state: SaleState;
+  slotProblem: SlotProblem | null;
+  needsPayoutAccount: boolean;
+  isOfferExpired: boolean;
+}
+
+const STATUS_TONES: Record<StatusName, Tone> = {
   requested: 'accent',
   scheduled: 'accent',
   inspected: 'accent',
@@ -24,14 +33,23 @@ const STATUS_TONES: Record<SaleState | SlotProblem, Tone> = {
   cancelled: 'neutral',
   missed: 'warning',
   noAppraiser: 'warning',
+  needsAccount: 'warning',
+  expired: 'neutral',
 };
 
-/** `name` is a key of `saleRequests.status`. A slot problem takes precedence, since the seller must act. */
-export function getSaleStatus(request: {
-  state: SaleState;
-  slotProblem: SlotProblem | null;
-}) {
-  const name = request.slotProblem ?? request.state;
+function getStatusName(request: SaleStatusFields): StatusName {
+  if (request.isOfferExpired) {
+    return 'expired';
+  }
+  if (request.needsPayoutAccount) {
+    return 'needsAccount';
+  }
+  return request.slotProblem ?? request.state;
+}
+
+/** `name` is a key of `saleRequests.status`. It is more specific than `state` where the next step differs. */
+export function getSaleStatus(request: SaleStatusFields) {
+  const name = getStatusName(request);
   return { name, tone: STATUS_TONES[name] };
 }
 
@@ -47,17 +65,15 @@ export function listRemainingSteps(state: SaleState) {
 
 /** Returns a sale that awaits the seller's action, or else the one with the earliest visit. */
 export function findMostUrgentSale<
-  Sale extends {
-    state: SaleState;
-    slotProblem: SlotProblem | null;
-    slotStart: string;
-  },
+  Sale extends SaleStatusFields & { slotStart: string },
 >(openSales: Sale[]): Sale | undefined {
   const salesBySlot = [...openSales].sort(
     (left, right) => Date.parse(left.slotStart) - Date.parse(right.slotStart),
   );
   return (
-    salesBySlot.find(sale => sale.state === 'offered' || sale.slotProblem) ??
-    salesBySlot[0]
+    salesBySlot.find(
+      sale =>
+        sale.state === 'offered' || sale.slotProblem || sale.needsPayoutAccount,
+    ) ?? salesBySlot[0]
   );
 }

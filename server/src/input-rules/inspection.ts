@@ -9,6 +9,8 @@ export const MAXIMUM_LINE_AMOUNT_KRW = 100_000_000;
 /** An offer that differs from the estimate's base by more than this needs a second confirmation. */
 export const LARGE_DEVIATION_PERCENT = 15;
 
+export const OFFER_VALIDITY_HOURS = 72;
+
 /** The reasons that an appraiser can choose. The engine adds the only `mileage` line. */
 export const MANUAL_LINE_REASONS = [
   'bodywork',

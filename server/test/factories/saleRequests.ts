@@ -68,10 +68,13 @@ export async function fetchSaleRequest({ seller, saleRequest }) {
   ).body;
 }
 
-/** Adds an appraiser and books. Returns `{ seller, appraiser, saleRequest }`. */
-export async function createRequestedSale(server, overrides = {}) {
-  const [appraiser] = await createAppraisers(server);
-  return { ...(await bookInspection(server, overrides)), appraiser };
+/** Adds an appraiser, unless `appraiser` is given, and books. Returns `{ seller, appraiser, saleRequest }`. */
+export async function createRequestedSale(
+  server,
+  { appraiser, ...overrides } = {},
+) {
+  const assignee = appraiser ?? (await createAppraisers(server))[0];
+  return { ...(await bookInspection(server, overrides)), appraiser: assignee };
 }
 
 /** As `createRequestedSale`, then assigned. `appraiser` holds the job unless an earlier one was free. */

@@ -68,10 +68,14 @@ export function SaleProgressCard({ request }: { request: SaleRequestSummary }) {
               : formatPrice(request.finalOfferKrw)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {t('saleRequests.stepCount', {
-              step: completedCount,
-              total: SALE_STEPS.length,
-            })}
+            {request.state === 'offered' && request.offerExpiresAt !== null
+              ? t('offers.decideBy', {
+                  time: formatDate(request.offerExpiresAt, 'dayTime'),
+                })
+              : t('saleRequests.stepCount', {
+                  step: completedCount,
+                  total: SALE_STEPS.length,
+                })}
           </Text>
         </Row>
         <ChevronRight size={16} color={colors.textTertiary} />

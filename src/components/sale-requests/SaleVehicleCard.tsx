@@ -16,13 +16,6 @@ export function SaleVehicleCard({ request }: { request: SaleRequestSummary }) {
         label={t('saleRequests.marketPrice')}
         value={`${formatPrice(lowKrw)} – ${formatPrice(highKrw)}`}
       />
-      {request.finalOfferKrw !== null && (
-        <ValueRow
-          isEmphasized
-          label={t('saleRequests.finalOffer')}
-          value={formatPrice(request.finalOfferKrw)}
-        />
-      )}
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import { SaleRequestsScreen } from '../../screens/sale-requests/SaleRequestsScre
 import { FavoritesScreen } from '../../screens/listings/FavoritesScreen';
 import { PreferencesScreen } from '../../screens/recommendations/PreferencesScreen';
 import { CarDetailScreen } from '../../screens/car-detail/CarDetailScreen';
+import { PayoutAccountScreen } from '../../screens/offers/PayoutAccountScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -92,6 +93,11 @@ export const stackRoutes: StackRoutes = {
   SaleRequestDetail: {
     component: SaleRequestDetailScreen,
     path: 'sales/:saleRequestId',
+    isMembersOnly: true,
+  },
+  PayoutAccount: {
+    component: PayoutAccountScreen,
+    path: 'sales/:saleRequestId/payout',
     isMembersOnly: true,
   },
   SaleRequests: {

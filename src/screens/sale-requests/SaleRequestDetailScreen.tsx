@@ -3,6 +3,8 @@ import Headset from 'lucide-react-native/icons/headset';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
+import { OfferActions } from '../../components/offers/OfferActions';
+import { OfferDetails } from '../../components/offers/OfferDetails';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { AppraiserCard } from '../../components/sale-requests/AppraiserCard';
 import { CancelSheet } from '../../components/sale-requests/CancelSheet';
@@ -57,6 +59,28 @@ export function SaleRequestDetailScreen({
         />
       );
     }
+    if (request.state === 'offered' && request.inspection) {
+      return (
+        <OfferActions request={request} offer={request.inspection.offer} />
+      );
+    }
+    if (request.needsPayoutAccount) {
+      return (
+        <Button
+          label={t('offers.payout.add')}
+          onPress={() => navigation.navigate('PayoutAccount', route.params)}
+        />
+      );
+    }
+    if (request.state === 'paid') {
+      return (
+        <Button
+          label={t('offers.backToHome')}
+          variant="secondary"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+        />
+      );
+    }
     if (request.state === 'cancelled' || request.state === 'declined') {
       return (
         <Button
@@ -80,22 +104,30 @@ export function SaleRequestDetailScreen({
             detail={t(`saleRequests.status.${status}.detail`)}
           />
         </Column>
-        <Column>
-          <VisitCard request={request} isHighlighted={isVisitUpcoming}>
-            {isVisitUpcoming && request.canReschedule && (
-              <SubmitButton
-                label={t('saleRequests.reschedule.action')}
-                icon={CalendarClock}
-                variant="plain"
-                isCompact
-                style={styles.rescheduleButton}
-                onPress={() => setOpenSheet('reschedule')}
-              />
-            )}
-          </VisitCard>
-          {request.appraiser && <AppraiserCard {...request.appraiser} />}
-          <SaleVehicleCard request={request} />
-        </Column>
+        {request.inspection ? (
+          <OfferDetails
+            request={request}
+            inspection={request.inspection}
+            onDeadline={query.refetch}
+          />
+        ) : (
+          <Column>
+            <VisitCard request={request} isHighlighted={isVisitUpcoming}>
+              {isVisitUpcoming && request.canReschedule && (
+                <SubmitButton
+                  label={t('saleRequests.reschedule.action')}
+                  icon={CalendarClock}
+                  variant="plain"
+                  isCompact
+                  style={styles.rescheduleButton}
+                  onPress={() => setOpenSheet('reschedule')}
+                />
+              )}
+            </VisitCard>
+            {request.appraiser && <AppraiserCard {...request.appraiser} />}
+            <SaleVehicleCard request={request} />
+          </Column>
+        )}
         <Section isCompact title={t('saleRequests.progress')}>
           <SaleTimeline request={request} />
         </Section>

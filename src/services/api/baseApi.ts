@@ -1,5 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosProgressEvent } from 'axios';
+import { clockOffsetMeasured } from '../../store/serverClockSlice';
 import type { StoreServices } from '../../store/services';
 import { sessionExpired, type SessionState } from '../../store/sessionSlice';
 import { selectLanguage, type SettingsState } from '../../store/settingsSlice';
@@ -56,6 +57,12 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, RequestFailure> = async (
         Authorization: token && `Bearer ${token}`,
       },
     });
+    // Measured here because a cached response repeats an old `serverTime`.
+    if (typeof data?.serverTime === 'string') {
+      queryApi.dispatch(
+        clockOffsetMeasured(Date.parse(data.serverTime) - Date.now()),
+      );
+    }
     // A response that arrives after sign-out must not repopulate the cleared cache.
     if (cacheKey !== null && getState().session.token === token) {
       responseCache.writeResponse(cacheKey, data);

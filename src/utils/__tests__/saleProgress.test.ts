@@ -22,6 +22,12 @@ test('reports a slot problem in place of the state', () => {
   });
 });
 
+test('distinguishes an expiry from a decline', () => {
+  expect(getSaleStatus({ state: 'declined', isOfferExpired: true }).name).toBe(
+    'expired',
+  );
+});
+
 describe('findMostUrgentSale', () => {
   const earlier = {
     state: 'scheduled',
@@ -32,6 +38,12 @@ describe('findMostUrgentSale', () => {
 
   test('returns the earliest visit', () => {
     expect(findMostUrgentSale([later, earlier])).toBe(earlier);
+  });
+
+  test('prefers a sale that needs a payout account', () => {
+    const accepted = { ...later, state: 'accepted', needsPayoutAccount: true };
+
+    expect(findMostUrgentSale([earlier, accepted])).toBe(accepted);
   });
 
   test('prefers a sale that needs a new slot', () => {

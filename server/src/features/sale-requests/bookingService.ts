@@ -54,12 +54,7 @@ export async function getBookingEligibility(
     openSaleRequestId:
       openRequests.find(({ vehicleId }) => vehicleId === estimate.vehicle.id)
         ?.id ?? null,
-    blocker: findBookingBlocker(
-      user,
-      estimate,
-      openRequests,
-      now,
-    ),
+    blocker: findBookingBlocker(user, estimate, openRequests, now),
   };
 }
 

@@ -1,3 +1,4 @@
+import { OFFER_VALIDITY_HOURS } from '../../input-rules/inspection.js';
 import { DAY_MS, HOUR_MS } from '../../time/clock.js';
 
 export const BOOKABLE_DAY_COUNT = 14;
@@ -21,7 +22,7 @@ export const MAXIMUM_LISTED_REQUESTS = 50;
 /** Exceeds the 150 slots of today and the bookable days. */
 export const MAXIMUM_LISTED_JOBS = 200;
 
-export const OFFER_VALIDITY_MS = 72 * HOUR_MS;
+export const OFFER_VALIDITY_MS = OFFER_VALIDITY_HOURS * HOUR_MS;
 
 /** Time after a missed slot at which a request that has no new slot is cancelled. */
 export const ABANDONMENT_MS = 14 * DAY_MS;

@@ -4,14 +4,25 @@ import { createNotFoundError } from '../../http/errors.js';
 import type { User } from '../accounts/user.js';
 import { findUserById } from '../accounts/userService.js';
 import { formatAddress } from '../districts/service.js';
-import { findInspection, listInspectionPhotoIds } from '../inspections/service.js';
-import { findAccount, listSaleIdsWithAccount, maskAccount } from '../payouts/accountService.js';
+import {
+  findInspection,
+  listInspectionPhotoIds,
+} from '../inspections/service.js';
+import {
+  findAccount,
+  listSaleIdsWithAccount,
+  maskAccount,
+} from '../payouts/accountService.js';
 import type { PhotoSize } from '../photos/schemas.js';
 import { describePhoto, readPhoto } from '../photos/service.js';
 import type { Estimate } from '../vehicles/schemas.js';
 import { getEstimatesById, getOwnedEstimate } from '../vehicles/service.js';
 import { MAXIMUM_LISTED_REQUESTS } from './limits.js';
-import { applyOfferDeadline, findExpiryEvent, isOfferExpired } from './offerExpiry.js';
+import {
+  applyOfferDeadline,
+  findExpiryEvent,
+  isOfferExpired,
+} from './offerExpiry.js';
 import {
   lockSaleRequest,
   selectEvents,
@@ -81,8 +92,14 @@ export async function listSaleRequests(
     return [];
   }
   const [estimates, idsWithAccount] = await Promise.all([
-    getEstimatesById(context, requests.map(request => request.estimateId)),
-    listSaleIdsWithAccount(context.pool, requests.filter(({ state }) => state === 'accepted').map(({ id }) => id)),
+    getEstimatesById(
+      context,
+      requests.map(request => request.estimateId),
+    ),
+    listSaleIdsWithAccount(
+      context.pool,
+      requests.filter(({ state }) => state === 'accepted').map(({ id }) => id),
+    ),
   ]);
   return requests.flatMap(request => {
     const estimate = estimates.get(request.estimateId);
@@ -99,15 +116,16 @@ export async function getSaleRequest(
   const { pool, clock, keyring } = context;
   const request = requireOwner(await selectSaleRequest(pool, id), userId);
   const hasOffer = request.finalOfferKrw !== null;
-  const [estimate, events, photoIds, appraiser, storedAccount] = await Promise.all([
-    getOwnedEstimate(context, userId, request.estimateId),
-    selectEvents(pool, id),
-    selectPhotoIds(pool, id),
-    request.appraiserId === null
-      ? null
-      : findUserById(pool, request.appraiserId),
-    hasOffer ? findAccount(pool, keyring, request.id) : null,
-  ]);
+  const [estimate, events, photoIds, appraiser, storedAccount] =
+    await Promise.all([
+      getOwnedEstimate(context, userId, request.estimateId),
+      selectEvents(pool, id),
+      selectPhotoIds(pool, id),
+      request.appraiserId === null
+        ? null
+        : findUserById(pool, request.appraiserId),
+      hasOffer ? findAccount(pool, keyring, request.id) : null,
+    ]);
   const inspection = hasOffer
     ? await findInspection(pool, request.id, estimate.baseKrw)
     : null;

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ItemizedOffer, SaleRequest } from '../../services/api/generated';
+import { Row, SubmitButton } from '../ui';
+import { DecisionSheet, type Decision } from './DecisionSheet';
+
+/** Accept and Decline. Rendered only while the offer is open, so its sheet closes when the offer expires. */
+export function OfferActions(props: {
+  request: SaleRequest;
+  offer: ItemizedOffer;
+}) {
+  const { t } = useTranslation();
+  const [decision, setDecision] = useState<Decision | null>(null);
+  return (
+    <Row align="stretch">
+      <SubmitButton
+        label={t('offers.declined.action')}
+        variant="secondary"
+        onPress={() => setDecision('declined')}
+      />
+      <SubmitButton
+        label={t('offers.accepted.action')}
+        style={styles.accept}
+        onPress={() => setDecision('accepted')}
+      />
+      {decision !== null && (
+        <DecisionSheet
+          {...props}
+          decision={decision}
+          onClose={() => setDecision(null)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ accept: { flex: 1 } });
