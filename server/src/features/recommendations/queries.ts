@@ -1,0 +1,64 @@
+import type { Database } from '../../db/pool.js';
+import { getSingleRow } from '../../db/results.js';
+import type { Candidate, Signals } from './scoring.js';
+
+const PRICE_BAND_KRW = 5_000_000;
+const CANDIDATES_PER_PRICE_BAND = 4;
+const CANDIDATES_PER_HASHTAG = 10;
+const MAXIMUM_SIGNAL_COUNT = 20;
+
+/** The most popular available cars of each model and price band and of each hashtag, the most popular first. */
+export async function selectCandidates(
+  database: Database,
+  now: Date,
+): Promise<Candidate[]> {
+  const { rows } = await database.query<Candidate>(
+    `WITH available AS (
+       SELECT id, model, price_krw, hashtags,
+         -- Views per day. The extra week keeps a few early views from dominating.
+         row_number() OVER (
+           ORDER BY view_count / (7 + greatest(0, date_part('epoch', $1 - listed_at)) / 86400) DESC, sequence_number DESC
+         ) AS rank
+       FROM listings WHERE state = 'available' OR reserved_until <= $1
+     ), ranked AS (
+       SELECT id, rank, row_number() OVER (PARTITION BY model, price_krw / $2 ORDER BY rank) <= $3 AS is_candidate
+       FROM available
+       UNION ALL
+       SELECT id, rank, row_number() OVER (PARTITION BY hashtag ORDER BY rank) <= $4
+       FROM available, unnest(hashtags) AS hashtag
+     )
+     SELECT id, model, price_krw AS "priceKrw", hashtags, view_count AS "viewCount"
+     FROM (SELECT DISTINCT id, rank FROM ranked WHERE is_candidate) AS candidates JOIN listings USING (id)
+     ORDER BY rank`,
+    [now, PRICE_BAND_KRW, CANDIDATES_PER_PRICE_BAND, CANDIDATES_PER_HASHTAG],
+  );
+  return rows;
+}
+
+const CAR_OBJECT = `json_build_object('id', id, 'model', model, 'priceKrw', price_krw)`;
+
+/** Reads the tables of favorites and vehicles directly, so that all signals take one round trip. */
+export async function selectSignals(
+  database: Database,
+  userId: string,
+): Promise<Signals> {
+  const result = await database.query<Signals>({
+    name: 'select-recommendation-signals',
+    text: `SELECT budget_krw AS "budgetKrw", coalesce(preferences.hashtags, '{}') AS hashtags,
+             to_json(ARRAY(
+               SELECT (SELECT ${CAR_OBJECT} FROM listings WHERE id = listing_id)
+               FROM favorites WHERE user_id = $1 ORDER BY sequence_number DESC LIMIT ${MAXIMUM_SIGNAL_COUNT}
+             )) AS "favoriteCars",
+             to_json(ARRAY(
+               SELECT (SELECT ${CAR_OBJECT} FROM listings WHERE id = listing_id)
+               FROM recent_views, unnest(listing_ids) WITH ORDINALITY AS viewed (listing_id, position)
+               WHERE user_id = $1 ORDER BY position
+             )) AS "viewedCars",
+             ARRAY(
+               SELECT DISTINCT model FROM owned_vehicles WHERE user_id = $1 AND is_listed ORDER BY model
+             ) AS "ownedModels"
+           FROM (SELECT) AS member LEFT JOIN buyer_preferences AS preferences ON user_id = $1`,
+    values: [userId],
+  });
+  return getSingleRow(result);
+}
