@@ -1,10 +1,11 @@
 CREATE TABLE photos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  -- RESTRICT: a cascade would delete the row and leave its files in storage.
-  uploader_id uuid NOT NULL REFERENCES users ON DELETE RESTRICT,
+  uploader_id uuid REFERENCES users ON DELETE SET NULL,
   -- A discarded photo keeps its row until its files are deleted.
   state text NOT NULL DEFAULT 'uploaded' CHECK (state IN ('uploaded', 'attached', 'discarded')),
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- Refuses to delete a user whose files would stay in storage.
+  CONSTRAINT photos_uploader_check CHECK (uploader_id IS NOT NULL OR state = 'discarded')
 );
 
 CREATE INDEX photos_uploader_id_index ON photos (uploader_id);

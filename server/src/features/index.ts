@@ -1,5 +1,7 @@
 import { accountsFeature } from './accounts/index.js';
 import { appraisersFeature } from './appraisers/index.js';
+import { corporateFeature } from './corporate/index.js';
+import { deletionFeature } from './deletion/index.js';
 import type { Feature } from './feature.js';
 import { districtsFeature } from './districts/index.js';
 import { inspectionsFeature } from './inspections/index.js';
@@ -37,6 +39,8 @@ export const features: Feature[] = [
   inspectionsFeature,
   payoutsFeature,
   ordersFeature,
+  corporateFeature,
+  deletionFeature,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

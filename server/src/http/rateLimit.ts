@@ -3,6 +3,7 @@ import type { Request } from 'express';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { memoizePerPool, type Context } from '../context.js';
+import type { Database } from '../db/pool.js';
 import { ApiError } from './errors.js';
 
 export interface RateLimit {
@@ -37,6 +38,23 @@ function createRateLimitError(retryAfterSeconds: number): ApiError {
   );
 }
 
+/** `key` can be a phone number or an address, so only its HMAC is stored. */
+function hashKey({ keyring }: Context, key: string): string {
+  return keyring.computeHmac(key).toString('base64url');
+}
+
+/** Deletes the counters of `keys` in every limit. A stored key is `<limit name>:<HMAC>`. */
+export async function deleteRateLimitCounters(
+  context: Context,
+  database: Database,
+  keys: string[],
+): Promise<void> {
+  await database.query(
+    `DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY ($1)`,
+    [keys.map(key => hashKey(context, key))],
+  );
+}
+
 /** A fixed-window limit shared by all instances. Windows follow the system time, not the injected clock. */
 export function defineRateLimit(
   name: string,
@@ -58,10 +76,7 @@ export function defineRateLimit(
 
   async function tryConsume(context: Context, key: string): Promise<number> {
     try {
-      // The key can be a phone number or an address, so only its HMAC is stored.
-      await getLimiter(context).consume(
-        context.keyring.computeHmac(key).toString('base64url'),
-      );
+      await getLimiter(context).consume(hashKey(context, key));
       return 0;
     } catch (rejection) {
       if (rejection instanceof RateLimiterRes) {

@@ -19,6 +19,7 @@ export const addTagTypes = [
   'AppraiserJobs',
   'MileageQuotes',
   'Orders',
+  'Corporate',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -674,6 +675,56 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Orders', 'Listings'],
       }),
+      getCorporateOverview: build.query<
+        GetCorporateOverviewApiResponse,
+        GetCorporateOverviewApiArg
+      >({
+        query: () => ({ url: `/me/corporate` }),
+        providesTags: ['Corporate'],
+      }),
+      submitBusiness: build.mutation<
+        SubmitBusinessApiResponse,
+        SubmitBusinessApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/business`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Corporate'],
+      }),
+      createInquiry: build.mutation<
+        CreateInquiryApiResponse,
+        CreateInquiryApiArg
+      >({
+        query: queryArg => ({
+          url: `/corporate-inquiries`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Corporate'],
+      }),
+      getDeletionStatus: build.query<
+        GetDeletionStatusApiResponse,
+        GetDeletionStatusApiArg
+      >({
+        query: () => ({ url: `/me/deletion` }),
+        providesTags: ['Account', 'Orders', 'SaleRequests'],
+      }),
+      requestDeletion: build.mutation<
+        RequestDeletionApiResponse,
+        RequestDeletionApiArg
+      >({
+        query: () => ({ url: `/me/deletion`, method: 'POST' }),
+        invalidatesTags: ['Account', 'Orders', 'SaleRequests', 'Listings'],
+      }),
+      withdrawDeletion: build.mutation<
+        WithdrawDeletionApiResponse,
+        WithdrawDeletionApiArg
+      >({
+        query: () => ({ url: `/me/deletion`, method: 'DELETE' }),
+        invalidatesTags: ['Account', 'Orders', 'SaleRequests'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1049,6 +1100,37 @@ export type CancelOrderApiResponse = /** status 200 Success */ Order;
 export type CancelOrderApiArg = {
   id: string;
 };
+export type GetCorporateOverviewApiResponse =
+  /** status 200 Success */ CorporateOverview;
+export type GetCorporateOverviewApiArg = void;
+export type SubmitBusinessApiResponse = unknown;
+export type SubmitBusinessApiArg = {
+  body: {
+    businessNo: string;
+    company: string;
+  };
+};
+export type CreateInquiryApiResponse =
+  /** status 201 Success */ CorporateInquiry;
+export type CreateInquiryApiArg = {
+  body: {
+    businessNo: string;
+    company: string;
+    idempotencyKey: string;
+    contactPhone: string;
+    vehicleCount: number;
+    direction: InquiryDirection;
+  };
+};
+export type GetDeletionStatusApiResponse =
+  /** status 200 Success */ DeletionStatus;
+export type GetDeletionStatusApiArg = void;
+export type RequestDeletionApiResponse =
+  /** status 200 Success */ DeletionStatus;
+export type RequestDeletionApiArg = void;
+export type WithdrawDeletionApiResponse =
+  /** status 200 Success */ DeletionStatus;
+export type WithdrawDeletionApiArg = void;
 export type ErrorBody = {
   code: string;
   message: string;
@@ -1916,6 +1998,39 @@ export type OrderSummary = {
   priceKrw: number;
   createdAt: string;
 };
+export type InquiryDirection = 'buy' | 'sell';
+export type CorporateInquiry = {
+  id: string;
+  businessNo: string;
+  company: string;
+  contactPhone: string;
+  vehicleCount: number;
+  direction: InquiryDirection;
+  state: 'new' | 'contacted' | 'closed';
+  createdAt: string;
+};
+export type CorporateOverview = {
+  registration: {
+    businessNo: string;
+    company: string;
+    state: 'pending' | 'verified' | 'rejected';
+    submittedAt: string;
+  } | null;
+  inquiries: CorporateInquiry[];
+};
+export type DeletionBlocker = {
+  type: 'order' | 'refund' | 'payout';
+  id: string;
+};
+export type DeletionStatus = {
+  requestedAt: string | null;
+  purgeAt: string;
+  gracePeriodDays: number;
+  blockers: DeletionBlocker[];
+  visitCount: number;
+  offerCount: number;
+  hasReservation: boolean;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -2024,4 +2139,12 @@ export const {
   useLazyGetOrderQuery,
   usePayDepositByCardMutation,
   useCancelOrderMutation,
+  useGetCorporateOverviewQuery,
+  useLazyGetCorporateOverviewQuery,
+  useSubmitBusinessMutation,
+  useCreateInquiryMutation,
+  useGetDeletionStatusQuery,
+  useLazyGetDeletionStatusQuery,
+  useRequestDeletionMutation,
+  useWithdrawDeletionMutation,
 } = injectedRtkApi;

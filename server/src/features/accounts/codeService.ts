@@ -51,9 +51,21 @@ export interface CodeTarget {
 
 function hashRecipient(
   { keyring }: Context,
-  { scope, contact }: CodeTarget,
+  { scope, contact }: Pick<CodeTarget, 'scope' | 'contact'>,
 ): Buffer {
   return keyring.computeHmac(`recipient ${scope} ${contact.recipient}`);
+}
+
+/** Returns the key of each code that `userId` can have requested for `contact`. */
+export function listRecipientHashes(
+  context: Context,
+  userId: string,
+  contact: Contact,
+): Buffer[] {
+  return [
+    hashRecipient(context, { scope: 'signIn', contact }),
+    hashRecipient(context, { scope: `user:${userId}`, contact }),
+  ];
 }
 
 function hashCode(

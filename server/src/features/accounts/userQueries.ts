@@ -121,3 +121,27 @@ export async function updateEmail(
     ),
   );
 }
+
+/** NO KEY UPDATE conflicts with FOR SHARE but not with a foreign key check, which would risk a deadlock. */
+export async function selectUserForUpdate(
+  transaction: Database,
+  userId: string,
+): Promise<User | null> {
+  const { rows } = await transaction.query<User>(
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+    [userId],
+  );
+  return rows[0] ?? null;
+}
+
+export async function updateBusiness(
+  database: Database,
+  userId: string,
+  role: Role,
+  businessNo: string | null,
+): Promise<void> {
+  await database.query(
+    'UPDATE users SET role = $2, business_no = $3 WHERE id = $1',
+    [userId, role, businessNo],
+  );
+}

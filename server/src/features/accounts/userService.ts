@@ -6,6 +6,8 @@ import {
   selectUserByEmail,
   selectUserById,
   selectUserByVerifiedPhone,
+  selectUserForUpdate,
+  updateBusiness,
   updateRole,
 } from './userQueries.js';
 
@@ -58,4 +60,25 @@ export function setUserRole(
   role: Role,
 ): Promise<User> {
   return updateRole(database, userId, role);
+}
+
+export function lockUser(
+  transaction: Database,
+  userId: string,
+): Promise<User | null> {
+  return selectUserForUpdate(transaction, userId);
+}
+
+/** Grants the corporate role with `businessNo`, or revokes it with null. */
+export function setVerifiedBusiness(
+  database: Database,
+  userId: string,
+  businessNo: string | null,
+): Promise<void> {
+  return updateBusiness(
+    database,
+    userId,
+    businessNo === null ? 'member' : 'corporate',
+    businessNo,
+  );
 }

@@ -1,5 +1,6 @@
 import { Argument, Option } from 'commander';
 import type { RegisterCommands } from '../../cli/commandContext.js';
+import { formatTable } from '../../cli/formatTable.js';
 import type { Context } from '../../context.js';
 import { parseDeposit } from '../../input-rules/deposit.js';
 import { formatAddress } from '../districts/service.js';
@@ -26,15 +27,6 @@ const DEPOSIT_MESSAGES = {
     'it was no longer awaiting a deposit, so the transfer is a refund due',
   duplicate: 'its transfer was already recorded, and nothing changed',
 };
-
-/** Typed text can contain tabs and newlines, which would shift the columns. */
-function formatTable(header: string[], rows: unknown[][]): string {
-  return [header, ...rows]
-    .map(cells =>
-      cells.map(cell => String(cell ?? '').replace(/\s+/g, ' ')).join('\t'),
-    )
-    .join('\n');
-}
 
 function formatMethod({ method, instalment }: OrderRow): string {
   return instalment

@@ -186,19 +186,3 @@ export async function selectEvents(
   );
   return rows;
 }
-
-export async function selectHasUnsettledOrder(
-  database: Database,
-  userId: string,
-  now: Date,
-): Promise<boolean> {
-  const { rows } = await database.query(
-    `SELECT 1 FROM orders JOIN reservations ON reservations.id = orders.reservation_id
-     WHERE orders.user_id = $1 AND (
-       orders.state IN ('deposit_paid', 'contracted') OR (orders.state = 'pending' AND expires_at > $2)
-       OR EXISTS (SELECT FROM deposit_payments WHERE order_id = orders.id AND state IN ('processing', 'refund_due'))
-     ) LIMIT 1`,
-    [userId, now],
-  );
-  return rows.length > 0;
-}

@@ -1,5 +1,4 @@
 import type { AppContext, Context } from '../../context.js';
-import type { Database } from '../../db/pool.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { formatAddress } from '../districts/service.js';
 import type { ListingSummary } from '../listings/schemas.js';
@@ -8,7 +7,6 @@ import { MAXIMUM_LISTED_ORDERS, RESERVATION_DURATION_MS } from './limits.js';
 import { selectPayments } from './paymentQueries.js';
 import {
   selectEvents,
-  selectHasUnsettledOrder,
   selectOrder,
   selectUserOrders,
   type OrderRow,
@@ -110,13 +108,4 @@ export async function listOrders(
     isOpen: isOpenState(order.state),
     listing: getListing(order.listingId),
   }));
-}
-
-/** True while `userId` has an open order, a charge with an unknown outcome or a refund due. */
-export function hasUnsettledOrder(
-  database: Database,
-  userId: string,
-  now: Date,
-): Promise<boolean> {
-  return selectHasUnsettledOrder(database, userId, now);
 }

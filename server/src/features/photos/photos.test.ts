@@ -7,7 +7,7 @@ import { createImage, uploadPhoto } from '../../../test/factories/photos.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { DAY_MS } from '../../time/clock.js';
-import { attachPhotos, deleteUserPhotos, discardPhotos } from './service.js';
+import { attachPhotos, discardPhotos, discardUserPhotos } from './service.js';
 
 async function startAsMember() {
   const server = await startTestServer();
@@ -228,12 +228,13 @@ describe('prunePhotos', () => {
   });
 });
 
-it("deleteUserPhotos deletes only that user's files", async () => {
-  const { client, context, user, signIn, attachOwnPhotos, listFiles } =
+it("discardUserPhotos discards only that user's files", async () => {
+  const { client, context, user, signIn, runJob, attachOwnPhotos, listFiles } =
     await startAsMember();
   await attachOwnPhotos([(await uploadPhoto(client)).id]);
   const otherPhoto = await uploadPhoto((await signIn()).client);
-  await deleteUserPhotos(context, user.id);
+  await discardUserPhotos(context.pool, user.id);
+  await runJob('prunePhotos');
   expect(await listFiles()).toEqual([
     `${otherPhoto.id}-full.jpg`,
     `${otherPhoto.id}-thumbnail.jpg`,

@@ -52,12 +52,11 @@ export async function markPhotosDiscarded(
 export async function markUserPhotosDiscarded(
   database: Database,
   uploaderId: string,
-): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
-    `UPDATE photos SET state = 'discarded' WHERE uploader_id = $1 RETURNING id`,
+): Promise<void> {
+  await database.query(
+    `UPDATE photos SET state = 'discarded' WHERE uploader_id = $1`,
     [uploaderId],
   );
-  return rows.map(row => row.id);
 }
 
 export async function markUnattachedPhotosDiscarded(

@@ -121,24 +121,25 @@ async function deleteDiscardedPhotos(
   photoIds: string[],
 ): Promise<void> {
   for (const photoId of photoIds) {
-    await Promise.all(
-      PHOTO_SIZES.map(size =>
-        context.fileStorage.deleteFile(getStorageKey(photoId, size)),
-      ),
-    );
-    await queries.deletePhotoRow(context.pool, photoId);
+    try {
+      await Promise.all(
+        PHOTO_SIZES.map(size =>
+          context.fileStorage.deleteFile(getStorageKey(photoId, size)),
+        ),
+      );
+      await queries.deletePhotoRow(context.pool, photoId);
+    } catch (err) {
+      context.logger.error({ err, photoId }, 'Photo deletion failed');
+    }
   }
 }
 
 /** Must precede the deletion of the user's row. */
-export async function deleteUserPhotos(
-  context: Context,
+export function discardUserPhotos(
+  transaction: Database,
   userId: string,
 ): Promise<void> {
-  await deleteDiscardedPhotos(
-    context,
-    await queries.markUserPhotosDiscarded(context.pool, userId),
-  );
+  return queries.markUserPhotosDiscarded(transaction, userId);
 }
 
 export async function prunePhotos(context: Context): Promise<void> {

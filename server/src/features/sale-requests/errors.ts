@@ -39,6 +39,13 @@ export function createOfferExpiredError(): ApiError {
   });
 }
 
+export function createAcceptanceBlockedError(): ApiError {
+  return new ApiError(409, 'deletion_requested', {
+    en: 'Your account is due to be deleted. Withdraw that request in My Page to accept this offer.',
+    ko: '삭제를 요청한 계정이에요. 마이페이지에서 요청을 철회하면 제안을 수락할 수 있어요.',
+  });
+}
+
 export function createRescheduleExpiredError(): ApiError {
   return new ApiError(409, 'reschedule_expired', {
     en: 'This request is too old to move. Cancel it and get a new price.',

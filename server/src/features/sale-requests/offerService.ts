@@ -2,7 +2,10 @@ import type { Context } from '../../context.js';
 import type { Database } from '../../db/pool.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { createOfferExpiredError } from './errors.js';
+import {
+  createAcceptanceBlockedError,
+  createOfferExpiredError,
+} from './errors.js';
 import { findExpiryEvent, isOfferExpired } from './offerExpiry.js';
 import {
   lockOverdueOffers,
@@ -11,6 +14,7 @@ import {
 } from './offerQueries.js';
 import {
   lockSaleRequest,
+  lockSeller,
   selectSaleRequest,
   type SaleRequestRow,
 } from './queries.js';
@@ -30,6 +34,11 @@ export async function decideOffer(
   decision: 'accepted' | 'declined',
 ): Promise<SaleRequest> {
   await runInTransaction(context.pool, async transaction => {
+    // Locked before the request, in the same order as a deletion request.
+    const seller = await lockSeller(transaction, userId);
+    if (decision === 'accepted' && seller?.deletionRequestedAt) {
+      throw createAcceptanceBlockedError();
+    }
     const request = await lockOwnedSaleRequest(transaction, userId, id);
     // Read after the lock, so time spent waiting for it counts against the deadline.
     const now = context.clock.now();
