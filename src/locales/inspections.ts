@@ -101,7 +101,7 @@ const en = {
     deviation:
       'That is more than {{percent}}%. Check each amount for a slipped digit.',
     retype: 'Type the offer again to confirm',
-    mismatch: 'That is not the offer of {{amount}}.',
+    mismatch: 'Type exactly {{amount}} to send it.',
     sent: 'Offer sent to the seller',
     deadline: 'The seller’s deadline is {{deadline}}.',
   },
@@ -207,7 +207,7 @@ const ko: typeof en = {
       '판매자는 72시간 안에 답할 수 있어요. 보낸 뒤에는 수정할 수 없어요.',
     deviation: '차이가 {{percent}}%를 넘어요. 자릿수가 맞는지 확인해 주세요.',
     retype: '매입가를 한 번 더 입력해 주세요',
-    mismatch: '매입가 {{amount}}과 달라요.',
+    mismatch: '{{amount}}을 정확히 입력해 주세요.',
     sent: '판매자에게 매입가를 제안했어요',
     deadline: '판매자 응답 기한은 {{deadline}}까지예요.',
   },
