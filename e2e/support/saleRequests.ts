@@ -12,6 +12,33 @@ export function getSlotStart(daysAhead = 1, hour = 10) {
   ).toISOString();
 }
 
+async function deactivateAppraisers(backend) {
+  const listing = await backend.runCommand('list-appraisers');
+  for (const line of listing.split('\n').filter(Boolean)) {
+    await backend.runCommand('deactivate-appraiser', line.split('\t')[1]);
+  }
+}
+
+/** Sends the offers that earlier tests left unsent, whose jobs would otherwise pass to the next appraiser. */
+async function finishInspectedJobs(backend) {
+  const { token } = await backend.createUser({ role: 'appraiser' });
+  await backend.runJob('assignAppraisers');
+  const { unfinished, today, upcoming } = await backend.sendRequest(
+    'GET',
+    '/appraiser/jobs',
+    { token },
+  );
+  for (const { id } of [...unfinished, ...today, ...upcoming]) {
+    const jobPath = `/appraiser/jobs/${id}`;
+    const { inspection } = await backend.sendRequest('GET', jobPath, { token });
+    await backend.sendRequest('POST', `${jobPath}/offer`, {
+      token,
+      body: { offerKrw: inspection.offer.totalKrw, isDeviationConfirmed: true },
+    });
+  }
+  await deactivateAppraisers(backend);
+}
+
 /**
  * Empties every slot and replaces all appraisers, the seeded ones included, with `count` new accounts.
  * Tests share a database, so each one that books calls this first. Returns `{ user, token }` for each.
@@ -22,10 +49,8 @@ export async function replaceAppraisers(backend, count = 1) {
   await backend.runJob('assignAppraisers');
   await backend.resetClock();
 
-  const listing = await backend.runCommand('list-appraisers');
-  for (const line of listing.split('\n').filter(Boolean)) {
-    await backend.runCommand('deactivate-appraiser', line.split('\t')[1]);
-  }
+  await deactivateAppraisers(backend);
+  await finishInspectedJobs(backend);
   return Promise.all(
     Array.from({ length: count }, () =>
       backend.createUser({ role: 'appraiser', name: '박서준' }),
