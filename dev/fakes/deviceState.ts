@@ -15,6 +15,7 @@ export interface DeviceState {
   contact: PickedContact | null;
   /** An empty transcript ends recognition with no match. */
   transcript: string;
+  speechDurationMs: number;
   isMapAvailable: boolean;
   settingsOpenCount: number;
 }
@@ -24,6 +25,7 @@ const defaultState: DeviceState = {
   position: { lat: 37.4979, lng: 127.0576 },
   contact: { name: '연락처', phoneNumbers: ['010-2345-6789'] },
   transcript: '그랜저',
+  speechDurationMs: 1800,
   isMapAvailable: true,
   settingsOpenCount: 0,
 };

@@ -3,7 +3,7 @@ import { readDeviceState } from './deviceState';
 
 export const speech: SpeechRecognizer = {
   startRecognition(_language, listeners) {
-    const { transcript } = readDeviceState();
+    const { transcript, speechDurationMs } = readDeviceState();
     const timers = [
       setTimeout(() => listeners.onPartialResult(transcript), 600),
       setTimeout(
@@ -11,7 +11,7 @@ export const speech: SpeechRecognizer = {
           transcript
             ? listeners.onResult(transcript)
             : listeners.onError('noMatch'),
-        1800,
+        speechDurationMs,
       ),
     ];
     return () => timers.forEach(clearTimeout);

@@ -9,9 +9,9 @@ export function useListingText() {
   const { localize, formatMileage } = useFormat();
   return {
     formatName: useVehicleText().formatName,
-    /** "48,200 km · Hybrid" */
-    formatSpecs: ({ mileageKm, fuelName }: ListingSummary) =>
-      `${formatMileage(mileageKm)} · ${localize(fuelName)}`,
+    /** "48,200 km · Hybrid Premium", with the fuel in place of an unknown trim. */
+    formatSpecs: ({ mileageKm, trimName, fuelName }: ListingSummary) =>
+      `${formatMileage(mileageKm)} · ${localize(trimName ?? fuelName)}`,
     /** "12 cars", or "1,000+ cars" for a capped count. */
     formatCount: (
       { count, isCapped }: ListingCount,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useListingText } from '../../hooks/useListingText';
 import type { ListingSummary } from '../../services/api/generated';
@@ -12,7 +12,7 @@ import { ListingStateBadge } from './ListingStateBadge';
 import { MarketBadge } from './MarketBadge';
 
 const FADE_STOPS = [
-  { offset: 0.7, color: colors.surface, opacity: 0 },
+  { offset: 0.75, color: colors.surface, opacity: 0 },
   { offset: 1, color: colors.surface },
 ];
 
@@ -28,13 +28,9 @@ export const ListingCard = memo(function ListingCardView({
   reason,
 }: ListingCardProps) {
   const navigation = useNavigation();
-  const { localize, formatPrice } = useFormat();
+  const { formatPrice } = useFormat();
   const { formatName, formatSpecs } = useListingText();
   const titleVariant = reason ? 'subtitle' : 'title';
-  const subtitle = [
-    !reason && listing.trimName && localize(listing.trimName),
-    formatSpecs(listing),
-  ];
   return (
     <View style={styles.container}>
       <Card
@@ -52,9 +48,7 @@ export const ListingCard = memo(function ListingCardView({
             style={styles.picture}
           />
           <GradientFill stops={FADE_STOPS} />
-          <View style={styles.state}>
-            <ListingStateBadge state={listing.state} />
-          </View>
+          <ListingStateBadge state={listing.state} style={styles.state} />
         </View>
         <Column gap="sm" justify="space-between" style={styles.details}>
           <Column gap="none">
@@ -64,8 +58,8 @@ export const ListingCard = memo(function ListingCardView({
               </Text>
             )}
             <Text variant={titleVariant}>{formatName(listing)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {subtitle.filter(Boolean).join(' · ')}
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {formatSpecs(listing)}
             </Text>
           </Column>
           <Row
@@ -91,13 +85,11 @@ export const ListingCard = memo(function ListingCardView({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  picture: { width: '100%', aspectRatio: 3 / 2 },
+  picture: { width: '100%', aspectRatio: 16 / 10 },
   state: {
     position: 'absolute',
     top: spacing.lg,
     left: spacing.lg,
-    borderRadius: radii.full,
-    backgroundColor: colors.surface,
   },
   details: {
     flexGrow: 1,

@@ -64,6 +64,7 @@ export function ListingResults({
     <View>
       <ChipRow>
         <HashtagChips
+          isSubtle
           hashtags={filtersQuery.data?.hashtags ?? []}
           value={criteria.hashtags}
           onChange={hashtags => onChange({ hashtags })}

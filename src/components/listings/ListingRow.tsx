@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useListingText } from '../../hooks/useListingText';
 import type { ListingSummary } from '../../services/api/generated';
@@ -17,7 +17,7 @@ export const ListingRow = memo(function ListingRowView({
   listing: ListingSummary;
 }) {
   const navigation = useNavigation();
-  const { localize, formatPrice } = useFormat();
+  const { formatPrice } = useFormat();
   const { formatName, formatSpecs } = useListingText();
   const isSold = listing.state === 'sold';
   return (
@@ -29,36 +29,34 @@ export const ListingRow = memo(function ListingRowView({
         }
         style={styles.card}
       >
-        <ListingPicture
-          listing={listing}
-          style={[styles.picture, isSold && styles.soldPicture]}
-        />
-        <Column isFlexible gap="xs" style={styles.details}>
+        <View style={styles.pictureFrame}>
+          <ListingPicture
+            listing={listing}
+            style={[styles.picture, isSold && styles.soldPicture]}
+          />
+          <ListingStateBadge state={listing.state} style={styles.state} />
+        </View>
+        <Column isFlexible gap="xs">
           <Column gap="none">
-            <Text variant="bodyStrong" style={styles.heading}>
+            <Text variant="bodyStrong" style={styles.name}>
               {formatName(listing)}
             </Text>
-            {listing.trimName && (
-              <Text
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}
-                style={styles.heading}
-              >
-                {localize(listing.trimName)}
-              </Text>
-            )}
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {formatSpecs(listing)}
             </Text>
           </Column>
-          <Text variant="subtitle" hasFigures>
+          <Text
+            variant="subtitle"
+            color={isSold ? 'textSecondary' : 'text'}
+            hasFigures
+          >
             {formatPrice(listing.priceKrw)}
           </Text>
-          <Row canWrap gap="xs">
-            <ListingStateBadge state={listing.state} />
-            {!isSold && <MarketBadge listing={listing} />}
-          </Row>
+          {!isSold && (
+            <Row>
+              <MarketBadge listing={listing} />
+            </Row>
+          )}
         </Column>
       </Card>
       <FavoriteButton
@@ -71,10 +69,20 @@ export const ListingRow = memo(function ListingRowView({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  picture: { width: '43%' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+  },
+  pictureFrame: { width: '42%' },
+  picture: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    borderRadius: radii.card - spacing.sm,
+  },
   soldPicture: { opacity: 0.4 },
-  details: { padding: spacing.md },
-  heading: { marginRight: spacing.section },
+  state: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  name: { marginRight: spacing.xxl },
   favorite: { position: 'absolute', top: 0, right: 0 },
 });

@@ -3,7 +3,7 @@ import { Column, Row, Skeleton } from '../ui';
 export function ListingRowSkeleton() {
   return (
     <Row gap="md">
-      <Skeleton height={132} width="43%" />
+      <Skeleton height={106} width="42%" />
       <Column isFlexible>
         <Skeleton height={16} width="70%" />
         <Skeleton height={12} width="86%" />

@@ -13,6 +13,8 @@ interface ChipProps {
   /** `checkbox` for one of several choices, `radio` for an exclusive one, `button` to open a sheet. */
   role?: 'checkbox' | 'radio' | 'button';
   trailingIcon?: Icon;
+  /** Drops the outline, for a row that ranks below another row of chips. */
+  isSubtle?: boolean;
   disabled?: boolean;
 }
 
@@ -21,9 +23,11 @@ export function Chip({
   isSelected = false,
   role = 'radio',
   trailingIcon: TrailingIcon,
+  isSubtle,
   ...props
 }: ChipProps) {
-  const color = isSelected ? 'accent' : 'text';
+  const restingColor = isSubtle ? 'textSecondary' : 'text';
+  const color = isSelected ? 'accent' : restingColor;
   return (
     <Touchable
       {...props}
@@ -32,7 +36,13 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          isSubtle && styles.subtle,
+          isSelected && styles.selected,
+        ]}
+      >
         {isSelected && role !== 'button' && (
           <Check size={14} strokeWidth={3} color={colors.accent} />
         )}
@@ -82,6 +92,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  subtle: { borderColor: colors.transparent, borderRadius: radii.small },
   selected: {
     borderColor: colors.accent,
     backgroundColor: tones.accent.background,

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import CarFront from 'lucide-react-native/icons/car-front';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -13,6 +14,8 @@ import {
   Button,
   Column,
   FailureNotice,
+  ListGroup,
+  ListRow,
   QueryView,
   Screen,
   Skeleton,
@@ -103,6 +106,21 @@ export function ModelTrendScreen({
                 />
               )}
               {!comparedTrend && <ModelRecords trend={trend} />}
+              <ListGroup>
+                <ListRow
+                  icon={CarFront}
+                  tone="accent"
+                  title={t('listings.seeModel', {
+                    model: localize(trend.name),
+                  })}
+                  onPress={() =>
+                    navigation.popTo('Tabs', {
+                      screen: 'Buy',
+                      params: { model: trend.model },
+                    })
+                  }
+                />
+              </ListGroup>
             </StaleContent>
           )}
         </QueryView>

@@ -33,7 +33,11 @@ export function ModelFilter({
   const { t } = useTranslation();
   const { localize } = useFormat();
   const getModels = (brand: ListingCriteria['brand']) =>
-    catalog.models.filter(entry => !brand || entry.brand === brand);
+    catalog.brands
+      .filter(entry => !brand || entry.brand === brand)
+      .flatMap(entry =>
+        catalog.models.filter(model => model.brand === entry.brand),
+      );
 
   function chooseBrand(brand: ListingCriteria['brand']) {
     const models = getModels(brand)
