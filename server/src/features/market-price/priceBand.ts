@@ -1,11 +1,10 @@
 import { getKoreaDate } from '../../time/koreaTime.js';
-import type { Trim } from '../pricing/schemas.js';
+import { RELIABLE_LISTING_COUNT, type Trim } from '../pricing/schemas.js';
 import {
   computeEstimate,
   countYearListings,
   getPriceSpread,
   listTrims,
-  RELIABLE_LISTING_COUNT,
   roundPrice,
   type FittedModel,
   type PriceModel,

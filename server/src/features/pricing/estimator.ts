@@ -44,9 +44,6 @@ export interface CarDescription extends Omit<CarToPrice, 'trimId'> {
   date: string;
 }
 
-/** A price that rests on fewer listings is reported as thin data. */
-export const RELIABLE_LISTING_COUNT = 10;
-
 export function countYearListings(trims: FittedTrim[], year: number): number {
   return sumBy(trims, trim => findTrimYear(trim, year)?.sampleCount ?? 0);
 }

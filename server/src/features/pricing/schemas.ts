@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { localizedTextSchema } from '../../localization.js';
 
+/** A price that rests on fewer listings is reported as thin data. */
+export const RELIABLE_LISTING_COUNT = 10;
+
 export const brandSchema = z.enum(['main', 'premium']);
 export type Brand = z.infer<typeof brandSchema>;
 

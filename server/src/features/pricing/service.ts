@@ -24,7 +24,6 @@ export {
   computeEstimate,
   countYearListings,
   getPriceSpread,
-  RELIABLE_LISTING_COUNT,
   type CarToPrice,
   type PriceEstimate,
 } from './estimator.js';

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/pool.js';
 import { getSingleRow } from '../../db/results.js';
-import { RELIABLE_LISTING_COUNT } from '../pricing/service.js';
+import { RELIABLE_LISTING_COUNT } from '../pricing/schemas.js';
 import type {
   Estimate,
   EstimatePrice,
