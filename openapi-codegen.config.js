@@ -7,4 +7,6 @@ module.exports = {
   hooks: { queries: true, lazyQueries: true, mutations: true },
   tag: true,
   encodePathParams: true,
+  // A read that uses POST to keep the plate out of the URL.
+  endpointOverrides: [{ pattern: 'lookUpHistory', type: 'query' }],
 };

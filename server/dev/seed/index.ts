@@ -2,6 +2,7 @@ import type { DevContext } from '../devContext.js';
 import { seedTestLogins } from './accounts.js';
 import { seedAppraisers } from './appraisers.js';
 import { seedLinkedSeller } from './connectedCar.js';
+import { seedHistoryReports } from './history.js';
 import { seedListings } from './listings.js';
 import { seedTrends } from './trends.js';
 
@@ -12,6 +13,7 @@ const seedSteps: Array<(context: DevContext) => Promise<void>> = [
   seedLinkedSeller,
   seedTrends,
   seedListings,
+  seedHistoryReports,
 ];
 
 export async function seedDatabase(context: DevContext): Promise<void> {

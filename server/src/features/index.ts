@@ -4,6 +4,7 @@ import { corporateFeature } from './corporate/index.js';
 import { deletionFeature } from './deletion/index.js';
 import type { Feature } from './feature.js';
 import { districtsFeature } from './districts/index.js';
+import { historyFeature } from './history/index.js';
 import { inspectionsFeature } from './inspections/index.js';
 import { marketPriceFeature } from './market-price/index.js';
 import { tipsFeature } from './tips/index.js';
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   appraisersFeature,
   saleRequestsFeature,
   listingsFeature,
+  historyFeature,
   favoritesFeature,
   recommendationsFeature,
   inspectionsFeature,

@@ -477,6 +477,16 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      lookUpHistory: build.query<LookUpHistoryApiResponse, LookUpHistoryApiArg>(
+        {
+          query: queryArg => ({
+            url: `/history/lookup`,
+            method: 'POST',
+            body: queryArg.body,
+          }),
+          providesTags: [],
+        },
+      ),
       listFavorites: build.query<ListFavoritesApiResponse, ListFavoritesApiArg>(
         {
           query: () => ({ url: `/favorites` }),
@@ -969,6 +979,14 @@ export type GetListingDiagnosisApiArg = {
 export type GetListingMediaApiResponse = /** status 200 Success */ Blob;
 export type GetListingMediaApiArg = {
   fileName: string;
+};
+export type LookUpHistoryApiResponse = /** status 200 Success */ {
+  report: HistoryReport | (any | null);
+};
+export type LookUpHistoryApiArg = {
+  body: {
+    plate: string;
+  };
 };
 export type ListFavoritesApiResponse = /** status 200 Success */ FavoriteList;
 export type ListFavoritesApiArg = void;
@@ -1798,6 +1816,25 @@ export type Diagnosis = {
   inspectedOn: string;
   categories: DiagnosisCategory[];
 };
+export type HistoryReport = {
+  plate: string;
+  ownershipStatus: 'normal' | 'seized' | 'mortgaged';
+  maintenance: {
+    date: string;
+    km: number;
+    work: LocalizedText;
+  }[];
+  accidents: {
+    date: string;
+    costKrw: number;
+    parts: LocalizedText[];
+  }[];
+  inspections: {
+    date: string;
+    result: 'pass' | 'fail';
+  }[];
+  fetchedAt: string;
+};
 export type FavoriteList = {
   items: ListingSummary[];
 };
@@ -2106,6 +2143,8 @@ export const {
   useLazyGetListingDiagnosisQuery,
   useGetListingMediaQuery,
   useLazyGetListingMediaQuery,
+  useLookUpHistoryQuery,
+  useLazyLookUpHistoryQuery,
   useListFavoritesQuery,
   useLazyListFavoritesQuery,
   useAddFavoriteMutation,

@@ -15,22 +15,20 @@ export async function selectHistoryReport(
   return rows[0] ?? null;
 }
 
-export async function upsertHistoryReport(
+/** Returns the number of reports written. A stored report with a later `fetchedAt` is kept. */
+export async function upsertHistoryReports(
   database: Database,
-  report: HistoryReport,
-): Promise<void> {
-  await database.query(
+  reports: HistoryReport[],
+): Promise<number> {
+  const { rowCount } = await database.query(
     `INSERT INTO history_reports (plate, ownership_status, maintenance, accidents, inspections, fetched_at)
-     VALUES ($1, $2, $3, $4, $5, $6)
+     SELECT * FROM jsonb_to_recordset($1) AS report (plate text, "ownershipStatus" text,
+       maintenance jsonb, accidents jsonb, inspections jsonb, "fetchedAt" timestamptz)
      ON CONFLICT (plate) DO UPDATE SET
-       ownership_status = $2, maintenance = $3, accidents = $4, inspections = $5, fetched_at = $6`,
-    [
-      report.plate,
-      report.ownershipStatus,
-      JSON.stringify(report.maintenance),
-      JSON.stringify(report.accidents),
-      JSON.stringify(report.inspections),
-      report.fetchedAt,
-    ],
+       ownership_status = excluded.ownership_status, maintenance = excluded.maintenance,
+       accidents = excluded.accidents, inspections = excluded.inspections, fetched_at = excluded.fetched_at
+     WHERE history_reports.fetched_at <= excluded.fetched_at`,
+    [JSON.stringify(reports)],
   );
+  return rowCount ?? 0;
 }

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/pool.js';
-import { selectHistoryReport, upsertHistoryReport } from './queries.js';
+import { selectHistoryReport, upsertHistoryReports } from './queries.js';
 import type { HistoryReport, HistorySummary } from './schemas.js';
 
 function sortNewestFirst<Entry extends { date: string }>(
@@ -16,17 +16,27 @@ export function findHistoryReport(
   return selectHistoryReport(database, plate);
 }
 
-/** Replaces the plate's report. */
-export function saveHistoryReport(
+/** Returns the number of reports stored. A report older than the plate's stored one is skipped. */
+export function saveHistoryReports(
+  database: Database,
+  reports: HistoryReport[],
+): Promise<number> {
+  return upsertHistoryReports(
+    database,
+    reports.map(report => ({
+      ...report,
+      maintenance: sortNewestFirst(report.maintenance),
+      accidents: sortNewestFirst(report.accidents),
+      inspections: sortNewestFirst(report.inspections),
+    })),
+  );
+}
+
+export async function saveHistoryReport(
   database: Database,
   report: HistoryReport,
 ): Promise<void> {
-  return upsertHistoryReport(database, {
-    ...report,
-    maintenance: sortNewestFirst(report.maintenance),
-    accidents: sortNewestFirst(report.accidents),
-    inspections: sortNewestFirst(report.inspections),
-  });
+  await saveHistoryReports(database, [report]);
 }
 
 export function summarizeHistory({
