@@ -20,6 +20,12 @@ export interface ManualEstimateParams {
   reason?: 'unlinked' | 'linkUnavailable' | 'otherCar' | 'notInCatalog';
 }
 
+export interface MarketPriceParams {
+  model?: string;
+  year?: number;
+  trimId?: string;
+}
+
 /** A `model` parameter is the English catalogue name, such as "Santa Fe". */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -49,6 +55,9 @@ export type RootStackParamList = {
 
   Trends: undefined;
   ModelTrend: { model: string };
+  MarketPrice: MarketPriceParams | undefined;
+  Tips: undefined;
+  TipArticle: { slug: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

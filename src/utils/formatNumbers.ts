@@ -51,3 +51,26 @@ export function formatSignedPrice(
 export function formatMileage(mileageKm: number, language: Language): string {
   return `${formatInteger(mileageKm)}${language === 'ko' ? '' : ' '}km`;
 }
+
+/** ₩25M or 2,500만, for a round tick of a chart axis. */
+export function formatAxisPrice(amountKrw: number, language: Language): string {
+  if (language === 'en' || amountKrw === 0) {
+    return amountKrw === 0 ? '0' : `₩${amountKrw / 1_000_000}M`;
+  }
+  return amountKrw >= WON_PER_EOK
+    ? `${amountKrw / WON_PER_EOK}억`
+    : `${formatInteger(amountKrw / WON_PER_MAN)}만`;
+}
+
+/** 150k km or 15만km, for a round tick of a chart axis. */
+export function formatAxisMileage(
+  mileageKm: number,
+  language: Language,
+): string {
+  if (mileageKm === 0) {
+    return '0';
+  }
+  return language === 'ko'
+    ? `${mileageKm / 10_000}만km`
+    : `${mileageKm / 1000}k km`;
+}

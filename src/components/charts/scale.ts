@@ -23,3 +23,21 @@ export function getAxisTicks(
     (_, index) => (intervalCount - index) * step,
   );
 }
+
+/** Returns up to six round ticks that enclose the range, highest first. The lowest need not be zero. */
+export function getRangeTicks(
+  minimumValue: number,
+  maximumValue: number,
+): number[] {
+  const minimumStep = Math.max((maximumValue - minimumValue) / 4, 1);
+  const magnitude = 10 ** Math.floor(Math.log10(minimumStep));
+  const step =
+    [1, 2, 5]
+      .map(multiplier => multiplier * magnitude)
+      .find(candidate => candidate >= minimumStep) ?? magnitude * 10;
+  const topMultiple = Math.ceil(maximumValue / step);
+  return Array.from(
+    { length: topMultiple - Math.floor(minimumValue / step) + 1 },
+    (_, index) => (topMultiple - index) * step,
+  );
+}

@@ -9,15 +9,21 @@ import { ModelArtwork } from '../vehicles/ModelArtwork';
 
 interface ModelPickerProps {
   catalog: Catalog;
+  initialBrand?: CatalogModel['brand'];
   onChoose(model: CatalogModel): void;
 }
 
-export function ModelPicker({ catalog, onChoose }: ModelPickerProps) {
+/** A brand switch above that brand's models. */
+export function ModelGrid({
+  catalog,
+  initialBrand = 'main',
+  onChoose,
+}: ModelPickerProps) {
   const { t } = useTranslation();
   const { localize } = useFormat();
-  const [brand, setBrand] = useState<CatalogModel['brand']>('main');
+  const [brand, setBrand] = useState(initialBrand);
   return (
-    <Section title={t('estimate.manual.model')}>
+    <>
       <SegmentedControl
         label={t('estimate.manual.brand')}
         options={catalog.brands.map(entry => ({
@@ -47,6 +53,15 @@ export function ModelPicker({ catalog, onChoose }: ModelPickerProps) {
       <Text variant="caption" color="textTertiary">
         {t('estimate.manual.modelMissing')}
       </Text>
+    </>
+  );
+}
+
+export function ModelPicker(props: ModelPickerProps) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('estimate.manual.model')}>
+      <ModelGrid {...props} />
     </Section>
   );
 }

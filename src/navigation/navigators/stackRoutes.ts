@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import { MarketPriceScreen } from '../../screens/market-price/MarketPriceScreen';
+import { TipArticleScreen } from '../../screens/tips/TipArticleScreen';
+import { TipsScreen } from '../../screens/tips/TipsScreen';
 import { ModelTrendScreen } from '../../screens/trends/ModelTrendScreen';
 import { TrendsScreen } from '../../screens/trends/TrendsScreen';
 import { ConnectedCarScreen } from '../../screens/connected-car/ConnectedCarScreen';
@@ -35,6 +38,9 @@ export const stackRoutes: StackRoutes = {
 
   Trends: { component: TrendsScreen, path: 'insights/trends' },
   ModelTrend: { component: ModelTrendScreen, path: 'insights/trends/:model' },
+  MarketPrice: { component: MarketPriceScreen, path: 'insights/market-price' },
+  Tips: { component: TipsScreen, path: 'insights/tips' },
+  TipArticle: { component: TipArticleScreen, path: 'insights/tips/:slug' },
 
   ConnectedCar: {
     component: ConnectedCarScreen,

@@ -4,6 +4,7 @@ import { ActionCard } from '../../components/home/ActionCard';
 import { HomeSearch } from '../../components/home/HomeSearch';
 import { RecommendationCarousel } from '../../components/recommendations/RecommendationCarousel';
 import { Wordmark } from '../../components/home/Wordmark';
+import { TipTeaser } from '../../components/tips/TipTeaser';
 import { TrendsTeaser } from '../../components/trends/TrendsTeaser';
 import { OpenSaleCard } from '../../components/sale-requests/OpenSaleCard';
 import { PageHeading, Screen } from '../../components/ui';
@@ -45,6 +46,7 @@ export function HomeScreen() {
       />
       <RecommendationCarousel />
       <TrendsTeaser />
+      <TipTeaser />
     </Screen>
   );
 }

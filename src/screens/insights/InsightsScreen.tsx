@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,6 +13,7 @@ import { useAppSelector } from '../../hooks/useStore';
 
 export function InsightsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const trendSelection = useAppSelector(state => state.trends);
   return (
     <Screen>
@@ -19,6 +23,19 @@ export function InsightsScreen() {
       />
       <TrendsCard selection={trendSelection} isFeatured />
       <InsightTileGrid>
+        <InsightTile
+          icon={ChartSpline}
+          title={t('marketPrice.title')}
+          detail={t('marketPrice.tileDetail')}
+          onPress={() => navigation.navigate('MarketPrice')}
+        />
+        <InsightTile
+          icon={BookOpen}
+          tone="warning"
+          title={t('tips.title')}
+          detail={t('tips.tileDetail')}
+          onPress={() => navigation.navigate('Tips')}
+        />
         <InsightTile
           icon={ShieldAlert}
           title={t('insights.fraudCheck.title')}

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ModelLinks } from '../../components/market-price/ModelLinks';
 import { CompareSheet } from '../../components/trends/CompareSheet';
 import { keepPreviousData } from '../../components/trends/keepPreviousData';
 import { MetricSwitch } from '../../components/trends/MetricSwitch';
@@ -106,6 +107,7 @@ export function ModelTrendScreen({
                 />
               )}
               {!comparedTrend && <ModelRecords trend={trend} />}
+              <ModelLinks model={trend.model} />
               <ListGroup>
                 <ListRow
                   icon={CarFront}
