@@ -1,21 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   api,
   useGetSaleRequestQuery,
   useListSaleRequestsQuery,
 } from '../services/api/generated';
+import { usePollingOptions } from './usePollingOptions';
 import { useIsSignedIn } from './useStore';
-
-const POLLING_INTERVAL_MS = 20_000;
-
-/** There are no push notifications, so the visible screen polls for the appraiser's and the server's changes. */
-function usePollingOptions(hasOpenRequest: boolean) {
-  const shouldPoll = useIsFocused() && hasOpenRequest;
-  return {
-    pollingInterval: shouldPoll ? POLLING_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
-  };
-}
 
 /** Skipped for a guest. */
 export function useSaleRequestsQuery() {

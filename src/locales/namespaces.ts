@@ -1,6 +1,7 @@
 export { accounts } from './accounts';
 export { address } from './address';
 export { booking } from './booking';
+export { checkout } from './checkout';
 export { common } from './common';
 export { connectedCar } from './connectedCar';
 export { estimate } from './estimate';
@@ -8,8 +9,9 @@ export { home } from './home';
 export { insights } from './insights';
 export { inspections } from './inspections';
 export { listings } from './listings';
-export { offers } from './offers';
 export { marketPrice } from './marketPrice';
+export { offers } from './offers';
+export { orders } from './orders';
 export { photos } from './photos';
 export { recommendations } from './recommendations';
 export { saleRequests } from './saleRequests';

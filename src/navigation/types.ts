@@ -53,6 +53,10 @@ export type RootStackParamList = {
   Preferences: undefined;
   CarDetail: { listingId: string };
 
+  Checkout: { listingId: string };
+  Orders: undefined;
+  OrderDetail: { orderId: string; opensCardSheet?: boolean };
+
   Trends: undefined;
   ModelTrend: { model: string };
   MarketPrice: MarketPriceParams | undefined;

@@ -40,3 +40,8 @@ export function formatDate(
     .locale(language)
     .format(DATE_PATTERNS[style][language]);
 }
+
+/** Minutes and seconds: 29:05. */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

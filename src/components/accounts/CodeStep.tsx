@@ -9,6 +9,7 @@ import { useIsOffline } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { applyFieldErrors } from '../../services/api/applyFieldErrors';
 import type { CodeSubmission } from '../../services/api/generated';
+import { formatCountdown } from '../../utils/formatDates';
 import { formatPhone } from '../../utils/formatPhone';
 import {
   Column,
@@ -22,10 +23,6 @@ import {
 } from '../ui';
 import { CodeInput } from './CodeInput';
 import type { CodeRequest, SentCode } from './useCodeRequest';
-
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 interface CodeStepProps {
   sentCode: SentCode;

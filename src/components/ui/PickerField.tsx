@@ -14,7 +14,7 @@ interface PickerFieldProps<Value> {
   label: string;
   options: Array<{ value: Value; label: string }>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** The platform's picker in the frame of a field: a wheel in a sheet on iOS, a dropdown elsewhere. */

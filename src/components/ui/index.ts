@@ -12,6 +12,7 @@ export * from './ListRow';
 export * from './Notice';
 export * from './OptionRow';
 export * from './PickerField';
+export * from './ProgressCard';
 export * from './QueryView';
 export * from './Screen';
 export * from './ScreenHeader';

@@ -22,6 +22,9 @@ import { FavoritesScreen } from '../../screens/listings/FavoritesScreen';
 import { PreferencesScreen } from '../../screens/recommendations/PreferencesScreen';
 import { CarDetailScreen } from '../../screens/car-detail/CarDetailScreen';
 import { PayoutAccountScreen } from '../../screens/offers/PayoutAccountScreen';
+import { CheckoutScreen } from '../../screens/orders/CheckoutScreen';
+import { OrderDetailScreen } from '../../screens/orders/OrderDetailScreen';
+import { OrdersScreen } from '../../screens/orders/OrdersScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -111,4 +114,15 @@ export const stackRoutes: StackRoutes = {
     path: 'sales',
     isMembersOnly: true,
   },
+  Checkout: {
+    component: CheckoutScreen,
+    path: 'checkout/:listingId',
+    isMembersOnly: true,
+  },
+  OrderDetail: {
+    component: OrderDetailScreen,
+    path: 'orders/:orderId',
+    isMembersOnly: true,
+  },
+  Orders: { component: OrdersScreen, path: 'orders', isMembersOnly: true },
 };

@@ -4,6 +4,7 @@ import { ProfileHeader } from '../../components/accounts/ProfileHeader';
 import { SignOutRow } from '../../components/accounts/SignOutRow';
 import { FavoritesRow } from '../../components/listings/FavoritesRow';
 import { PreferencesRow } from '../../components/recommendations/PreferencesRow';
+import { OrdersRow } from '../../components/orders/OrdersRow';
 import { SaleRequestsRow } from '../../components/sale-requests/SaleRequestsRow';
 import { ListGroup, ListRow, PageHeading, Screen } from '../../components/ui';
 import { MyCarRows } from '../../components/vehicles/MyCarRows';
@@ -21,6 +22,7 @@ export function MyPageScreen() {
       <PageHeading title={t('accounts.myPage.title')} />
       <ProfileHeader />
       <ListGroup title={t('accounts.myPage.activity')}>
+        <OrdersRow />
         <SaleRequestsRow />
         <MyCarRows />
         <FavoritesRow />

@@ -6,6 +6,7 @@ import { RecommendationCarousel } from '../../components/recommendations/Recomme
 import { Wordmark } from '../../components/home/Wordmark';
 import { TipTeaser } from '../../components/tips/TipTeaser';
 import { TrendsTeaser } from '../../components/trends/TrendsTeaser';
+import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
 import { OpenSaleCard } from '../../components/sale-requests/OpenSaleCard';
 import { PageHeading, Screen } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -26,6 +27,7 @@ export function HomeScreen() {
       <Wordmark />
       <HomeSearch />
       <PageHeading overline={t('home.overline')} title={t('home.headline')} />
+      <OpenOrderCard />
       <OpenSaleCard />
       <ActionCard
         title={t('home.sell.title')}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useReserveListing } from '../../hooks/useReserveListing';
+import type { Checkout } from '../../services/api/generated';
+import { Badge, Column, PageHeading, Screen, SubmitButton } from '../ui';
+import { BrowseCarsButton } from './BrowseCarsButton';
+import { OrderedCarHero } from './OrderedCar';
+import { ReservationFailure } from './ReservationFailure';
+
+export function CheckoutEnded({
+  checkout: { listing, status },
+}: {
+  checkout: Checkout;
+}) {
+  const { t } = useTranslation();
+  const reservation = useReserveListing(listing.id);
+  const isAvailable = listing.state === 'available';
+  const isExpired = status === 'expired';
+  const footer = (
+    <>
+      <ReservationFailure reservation={reservation} />
+      {isAvailable && (
+        <SubmitButton
+          label={t('checkout.ended.reserveAgain')}
+          isBusy={reservation.isLoading}
+          onPress={reservation.reserveListing}
+        />
+      )}
+      <BrowseCarsButton variant={isAvailable ? 'secondary' : 'primary'} />
+    </>
+  );
+  return (
+    <Screen title={t('checkout.title')} footer={footer}>
+      <Column align="flex-start">
+        {isExpired && (
+          <Badge label={t('orders.status.expired.label')} tone="warning" />
+        )}
+        <PageHeading
+          title={t(`checkout.ended.${isExpired ? 'expired' : 'released'}`)}
+          detail={t(
+            `checkout.ended.${isAvailable ? 'available' : 'unavailable'}`,
+          )}
+        />
+      </Column>
+      <OrderedCarHero listing={listing} priceKrw={listing.priceKrw} />
+    </Screen>
+  );
+}

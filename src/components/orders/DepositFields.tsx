@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { parseDeposit } from '../../../server/src/input-rules/deposit';
+import type { CheckoutFormState } from '../../hooks/useCheckoutForm';
+import { useFormat } from '../../hooks/useFormat';
+import type { Checkout } from '../../services/api/generated';
+import { formatInteger } from '../../utils/formatNumbers';
+import { Chip, ChipGroup, Column, FormTextField, Section } from '../ui';
+import { DepositChannelControl } from './DepositChannelControl';
+
+export function DepositFields({
+  checkout: { depositRange, depositPresets },
+  state,
+}: {
+  checkout: Checkout;
+  state: CheckoutFormState;
+}) {
+  const { t } = useTranslation();
+  const { formatExactPrice } = useFormat();
+  const rangeMessage = t('checkout.deposit.invalid', {
+    minimum: formatExactPrice(depositRange.minimumKrw),
+    maximum: formatExactPrice(depositRange.maximumKrw),
+  });
+  return (
+    <Section
+      isCompact
+      title={t('checkout.deposit.title')}
+      detail={t('checkout.deposit.hint')}
+    >
+      <Column gap="xs">
+        <FormTextField
+          control={state.form.control}
+          name="depositKrw"
+          label={t('checkout.deposit.amount')}
+          keyboardType="number-pad"
+          selectTextOnFocus
+          rules={{
+            validate: () =>
+              parseDeposit(state.form.getValues('depositKrw'), depositRange) !==
+                null || rangeMessage,
+          }}
+        />
+        <ChipGroup>
+          {depositPresets.map(({ percent, amountKrw }) => (
+            <Chip
+              key={percent}
+              label={`${percent}%`}
+              isSelected={amountKrw === state.depositKrw}
+              onPress={() =>
+                state.form.setValue('depositKrw', formatInteger(amountKrw), {
+                  shouldValidate: true,
+                })
+              }
+            />
+          ))}
+        </ChipGroup>
+      </Column>
+      {state.method === 'instalment' && state.hasCards && (
+        <DepositChannelControl
+          value={state.depositChannel}
+          onChange={state.setDepositChannel}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,120 @@
+import Headset from 'lucide-react-native/icons/headset';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BrowseCarsButton } from '../../components/orders/BrowseCarsButton';
+import { CancelOrderSheet } from '../../components/orders/CancelOrderSheet';
+import { CardPaymentSheet } from '../../components/orders/CardPaymentSheet';
+import { DepositDue } from '../../components/orders/DepositDue';
+import { OrderRecord } from '../../components/orders/OrderRecord';
+import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
+import { OrderStatusBadge } from '../../components/orders/OrderStatusBadge';
+import {
+  Column,
+  IconButton,
+  PageHeading,
+  QueryView,
+  Screen,
+  SubmitButton,
+} from '../../components/ui';
+import { useCustomerCenter } from '../../hooks/useCustomerCenter';
+import { getCardPaymentState, useOrderQuery } from '../../hooks/useOrders';
+import type { RootScreenProps } from '../../navigation/types';
+import type { DepositChannel, Order } from '../../services/api/generated';
+import { getOrderStatus } from '../../utils/orderProgress';
+
+export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
+  const { t } = useTranslation();
+  const { query, deadlineMs } = useOrderQuery(route.params.orderId);
+  const { callCustomerCenter } = useCustomerCenter();
+  const [chosenChannel, setChosenChannel] = useState<DepositChannel>();
+  const [openSheet, setOpenSheet] = useState<'card' | 'cancel' | null>(
+    route.params.opensCardSheet ? 'card' : null,
+  );
+  const closeSheet = () => setOpenSheet(null);
+
+  function getChannel(order: Order): DepositChannel {
+    return order.paymentOptions?.cards.length
+      ? (chosenChannel ?? order.depositChannel)
+      : 'transfer';
+  }
+
+  function renderFooter(order: Order) {
+    if (order.state === 'cancelled') {
+      return <BrowseCarsButton />;
+    }
+    const cardState = getCardPaymentState(order);
+    const isProcessing = cardState === 'processing';
+    const label = t(cardState ? 'orders.card.retry' : 'orders.card.open');
+    return (
+      getChannel(order) === 'card' && (
+        <SubmitButton
+          label={isProcessing ? t('orders.payment.processing.title') : label}
+          isBusy={isProcessing}
+          onPress={() => setOpenSheet('card')}
+        />
+      )
+    );
+  }
+
+  function renderContent(order: Order) {
+    const status = getOrderStatus(order).name;
+    const options = order.paymentOptions;
+    return (
+      <>
+        <Column align="flex-start">
+          <OrderStatusBadge order={order} />
+          <PageHeading
+            title={t(`orders.status.${status}.title`)}
+            detail={t(`orders.status.${status}.detail`)}
+          />
+        </Column>
+        {options && (
+          <DepositDue
+            order={order}
+            options={options}
+            deadlineMs={deadlineMs}
+            channel={getChannel(order)}
+            onChangeChannel={setChosenChannel}
+          />
+        )}
+        <OrderRecord order={order} />
+        {order.state === 'pending' && (
+          <SubmitButton
+            label={t('orders.cancel.action')}
+            variant="destructive"
+            onPress={() => setOpenSheet('cancel')}
+          />
+        )}
+        {options && openSheet === 'card' && (
+          <CardPaymentSheet
+            order={order}
+            cards={options.cards}
+            onClose={closeSheet}
+          />
+        )}
+        {options && openSheet === 'cancel' && (
+          <CancelOrderSheet orderId={order.id} onClose={closeSheet} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('orders.detailTitle')}
+      headerAction={
+        <IconButton
+          icon={Headset}
+          label={t('common.callCustomerCenter')}
+          onPress={callCustomerCenter}
+        />
+      }
+      footer={query.currentData && renderFooter(query.currentData)}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<OrderSkeleton />}>
+        {renderContent}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { useBrowseCarsAction } from '../../components/orders/BrowseCarsButton';
+import { ClosedOrderCard } from '../../components/orders/ClosedOrderCard';
+import { OrderProgressCard } from '../../components/orders/OrderProgressCard';
+import {
+  Column,
+  EmptyState,
+  QueryView,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components/ui';
+import { useOrdersQuery } from '../../hooks/useOrders';
+import type { OrderSummary } from '../../services/api/generated';
+
+export function OrdersScreen() {
+  const { t } = useTranslation();
+  const query = useOrdersQuery();
+  const browseCarsAction = useBrowseCarsAction();
+
+  function renderOrders(orders: OrderSummary[]) {
+    if (orders.length === 0) {
+      return (
+        <EmptyState
+          icon={ReceiptText}
+          title={t('orders.empty.title')}
+          detail={t('orders.empty.detail')}
+          action={browseCarsAction}
+        />
+      );
+    }
+    const openOrders = orders.filter(order => order.isOpen);
+    const closedOrders = orders.filter(order => !order.isOpen);
+    return (
+      <>
+        {openOrders.length > 0 && (
+          <Column gap="sm">
+            <Text role="heading" variant="overline">
+              {t('orders.open')}
+            </Text>
+            {openOrders.map(order => (
+              <OrderProgressCard key={order.id} order={order} />
+            ))}
+          </Column>
+        )}
+        {closedOrders.length > 0 && (
+          <Column gap="sm">
+            <Text role="heading" variant="overline" color="textTertiary">
+              {t('orders.closed')}
+            </Text>
+            {closedOrders.map(order => (
+              <ClosedOrderCard key={order.id} order={order} />
+            ))}
+          </Column>
+        )}
+      </>
+    );
+  }
+
+  const skeleton = (
+    <>
+      <Skeleton height={14} width={96} />
+      <Skeleton height={170} radius="cardLarge" />
+      <Skeleton height={150} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('orders.title')}
+      onRefresh={query.isUninitialized ? undefined : query.refetch}
+    >
+      <QueryView query={query} skeleton={skeleton}>
+        {renderOrders}
+      </QueryView>
+    </Screen>
+  );
+}
