@@ -25,7 +25,6 @@ CREATE TABLE listings (
   reserved_by uuid REFERENCES users ON DELETE SET NULL,
   -- Null on a reserved listing: the reservation does not expire.
   reserved_until timestamptz,
-  view_count integer NOT NULL DEFAULT 0,
   listed_at timestamptz NOT NULL,
   CONSTRAINT listings_reservation_check CHECK (state = 'reserved' OR (reserved_by IS NULL AND reserved_until IS NULL)),
   UNIQUE (id, brand)
@@ -36,14 +35,32 @@ CREATE INDEX listings_sold_plate_index ON listings (plate) WHERE state = 'sold';
 CREATE INDEX listings_reserved_by_index ON listings (reserved_by) WHERE reserved_by IS NOT NULL;
 CREATE INDEX listings_reserved_until_index ON listings (reserved_until) WHERE reserved_until IS NOT NULL;
 
--- Search: one index per sort, and the filters that can be selective.
-CREATE INDEX listings_newest_index ON listings (sequence_number) WHERE state IN ('available', 'reserved');
-CREATE INDEX listings_price_index ON listings (price_krw, sequence_number) WHERE state IN ('available', 'reserved');
-CREATE INDEX listings_mileage_index ON listings (mileage_km, sequence_number) WHERE state IN ('available', 'reserved');
-CREATE INDEX listings_year_index ON listings (year, sequence_number) WHERE state IN ('available', 'reserved');
-CREATE INDEX listings_model_index ON listings (model, year) WHERE state IN ('available', 'reserved');
+-- Search has two indexes per sort: across models and within one. The trailing keys and included columns
+-- let a page skip the rows that fail a filter without reading the table.
+CREATE INDEX listings_newest_index ON listings (sequence_number, year, price_krw, mileage_km, brand)
+  INCLUDE (fuel, color, hashtags, id, revision, state, reserved_until) WHERE state IN ('available', 'reserved');
+CREATE INDEX listings_price_index ON listings (price_krw, sequence_number, year, mileage_km, brand)
+  INCLUDE (fuel, color, hashtags, id, revision, state, reserved_until) WHERE state IN ('available', 'reserved');
+CREATE INDEX listings_mileage_index ON listings (mileage_km, sequence_number, year, price_krw, brand)
+  INCLUDE (fuel, color, hashtags, id, revision, state, reserved_until) WHERE state IN ('available', 'reserved');
+CREATE INDEX listings_year_index ON listings (year, sequence_number, price_krw, mileage_km, brand)
+  INCLUDE (fuel, color, hashtags, id, revision, state, reserved_until) WHERE state IN ('available', 'reserved');
+CREATE INDEX listings_model_newest_index ON listings (model, sequence_number, year, price_krw, mileage_km)
+  INCLUDE (fuel, color, hashtags, id, revision, state, reserved_until) WHERE state IN ('available', 'reserved');
+CREATE INDEX listings_model_price_index ON listings (model, price_krw, sequence_number, year, mileage_km)
+  INCLUDE (fuel, color, hashtags, id, revision, state, reserved_until) WHERE state IN ('available', 'reserved');
+CREATE INDEX listings_model_mileage_index ON listings (model, mileage_km, sequence_number, year, price_krw)
+  INCLUDE (fuel, color, hashtags, id, revision, state, reserved_until) WHERE state IN ('available', 'reserved');
+CREATE INDEX listings_model_year_index ON listings (model, year, sequence_number, price_krw, mileage_km)
+  INCLUDE (fuel, color, hashtags, id, revision, state, reserved_until) WHERE state IN ('available', 'reserved');
 CREATE INDEX listings_trim_index ON listings (trim_id) WHERE state IN ('available', 'reserved');
 CREATE INDEX listings_hashtags_index ON listings USING gin (hashtags) WHERE state IN ('available', 'reserved');
+
+-- Separate from listings, where frequent updates would defeat the index-only scans.
+CREATE TABLE listing_view_counts (
+  listing_id uuid PRIMARY KEY REFERENCES listings ON DELETE CASCADE,
+  view_count integer NOT NULL
+);
 
 CREATE TABLE diagnoses (
   listing_id uuid PRIMARY KEY,
@@ -73,4 +90,4 @@ CREATE TABLE sensory_readings (
 );
 
 -- Down Migration
-DROP TABLE sensory_readings, diagnoses, listings;
+DROP TABLE sensory_readings, diagnoses, listing_view_counts, listings;

@@ -102,7 +102,8 @@ export async function updateViewCount(
   increment: number,
 ): Promise<void> {
   await database.query(
-    'UPDATE listings SET view_count = view_count + $2 WHERE id = $1',
+    `INSERT INTO listing_view_counts (listing_id, view_count) VALUES ($1, $2)
+     ON CONFLICT (listing_id) DO UPDATE SET view_count = listing_view_counts.view_count + $2`,
     [id, increment],
   );
 }

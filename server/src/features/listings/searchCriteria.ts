@@ -10,7 +10,6 @@ export interface SearchCriteria extends Omit<SearchFilter, 'query'> {
   colors?: string[];
   options?: string[];
   plates?: string[];
-  years?: number[];
 }
 
 /** Returns the distinct defined values, or undefined without any. */
@@ -36,6 +35,13 @@ function getSmallestBound(
 ): number | undefined {
   const definedBounds = collectValues(bounds);
   return definedBounds && Math.min(...definedBounds);
+}
+
+function getLargestBound(
+  ...bounds: (number | undefined)[]
+): number | undefined {
+  const definedBounds = collectValues(bounds);
+  return definedBounds && Math.max(...definedBounds);
 }
 
 /** Resolves brand, body type and trim to models here, because the planner treats their columns as independent. */
@@ -79,7 +85,7 @@ export function resolveCriteria(
   if (parsedText === null) {
     return null;
   }
-  const { terms } = parsedText;
+  const { terms, years } = parsedText;
   const trimIds = intersectLists(terms.map(term => term.trimIds));
   const models = resolveModels(priceModel, filter, terms, trimIds);
   if (models?.length === 0) {
@@ -87,6 +93,8 @@ export function resolveCriteria(
   }
   return {
     ...filter,
+    // The models already belong to the brand.
+    brand: models ? undefined : filter.brand,
     models,
     trimIds,
     fuels: collectValues(terms.map(term => term.fuel)),
@@ -97,7 +105,8 @@ export function resolveCriteria(
       ...terms.map(term => term.hashtag),
     ]),
     plates: collectValues(parsedText.plates),
-    years: collectValues(parsedText.years),
+    minYear: getLargestBound(filter.minYear, getSmallestBound(...years)),
+    maxYear: getSmallestBound(filter.maxYear, getLargestBound(...years)),
     maxPriceKrw: getSmallestBound(filter.maxPriceKrw, parsedText.maxPriceKrw),
     maxMileageKm: getSmallestBound(
       filter.maxMileageKm,

@@ -14,30 +14,32 @@ const IS_ON_SALE = `state IN ('available', 'reserved')`;
 
 // These statements are not named: planning with the values removes each unused condition.
 const MATCHES_CRITERIA = `${IS_ON_SALE}
-  AND ($1::text IS NULL OR brand = $1)
-  AND ($2::text[] IS NULL OR model = ANY ($2))
+  AND ($1::text[] IS NULL OR model = requested_model)
+  AND ($2::text IS NULL OR brand = $2)
   AND ($3::text[] IS NULL OR trim_id = ANY ($3))
   AND ($4::text[] IS NULL OR fuel = ANY ($4))
   AND ($5::text[] IS NULL OR color = ANY ($5))
   AND ($6::text[] IS NULL OR hashtags @> $6)
   AND ($7::text[] IS NULL OR options @> $7)
   AND ($8::text[] IS NULL OR plate = ANY ($8))
-  AND ($9::integer[] IS NULL OR year = ANY ($9))
-  AND ($10::integer IS NULL OR year >= $10) AND ($11::integer IS NULL OR year <= $11)
-  AND ($12::bigint IS NULL OR price_krw >= $12) AND ($13::bigint IS NULL OR price_krw <= $13)
-  AND ($14::integer IS NULL OR mileage_km >= $14) AND ($15::integer IS NULL OR mileage_km <= $15)`;
+  AND ($9::integer IS NULL OR year >= $9) AND ($10::integer IS NULL OR year <= $10)
+  AND ($11::bigint IS NULL OR price_krw >= $11) AND ($12::bigint IS NULL OR price_krw <= $12)
+  AND ($13::integer IS NULL OR mileage_km >= $13) AND ($14::integer IS NULL OR mileage_km <= $14)`;
+
+// One row per model, or a single row for any model. Each model is then read in order from its own index range;
+// with `model = ANY`, the cheapest cars of an expensive model lie behind most of the price index.
+const REQUESTED_MODELS = `unnest(coalesce($1::text[], '{NULL}')) AS requested_model`;
 
 function toParameters(criteria: SearchCriteria): unknown[] {
   return [
-    criteria.brand,
     criteria.models,
+    criteria.brand,
     criteria.trimIds,
     criteria.fuels,
     criteria.colors,
     criteria.hashtags,
     criteria.options,
     criteria.plates,
-    criteria.years,
     criteria.minYear,
     criteria.maxYear,
     criteria.minPriceKrw,
@@ -69,12 +71,16 @@ export async function selectMatches(
 ): Promise<(ListingStatus & SortPosition)[]> {
   const { column, direction } = SORTS[sort];
   const { rows } = await database.query<ListingStatus & SortPosition>(
-    `SELECT ${STATUS_COLUMNS}, ${column} AS "sortValue", sequence_number AS "sequenceNumber"
-     FROM listings
-     WHERE ${MATCHES_CRITERIA}
-       AND ($16::bigint IS NULL OR (${column}, sequence_number) ${direction === 'ASC' ? '>' : '<'} ($16, $17::bigint))
-     ORDER BY ${column} ${direction}, sequence_number ${direction}
-     LIMIT $18`,
+    `SELECT matches.* FROM ${REQUESTED_MODELS}, LATERAL (
+       SELECT ${STATUS_COLUMNS}, ${column} AS "sortValue", sequence_number AS "sequenceNumber"
+       FROM listings
+       WHERE ${MATCHES_CRITERIA}
+         AND ($15::bigint IS NULL OR (${column}, sequence_number) ${direction === 'ASC' ? '>' : '<'} ($15, $16::bigint))
+       ORDER BY ${column} ${direction}, sequence_number ${direction}
+       LIMIT $17
+     ) AS matches
+     ORDER BY "sortValue" ${direction}, "sequenceNumber" ${direction}
+     LIMIT $17`,
     [...toParameters(criteria), after?.sortValue, after?.sequenceNumber, limit],
   );
   return rows;
@@ -86,7 +92,10 @@ export async function countMatches(
   limit: number,
 ): Promise<number> {
   const result = await database.query<{ count: number }>(
-    `SELECT count(*) FROM (SELECT FROM listings WHERE ${MATCHES_CRITERIA} LIMIT $16) AS matches`,
+    `SELECT count(*) FROM (
+       SELECT FROM ${REQUESTED_MODELS}, LATERAL (SELECT FROM listings WHERE ${MATCHES_CRITERIA} LIMIT $15) AS matches
+       LIMIT $15
+     ) AS capped_matches`,
     [...toParameters(criteria), limit],
   );
   return getSingleRow(result).count;

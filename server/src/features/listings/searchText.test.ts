@@ -39,11 +39,11 @@ test.each([
 test.each([
   [
     '2022 그랜저 하이브리드',
-    { models: ['Grandeur'], years: [2022], fuels: ['hybrid'] },
+    { models: ['Grandeur'], minYear: 2022, maxYear: 2022, fuels: ['hybrid'] },
   ],
   [
     '22년식 그랜저하이브리드',
-    { models: ['Grandeur'], years: [2022], fuels: ['hybrid'] },
+    { models: ['Grandeur'], minYear: 2022, maxYear: 2022, fuels: ['hybrid'] },
   ],
   ['그랜저 쏘나타', { models: ['Grandeur', 'Sonata'] }],
   ['아이오닉', { models: ['Ioniq 5', 'Ioniq 6'] }],
@@ -52,6 +52,7 @@ test.each([
     { models: ['GV60', 'GV70', 'GV80'], colors: ['white'] },
   ],
   ['흰색 전기차', { colors: ['white'], fuels: ['electric'] }],
+  ['2020년 2022년', { minYear: 2020, maxYear: 2022 }],
   ['#패밀리카', { hashtags: ['family'] }],
   ['#First car #eco', { hashtags: ['first_car', 'eco'] }],
   ['선루프 있는 코나', { models: ['Kona'], options: ['sunroof'] }],
@@ -63,7 +64,7 @@ test.each([
   ['5만km 이하', { maxMileageKm: 50_000 }],
   [
     '2021 kona under 50,000 km',
-    { models: ['Kona'], years: [2021], maxMileageKm: 50_000 },
+    { models: ['Kona'], minYear: 2021, maxYear: 2021, maxMileageKm: 50_000 },
   ],
   ['  ', {}],
 ])('reads "%s" as %j', (query, expectedCriteria) => {

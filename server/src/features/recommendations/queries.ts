@@ -2,35 +2,44 @@ import type { Database } from '../../db/pool.js';
 import { getSingleRow } from '../../db/results.js';
 import type { Candidate, Signals } from './scoring.js';
 
+const RECENT_COUNT_PER_MODEL = 300;
 const PRICE_BAND_KRW = 5_000_000;
 const CANDIDATES_PER_PRICE_BAND = 4;
 const CANDIDATES_PER_HASHTAG = 10;
 const MAXIMUM_SIGNAL_COUNT = 20;
 
-/** The most popular available cars of each model and price band and of each hashtag, the most popular first. */
+/** Among each model's newest available cars, the most popular of each price band and hashtag, in order of popularity. */
 export async function selectCandidates(
   database: Database,
+  models: string[],
   now: Date,
 ): Promise<Candidate[]> {
   const { rows } = await database.query<Candidate>(
-    `WITH available AS (
-       SELECT id, model, price_krw, hashtags,
-         -- Views per day. The extra week keeps a few early views from dominating.
-         row_number() OVER (
-           ORDER BY view_count / (7 + greatest(0, date_part('epoch', $1 - listed_at)) / 86400) DESC, sequence_number DESC
-         ) AS rank
-       FROM listings WHERE state = 'available' OR reserved_until <= $1
-     ), ranked AS (
-       SELECT id, rank, row_number() OVER (PARTITION BY model, price_krw / $2 ORDER BY rank) <= $3 AS is_candidate
+    `WITH recent AS (
+       SELECT newest.*, coalesce((SELECT view_count FROM listing_view_counts WHERE listing_id = id), 0) AS view_count
+       FROM unnest($2::text[]) AS catalog_model, LATERAL (
+         SELECT id, sequence_number, model, price_krw, hashtags, listed_at FROM listings
+         WHERE model = catalog_model AND state IN ('available', 'reserved') AND (state = 'available' OR reserved_until <= $1)
+         ORDER BY sequence_number DESC LIMIT ${RECENT_COUNT_PER_MODEL}
+       ) AS newest
+     ), available AS (
+       -- Views per day. The extra week keeps a few early views from dominating.
+       SELECT *, row_number() OVER (
+         ORDER BY view_count / (7 + greatest(0, date_part('epoch', $1 - listed_at)) / 86400) DESC, sequence_number DESC
+       ) AS rank
+       FROM recent
+     ), selection AS (
+       SELECT rank, row_number() OVER (PARTITION BY model, price_krw / ${PRICE_BAND_KRW} ORDER BY rank)
+         <= ${CANDIDATES_PER_PRICE_BAND} AS is_candidate
        FROM available
        UNION ALL
-       SELECT id, rank, row_number() OVER (PARTITION BY hashtag ORDER BY rank) <= $4
+       SELECT rank, row_number() OVER (PARTITION BY hashtag ORDER BY rank) <= ${CANDIDATES_PER_HASHTAG}
        FROM available, unnest(hashtags) AS hashtag
      )
      SELECT id, model, price_krw AS "priceKrw", hashtags, view_count AS "viewCount"
-     FROM (SELECT DISTINCT id, rank FROM ranked WHERE is_candidate) AS candidates JOIN listings USING (id)
+     FROM available WHERE rank IN (SELECT rank FROM selection WHERE is_candidate)
      ORDER BY rank`,
-    [now, PRICE_BAND_KRW, CANDIDATES_PER_PRICE_BAND, CANDIDATES_PER_HASHTAG],
+    [now, models],
   );
   return rows;
 }

@@ -23,8 +23,14 @@ const getCandidateCache = memoizePerPool(
     new LRUCache<number, Candidate[], Date>({
       max: 2,
       ignoreFetchAbort: true,
-      fetchMethod: (_interval, _staleCandidates, { context: now }) =>
-        selectCandidates(pool, now),
+      async fetchMethod(_interval, _staleCandidates, { context: now }) {
+        const { models } = await getPriceModel({ pool });
+        return selectCandidates(
+          pool,
+          models.map(({ model }) => model),
+          now,
+        );
+      },
     }),
 );
 
