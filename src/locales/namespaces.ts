@@ -1,10 +1,12 @@
 export { accounts } from './accounts';
 export { address } from './address';
 export { booking } from './booking';
+export { carDetail } from './carDetail';
 export { checkout } from './checkout';
 export { common } from './common';
 export { connectedCar } from './connectedCar';
 export { estimate } from './estimate';
+export { history } from './history';
 export { home } from './home';
 export { insights } from './insights';
 export { inspections } from './inspections';

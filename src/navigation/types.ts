@@ -52,6 +52,9 @@ export type RootStackParamList = {
   Favorites: undefined;
   Preferences: undefined;
   CarDetail: { listingId: string };
+  Diagnosis: { listingId: string };
+  HistoryLookup: undefined;
+  HistoryReport: { plate: string };
 
   Checkout: { listingId: string };
   Orders: undefined;

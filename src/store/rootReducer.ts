@@ -4,6 +4,7 @@ import { persistReducer } from 'redux-persist';
 import { baseApi } from '../services/api/baseApi';
 import { inspectionDraftsSlice } from './inspectionDraftsSlice';
 import { listingSearchSlice } from './listingSearchSlice';
+import { installationSlice } from './installationSlice';
 import { networkSlice } from './networkSlice';
 import { serverClockSlice } from './serverClockSlice';
 import { sessionSlice } from './sessionSlice';
@@ -33,6 +34,7 @@ export function createRootReducer() {
     api: baseApi.reducer,
     inspectionDrafts: persistSlice(inspectionDraftsSlice),
     listingSearch: persistSlice(listingSearchSlice),
+    installation: persistSlice(installationSlice),
     network: networkSlice.reducer,
     serverClock: persistSlice(serverClockSlice),
     session: persistSlice(sessionSlice, ['userId']),

@@ -46,7 +46,7 @@ export function AuthorizedImage({
   return (
     <RemoteImage
       uri={uri}
-      headers={{ Authorization: `Bearer ${token}` }}
+      headers={token ? { Authorization: `Bearer ${token}` } : undefined}
       resizeMode={isFullSize ? 'contain' : 'cover'}
       accessibilityLabel={label}
       onError={() => setHasFailed(true)}

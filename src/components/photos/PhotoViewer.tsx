@@ -13,7 +13,7 @@ import { IconButton, Row, Text } from '../ui';
 import { AuthorizedImage } from './AuthorizedImage';
 
 interface PhotoViewerProps {
-  photos: Photo[];
+  photos: Array<Pick<Photo, 'url'>>;
   initialIndex: number;
   onClose(): void;
 }
@@ -47,7 +47,7 @@ export function PhotoViewer({
         </Row>
         <View style={styles.viewport}>
           {photo && (
-            <Zoomable key={photo.id} isDoubleTapEnabled>
+            <Zoomable key={index} isDoubleTapEnabled>
               <AuthorizedImage path={photo.url} label={label} isFullSize />
             </Zoomable>
           )}

@@ -25,6 +25,9 @@ import { PayoutAccountScreen } from '../../screens/offers/PayoutAccountScreen';
 import { CheckoutScreen } from '../../screens/orders/CheckoutScreen';
 import { OrderDetailScreen } from '../../screens/orders/OrderDetailScreen';
 import { OrdersScreen } from '../../screens/orders/OrdersScreen';
+import { DiagnosisScreen } from '../../screens/car-detail/DiagnosisScreen';
+import { HistoryLookupScreen } from '../../screens/history/HistoryLookupScreen';
+import { HistoryReportScreen } from '../../screens/history/HistoryReportScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -38,6 +41,13 @@ type StackRoutes = {
 
 export const stackRoutes: StackRoutes = {
   CarDetail: { component: CarDetailScreen, path: 'cars/:listingId' },
+  Diagnosis: { component: DiagnosisScreen, path: 'cars/:listingId/diagnosis' },
+  HistoryLookup: { component: HistoryLookupScreen, path: 'insights/history' },
+  HistoryReport: {
+    component: HistoryReportScreen,
+    path: 'insights/history/report',
+    isMembersOnly: true,
+  },
 
   Trends: { component: TrendsScreen, path: 'insights/trends' },
   ModelTrend: { component: ModelTrendScreen, path: 'insights/trends/:model' },

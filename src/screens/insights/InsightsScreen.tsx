@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import {
@@ -35,6 +36,13 @@ export function InsightsScreen() {
           title={t('tips.title')}
           detail={t('tips.tileDetail')}
           onPress={() => navigation.navigate('Tips')}
+        />
+        <InsightTile
+          icon={FileSearch}
+          tone="positive"
+          title={t('history.lookup.title')}
+          detail={t('history.lookup.tileDetail')}
+          onPress={() => navigation.navigate('HistoryLookup')}
         />
         <InsightTile
           icon={ShieldAlert}
