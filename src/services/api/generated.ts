@@ -981,7 +981,7 @@ export type GetListingMediaApiArg = {
   fileName: string;
 };
 export type LookUpHistoryApiResponse = /** status 200 Success */ {
-  report: HistoryReport | (any | null);
+  report?: HistoryReport;
 };
 export type LookUpHistoryApiArg = {
   body: {

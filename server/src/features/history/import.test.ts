@@ -114,7 +114,7 @@ test('imports nothing when one row is invalid', async () => {
     importHistoryRows(server, [{}, { plate: 'ABC' }]),
   ).rejects.toThrow('Line 3: plate "ABC"');
 
-  expect(await fetchHistoryReport(server)).toBeNull();
+  expect(await fetchHistoryReport(server)).toBeUndefined();
 });
 
 test.each([

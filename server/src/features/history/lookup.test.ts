@@ -29,8 +29,8 @@ test('refuses a guest', async () => {
   await lookUpPlate(guest).expect(401);
 });
 
-test('returns null for a plate without a record', async () => {
-  expect(await fetchHistoryReport(await startTestServer())).toBeNull();
+test('returns no report for a plate without a record', async () => {
+  expect(await fetchHistoryReport(await startTestServer())).toBeUndefined();
 });
 
 test('normalizes the plate', async () => {

@@ -14,9 +14,10 @@ export async function lookUpHistory(
   context: Context,
   plate: string,
   { userId, clientAddress }: { userId: string; clientAddress: string },
-): Promise<HistoryReport | null> {
+): Promise<{ report?: HistoryReport }> {
   await hourlyLimit.consume(context, userId);
   await dailyLimit.consume(context, userId);
   await addressLimit.consume(context, clientAddress);
-  return findHistoryReport(context.pool, plate);
+  const report = await findHistoryReport(context.pool, plate);
+  return report ? { report } : {};
 }

@@ -11,16 +11,15 @@ export const historyRoutes = [
     operationId: 'lookUpHistory',
     method: 'post',
     path: '/history/lookup',
-    summary: "Get a plate's history report, or null when there is no record",
+    summary: "Get a plate's history report, which is absent when there is no record",
     tags: [],
     access: 'member',
     body: z.object({ plate: plateSchema }),
-    response: z.object({ report: z.union([historyReportSchema, z.null()]) }),
-    handle: async ({ context, user, body, request }) => ({
-      report: await lookUpHistory(context, body.plate, {
+    response: z.object({ report: historyReportSchema.optional() }),
+    handle: ({ context, user, body, request }) =>
+      lookUpHistory(context, body.plate, {
         userId: user.id,
         clientAddress: getClientAddress(request),
       }),
-    }),
   }),
 ];
