@@ -150,6 +150,22 @@ test('refuses a line without an amount in won or an explanation', async ({
   ).toBeVisible();
 });
 
+test('asks before closing a line that is not saved', async ({
+  page,
+  t,
+  backend,
+  checkScreen,
+}) => {
+  await openForm(page, backend);
+  await getButton(page, t('inspections.line.create')).click();
+  await fillLine(page, t, BUMPER_LINE);
+
+  await getButton(page, t('common.close')).click();
+
+  await expect(page.getByText(t('inspections.discard.title'))).toBeVisible();
+  await checkScreen('inspection-line-discard');
+});
+
 test('blocks submission until a deduction above the estimate is removed', async ({
   page,
   t,
@@ -228,6 +244,8 @@ test('withholds Send offer while edits are not submitted', async ({
   await checkScreen('job-review-edited');
 
   await getButton(page, t('inspections.offer.discardEdits')).click();
+  await checkScreen('job-discard-edits');
+  await getButton(page, t('inspections.discard.confirm')).click();
 
   await expect(getButton(page, t('inspections.offer.send'))).toBeVisible();
 });

@@ -161,8 +161,8 @@ test('keeps the form closed before the day of the visit', async ({
 
   await getButton(page, t('inspections.form.viewJob')).click();
 
-  const name = new RegExp(t('inspections.job.opensOn', { day: '.+' }));
-  await expect(page.getByRole('button', { name })).toBeDisabled();
+  const notice = new RegExp(t('inspections.job.opensOn', { day: '.+' }));
+  await expect(page.getByText(notice)).toBeVisible();
   await checkScreen('job-upcoming');
 });
 

@@ -5,10 +5,15 @@ const en = {
   statedMileage: 'Mileage in the estimate',
   won: 'won',
   tooLong: 'Use {{maximum}} characters or fewer.',
+  discard: {
+    title: 'Discard your edits?',
+    detail: 'The offer stays as you last submitted it.',
+    confirm: 'Discard',
+  },
   status: {
     scheduled: 'Scheduled',
     draft: 'Draft',
-    inspected: 'Not sent yet',
+    inspected: 'Not sent',
     offered: 'Offer sent',
   },
   jobs: {
@@ -38,7 +43,7 @@ const en = {
     start: 'Start inspection',
     continue: 'Continue inspection',
     edit: 'Edit',
-    opensOn: 'The form opens on {{day}}',
+    opensOn: 'The form opens on {{day}}.',
     backToJobs: 'Back to jobs',
     withdrawn: 'This visit is not on your schedule',
     withdrawnDetail: 'It was cancelled, moved or given to another appraiser.',
@@ -114,6 +119,11 @@ const ko: typeof en = {
   statedMileage: '시세 조회 시 주행거리',
   won: '원',
   tooLong: '{{maximum}}자 이하로 입력해 주세요.',
+  discard: {
+    title: '입력한 내용을 버릴까요?',
+    detail: '마지막으로 제출한 평가서는 그대로 남아요.',
+    confirm: '버리기',
+  },
   status: {
     scheduled: '방문 예정',
     draft: '작성 중',
@@ -147,7 +157,7 @@ const ko: typeof en = {
     start: '평가 시작하기',
     continue: '이어서 작성하기',
     edit: '수정',
-    opensOn: '{{day}}부터 작성할 수 있어요',
+    opensOn: '{{day}}부터 평가서를 작성할 수 있어요.',
     backToJobs: '평가 일정으로',
     withdrawn: '내 일정에 없는 방문이에요',
     withdrawnDetail: '취소·변경되었거나 다른 평가사에게 배정됐어요.',

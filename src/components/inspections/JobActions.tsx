@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useInspectionDraft } from '../../hooks/useAppraiserJobs';
 import { useFormat } from '../../hooks/useFormat';
 import type { AppraiserJobDetail } from '../../services/api/generated';
-import { Button, Row, SubmitButton } from '../ui';
+import { Button, Notice, Row, SubmitButton } from '../ui';
 import { SendOfferSheet } from './SendOfferSheet';
 
 /** The pinned buttons of a job's next step. */
@@ -31,12 +31,10 @@ export function JobActions({ job }: { job: AppraiserJobDetail }) {
   }
   if (!job.canInspect) {
     return (
-      <Button
-        label={t('inspections.job.opensOn', {
+      <Notice
+        message={t('inspections.job.opensOn', {
           day: formatDate(job.slotStart, 'day'),
         })}
-        variant="secondary"
-        disabled
       />
     );
   }

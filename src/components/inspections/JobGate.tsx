@@ -7,8 +7,15 @@ import {
   type AppraiserJobDetail,
 } from '../../services/api/generated';
 import { getRefusalCode } from '../../services/api/requestFailure';
-import { SaleRequestSkeleton } from '../sale-requests/SaleRequestSkeleton';
-import { EmptyState, QueryView, Screen } from '../ui';
+import { EmptyState, QueryView, Screen, Skeleton } from '../ui';
+
+const skeleton = (
+  <>
+    <Skeleton height={220} radius="cardLarge" />
+    <Skeleton height={136} radius="cardLarge" />
+    <Skeleton height={68} />
+  </>
+);
 
 interface JobGateProps {
   jobId: string;
@@ -44,7 +51,7 @@ export function JobGate({ jobId, title, children }: JobGateProps) {
     children(query.currentData, query.refetch)
   ) : (
     <Screen title={title}>
-      <QueryView query={query} skeleton={<SaleRequestSkeleton />}>
+      <QueryView query={query} skeleton={skeleton}>
         {() => null}
       </QueryView>
     </Screen>

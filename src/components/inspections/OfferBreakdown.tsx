@@ -9,7 +9,7 @@ export function OfferLineRow({ line }: { line: OfferLine }) {
   const { localize, formatSignedPrice } = useFormat();
   return (
     <Column gap="none">
-      <Row justify="space-between" align="baseline" canWrap style={styles.row}>
+      <Row align="baseline">
         <Text style={styles.reason}>
           {localize(LINE_REASON_NAMES[line.reason])}
         </Text>
@@ -17,7 +17,6 @@ export function OfferLineRow({ line }: { line: OfferLine }) {
           variant="bodyStrong"
           color={line.amountKrw < 0 ? 'negative' : 'positive'}
           hasFigures
-          style={styles.amount}
         >
           {formatSignedPrice(line.amountKrw)}
         </Text>
@@ -56,8 +55,4 @@ export function OfferBreakdown({ offer }: { offer: ItemizedOffer }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { rowGap: 0 },
-  reason: { flexShrink: 1 },
-  amount: { flexGrow: 1, textAlign: 'right' },
-});
+const styles = StyleSheet.create({ reason: { flex: 1 } });

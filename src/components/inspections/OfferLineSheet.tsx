@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -56,7 +57,13 @@ export function OfferLineSheet({
 }: OfferLineSheetProps) {
   const { t } = useTranslation();
   const { localize, formatExactPrice, formatSignedPrice } = useFormat();
-  const { control, handleSubmit, getValues, setValue } = useForm<LineValues>({
+  const {
+    control,
+    handleSubmit,
+    getValues,
+    setValue,
+    formState: { isDirty },
+  } = useForm<LineValues>({
     defaultValues: {
       direction: line && line.amountKrw > 0 ? 'add' : 'deduct',
       amount: line ? String(Math.abs(line.amountKrw)) : '',
@@ -64,6 +71,7 @@ export function OfferLineSheet({
       detail: line?.detail ?? '',
     },
   });
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const reasonInput = useController({
     control,
     name: 'reason',
@@ -89,28 +97,50 @@ export function OfferLineSheet({
     }
   });
 
+  const actions = (
+    <Row align="stretch">
+      {line && (
+        <Button
+          label={t('inspections.line.remove')}
+          icon={Trash}
+          variant="destructive"
+          onPress={onRemove}
+        />
+      )}
+      <Button
+        label={t('common.save')}
+        onPress={saveLine}
+        style={styles.primary}
+      />
+    </Row>
+  );
+  // Asked in the footer, because iOS cannot present a second sheet over this one.
+  const discardQuestion = (
+    <>
+      <Text role="alert" variant="bodyStrong">
+        {t('inspections.discard.title')}
+      </Text>
+      <Row align="stretch">
+        <Button
+          label={t('inspections.discard.confirm')}
+          variant="destructive"
+          onPress={onClose}
+        />
+        <Button
+          label={t('common.discard.cancel')}
+          onPress={() => setIsDiscarding(false)}
+          style={styles.primary}
+        />
+      </Row>
+    </>
+  );
+
   return (
     <Sheet
       isVisible
       title={t(`inspections.line.${line ? 'edit' : 'create'}`)}
-      onClose={onClose}
-      footer={
-        <Row align="stretch">
-          {line && (
-            <Button
-              label={t('inspections.line.remove')}
-              icon={Trash}
-              variant="destructive"
-              onPress={onRemove}
-            />
-          )}
-          <Button
-            label={t('common.save')}
-            onPress={saveLine}
-            style={styles.save}
-          />
-        </Row>
-      }
+      onClose={isDirty && !isDiscarding ? () => setIsDiscarding(true) : onClose}
+      footer={isDiscarding ? discardQuestion : actions}
     >
       <SegmentedControl
         label={t('inspections.line.direction')}
@@ -119,7 +149,7 @@ export function OfferLineSheet({
           label: t(`inspections.line.${value}`),
         }))}
         value={direction}
-        onChange={value => setValue('direction', value)}
+        onChange={value => setValue('direction', value, { shouldDirty: true })}
       />
       <Column gap="sm">
         <FormTextField
@@ -185,4 +215,4 @@ export function OfferLineSheet({
   );
 }
 
-const styles = StyleSheet.create({ save: { flex: 1 } });
+const styles = StyleSheet.create({ primary: { flex: 1 } });

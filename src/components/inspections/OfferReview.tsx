@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLargeDeviation } from '../../../server/src/input-rules/inspection';
 import { useInspectionDraft } from '../../hooks/useAppraiserJobs';
@@ -5,7 +6,15 @@ import { useFormat } from '../../hooks/useFormat';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { AppraiserJobDetail } from '../../services/api/generated';
 import { draftCleared } from '../../store/inspectionDraftsSlice';
-import { Card, Column, Divider, Notice, Section, Text } from '../ui';
+import {
+  Card,
+  Column,
+  ConfirmSheet,
+  Divider,
+  Notice,
+  Section,
+  Text,
+} from '../ui';
 import { VehicleSummary } from '../vehicles/VehicleSummary';
 import { FindingsCard } from './FindingsCard';
 import { JobStatusBadge } from './JobStatusBadge';
@@ -23,12 +32,19 @@ export function OfferReview({ job, inspection }: OfferReviewProps) {
   const dispatch = useAppDispatch();
   const { formatDate, formatPrice } = useFormat();
   const draft = useInspectionDraft(job.id);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const { findings, offer } = inspection;
   const { vehicle } = job.estimate;
   const deviationText = useDeviationText(offer.baseKrw, offer.totalKrw);
   const isUnsent = job.status === 'inspected';
   const hasWarning =
     isUnsent && isLargeDeviation(offer.baseKrw, offer.totalKrw);
+
+  function discardDraft() {
+    dispatch(draftCleared(job.id));
+    setIsDiscarding(false);
+  }
+
   return (
     <>
       <Column align="flex-start" gap="sm">
@@ -55,7 +71,7 @@ export function OfferReview({ job, inspection }: OfferReviewProps) {
             message={t('inspections.offer.unsubmittedEdits')}
             action={{
               label: t('inspections.offer.discardEdits'),
-              onPress: () => dispatch(draftCleared(job.id)),
+              onPress: () => setIsDiscarding(true),
             }}
           />
         )}
@@ -70,6 +86,16 @@ export function OfferReview({ job, inspection }: OfferReviewProps) {
       <Section isCompact title={t('inspections.job.findings')}>
         <FindingsCard findings={findings} statedMileageKm={vehicle.mileageKm} />
       </Section>
+      <ConfirmSheet
+        isVisible={isDiscarding}
+        title={t('inspections.discard.title')}
+        detail={t('inspections.discard.detail')}
+        confirmLabel={t('inspections.discard.confirm')}
+        isDestructive
+        isLocal
+        onConfirm={discardDraft}
+        onClose={() => setIsDiscarding(false)}
+      />
     </>
   );
 }
