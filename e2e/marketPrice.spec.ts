@@ -162,7 +162,7 @@ test('links to the cars of the model and year', async ({ page, t }) => {
 
 test("opens from a model's trend", async ({ page, t, checkScreen }) => {
   await page.goto('/insights/trends/GV80');
-  const link = page.getByRole('button', { name: t('marketPrice.linkDetail') });
+  const link = page.getByRole('button', { name: t('marketPrice.linkLabel') });
   await expect(link).toBeVisible();
   await checkScreen('model-trend-links');
 

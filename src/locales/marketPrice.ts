@@ -6,7 +6,7 @@ const en = {
   year: 'Year',
   trim: 'Trim',
   allTrims: 'All trims',
-  typical: 'Typical price',
+  typical: 'Typical price at {{mileage}}',
   low: 'Low',
   high: 'High',
   chart: 'Price by mileage',
@@ -33,9 +33,7 @@ const en = {
   outsideCatalog: 'No prices for this car yet',
   seeCars: 'See cars',
   sell: 'Price my car',
-  linkDetail: 'By year, trim and mileage',
-  carsLink: 'Certified cars',
-  carsLinkDetail: 'See this model in stock',
+  linkLabel: 'See market prices',
 };
 
 const ko: typeof en = {
@@ -46,7 +44,7 @@ const ko: typeof en = {
   year: '연식',
   trim: '트림',
   allTrims: '전체 트림',
-  typical: '기준 시세',
+  typical: '{{mileage}} 기준 시세',
   low: '낮은 가격',
   high: '높은 가격',
   chart: '주행거리별 시세',
@@ -73,9 +71,7 @@ const ko: typeof en = {
   outsideCatalog: '아직 시세가 없는 차예요',
   seeCars: '매물 보기',
   sell: '내 차 견적',
-  linkDetail: '연식, 트림, 주행거리별 가격',
-  carsLink: '인증 중고차',
-  carsLinkDetail: '판매 중인 이 모델 보기',
+  linkLabel: '연식별 시세 보기',
 };
 
 export const marketPrice = { en, ko };

@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { MarketPrice } from '../../services/api/generated';
 import { formatInteger } from '../../utils/formatNumbers';
@@ -61,20 +62,22 @@ export function PriceBandReport({
       )}
       <Card isLarge>
         <Column accessible gap="none">
-          <Text variant="overline">{t('marketPrice.typical')}</Text>
+          <Text variant="label" color="accent">
+            {t('marketPrice.typical', texts)}
+          </Text>
           <Text variant="headline" hasFigures>
             {texts.typical}
           </Text>
-          <Row canWrap gap="md" style={styles.bounds}>
+          <Row style={styles.bounds}>
             {(['low', 'high'] as const).map(bound => (
-              <Text
-                key={bound}
-                variant="label"
-                color="textSecondary"
-                hasFigures
-              >
-                {`${t(`marketPrice.${bound}`)} ${texts[bound]}`}
-              </Text>
+              <Column key={bound} isFlexible gap="none">
+                <Text variant="micro" color="textTertiary">
+                  {t(`marketPrice.${bound}`)}
+                </Text>
+                <Text variant="label" hasFigures>
+                  {texts[bound]}
+                </Text>
+              </Column>
             ))}
           </Row>
         </Column>
@@ -127,4 +130,4 @@ export function PriceBandReport({
   );
 }
 
-const styles = StyleSheet.create({ bounds: { rowGap: 0 } });
+const styles = StyleSheet.create({ bounds: { marginTop: spacing.xs } });

@@ -38,11 +38,7 @@ export function TipCard({
       <Text variant={isFeatured ? 'title' : 'subtitle'}>
         {localize(tip.title)}
       </Text>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        numberOfLines={isFeatured ? undefined : 2}
-      >
+      <Text variant="caption" color="textSecondary">
         {localize(tip.summary)}
       </Text>
     </>

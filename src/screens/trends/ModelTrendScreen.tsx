@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import CarFront from 'lucide-react-native/icons/car-front';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ModelLinks } from '../../components/market-price/ModelLinks';
 import { CompareSheet } from '../../components/trends/CompareSheet';
 import { keepPreviousData } from '../../components/trends/keepPreviousData';
 import { MetricSwitch } from '../../components/trends/MetricSwitch';
@@ -107,8 +107,15 @@ export function ModelTrendScreen({
                 />
               )}
               {!comparedTrend && <ModelRecords trend={trend} />}
-              <ModelLinks model={trend.model} />
               <ListGroup>
+                <ListRow
+                  icon={ChartSpline}
+                  tone="accent"
+                  title={t('marketPrice.linkLabel')}
+                  onPress={() =>
+                    navigation.navigate('MarketPrice', { model: trend.model })
+                  }
+                />
                 <ListRow
                   icon={CarFront}
                   tone="accent"

@@ -5,7 +5,7 @@ import { catalogModelSchema, trimSchema } from '../pricing/schemas.js';
 export const marketPriceQuerySchema = z.object({
   /** Defaults to the model with the most listings. */
   model: createTextSchema(1, 60).optional(),
-  /** Defaults to the model's year with the most listings. */
+  /** Defaults to the most listed of the model's five newest years. */
   year: z.coerce.number().int().min(1900).max(2100).optional(),
   trimId: createTextSchema(1, 200).optional(),
 });

@@ -13,6 +13,8 @@ import {
 import { computePriceBand } from './priceBand.js';
 import type { MarketPrice, MarketPriceQuery } from './schemas.js';
 
+const RECENT_YEAR_COUNT = 5;
+
 // The bundled catalog has fewer combinations of model, year and trim than this.
 const getBandCache = memoizePerPool(
   () => new LRUCache<string, MarketPrice>({ max: 4000 }),
@@ -47,7 +49,9 @@ export async function getMarketPrice(
   const car = resolveModel(priceModel, query.model);
   const year =
     query.year ??
-    selectMaximum(car.years, entry => countYearListings(car.trims, entry));
+    selectMaximum(car.years.slice(0, RECENT_YEAR_COUNT), entry =>
+      countYearListings(car.trims, entry),
+    );
   const trim = query.trimId
     ? findTrim(priceModel, { model: car.model, year }, query.trimId)
     : null;

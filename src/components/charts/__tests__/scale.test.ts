@@ -1,4 +1,4 @@
-import { getAxisTicks, getBarLength } from '../scale';
+import { getAxisTicks, getBarLength, getRangeTicks } from '../scale';
 
 describe('getBarLength', () => {
   it('is proportional to the value', () => {
@@ -23,4 +23,12 @@ describe('getAxisTicks', () => {
   ])('covers %d with round integers', (maximumValue, expectedTicks) => {
     expect(getAxisTicks(maximumValue, 3)).toEqual(expectedTicks);
   });
+});
+
+it('encloses a range in round ticks', () => {
+  expect(getRangeTicks(68, 243)).toEqual([250, 200, 150, 100, 50]);
+});
+
+it('gives a narrow range of large values its own ticks', () => {
+  expect(getRangeTicks(1010, 1070)).toEqual([1080, 1060, 1040, 1020, 1000]);
 });
