@@ -118,6 +118,7 @@ async function startWithActiveMember() {
   await requestCode(server, { channel: 'email', recipient: email });
   await sellCar(server, member);
   await buyCar(server, member, listing);
+  await member.client.post('/history/lookup').send({ plate: PERSONAL_DATA.plate }).expect(200);
   await postInquiry(member).expect(201);
   await server.runCommand('verify-business', email, BUSINESS.businessNo);
   return { server, member, initialTables, initialFiles };
