@@ -5,8 +5,10 @@ import { expect, test } from './support/fixtures';
 const BUSINESS = { businessNo: '123-45-67891', company: '한빛렌터카' };
 
 const getButton = (page, name) => page.getByRole('button', { name });
-const getField = (page, t, name) => page.getByRole('textbox', { name: t(`corporate.form.${name}`) });
-const getVisibleText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const getField = (page, t, name) =>
+  page.getByRole('textbox', { name: t(`corporate.form.${name}`) });
+const getVisibleText = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function fillFields(page, t, values) {
   for (const [name, value] of Object.entries(values)) {
@@ -17,11 +19,23 @@ async function fillFields(page, t, values) {
 function sendInquiry(backend, { token }, overrides = {}) {
   return backend.sendRequest('POST', '/corporate-inquiries', {
     token,
-    body: { ...BUSINESS, idempotencyKey: randomUUID(), contactPhone: '02-555-0123', vehicleCount: 12, direction: 'buy', ...overrides },
+    body: {
+      ...BUSINESS,
+      idempotencyKey: randomUUID(),
+      contactPhone: '02-555-0123',
+      vehicleCount: 12,
+      direction: 'buy',
+      ...overrides,
+    },
   });
 }
 
-test('sends an enquiry with a number from contacts and lists it', async ({ page, t, signIn, checkScreen }) => {
+test('sends an enquiry with a number from contacts and lists it', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
   await signIn();
   await page.goto('/my');
   await getButton(page, t('corporate.title')).click();
@@ -45,16 +59,27 @@ test('names the invalid fields', async ({ page, t, signIn, checkScreen }) => {
   await page.goto('/my/corporate/inquiry');
   await fillFields(page, t, { vehicleCount: '0', businessNo: '123-45-67890' });
   await getButton(page, t('corporate.form.submit')).click();
-  await expect(page.getByText(t('corporate.form.businessNoInvalid'))).toBeVisible();
+  await expect(
+    page.getByText(t('corporate.form.businessNoInvalid')),
+  ).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(3);
   await checkScreen('corporate-form-errors');
 });
 
-test('creates one enquiry when a lost response is retried', async ({ page, t, signIn, checkScreen }) => {
+test('creates one enquiry when a lost response is retried', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
   await signIn();
   await page.goto('/my/corporate/inquiry');
   await fillFields(page, t, { vehicleCount: '3', ...BUSINESS });
-  await page.route(/corporate-inquiries/, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(
+    /corporate-inquiries/,
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
   await getButton(page, t('corporate.form.submit')).click();
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await checkScreen('corporate-form-failure');
@@ -64,10 +89,18 @@ test('creates one enquiry when a lost response is retried', async ({ page, t, si
   await expect(page.getByText(t('corporate.buy', { count: 3 }))).toHaveCount(1);
 });
 
-test('shows a corporate account as pending until verify-business', async ({ page, t, signIn, backend, checkScreen }) => {
+test('shows a corporate account as pending until verify-business', async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
   const { user } = await signIn({ accountType: 'corporate' });
   await page.goto('/my');
-  await expect(getVisibleText(page, t('corporate.registrationStates.missing'))).toBeVisible();
+  await expect(
+    getVisibleText(page, t('corporate.registrationStates.missing')),
+  ).toBeVisible();
   await getButton(page, t('corporate.title')).click();
   await getButton(page, t('corporate.registration.verify')).click();
   await fillFields(page, t, BUSINESS);
@@ -75,35 +108,65 @@ test('shows a corporate account as pending until verify-business', async ({ page
   await getButton(page, t('corporate.registration.submit')).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await getButton(page, t('common.back')).click();
-  await expect(getVisibleText(page, t('corporate.registrationStates.pending'))).toBeVisible();
+  await expect(
+    getVisibleText(page, t('corporate.registrationStates.pending')),
+  ).toBeVisible();
   await checkScreen('my-page-corporate-pending');
 
   await backend.runCommand('verify-business', user.id, BUSINESS.businessNo);
   await page.reload();
 
-  await expect(getVisibleText(page, t('accounts.roles.corporate'))).toBeVisible();
+  await expect(
+    getVisibleText(page, t('accounts.roles.corporate')),
+  ).toBeVisible();
   await checkScreen('my-page-corporate');
 });
 
-test("shows a verified member's enquiries in each state", async ({ page, t, signIn, backend, checkScreen }) => {
+test("shows a verified member's enquiries in each state", async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
   const account = await signIn({ accountType: 'corporate' });
-  for (const [state, vehicleCount] of [['closed', 1], ['contacted', 120], ['new', 12]]) {
+  for (const [state, vehicleCount] of [
+    ['closed', 1],
+    ['contacted', 120],
+    ['new', 12],
+  ]) {
     const { id } = await sendInquiry(backend, account, { vehicleCount });
     await backend.runCommand('update-inquiry', id, state);
   }
-  await backend.runCommand('verify-business', account.user.id, BUSINESS.businessNo);
+  await backend.runCommand(
+    'verify-business',
+    account.user.id,
+    BUSINESS.businessNo,
+  );
   await page.goto('/my/corporate');
 
   for (const state of ['new', 'contacted', 'closed']) {
-    await expect(getVisibleText(page, t(`corporate.inquiryStates.${state}`))).toBeVisible();
+    await expect(
+      getVisibleText(page, t(`corporate.inquiryStates.${state}`)),
+    ).toBeVisible();
   }
   await checkScreen('corporate-verified');
 });
 
-test('sends the enquiry of a verified member without asking for the business', async ({ page, t, signIn, backend, checkScreen }) => {
+test('sends the enquiry of a verified member without asking for the business', async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
   const account = await signIn({ accountType: 'corporate' });
   await sendInquiry(backend, account);
-  await backend.runCommand('verify-business', account.user.id, BUSINESS.businessNo);
+  await backend.runCommand(
+    'verify-business',
+    account.user.id,
+    BUSINESS.businessNo,
+  );
   await page.goto('/my/corporate/inquiry');
   await fillFields(page, t, { vehicleCount: '5' });
   await expect(getField(page, t, 'businessNo')).toBeHidden();
@@ -112,17 +175,40 @@ test('sends the enquiry of a verified member without asking for the business', a
   await expect(page.getByText(t('corporate.buy', { count: 5 }))).toBeVisible();
 });
 
-test('offers a correction after a rejection', async ({ page, t, signIn, backend, checkScreen }) => {
+test('offers a correction after a rejection', async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
   const account = await signIn();
-  await sendInquiry(backend, account, { company: 'Hanbit International Mobility and Fleet Services Co., Ltd.' });
-  await backend.runCommand('verify-business', account.user.id, BUSINESS.businessNo, '--reject');
+  await sendInquiry(backend, account, {
+    company: 'Hanbit International Mobility and Fleet Services Co., Ltd.',
+  });
+  await backend.runCommand(
+    'verify-business',
+    account.user.id,
+    BUSINESS.businessNo,
+    '--reject',
+  );
   await page.goto('/my/corporate');
-  await expect(page.getByText(t('corporate.registrationDetails.rejected'))).toBeVisible();
-  await expect(getButton(page, t('corporate.registration.change'))).toBeEnabled();
+  await expect(
+    page.getByText(t('corporate.registrationDetails.rejected')),
+  ).toBeVisible();
+  await expect(
+    getButton(page, t('corporate.registration.change')),
+  ).toBeEnabled();
   await checkScreen('corporate-rejected');
 });
 
-test('disables the enquiry offline', async ({ page, context, t, signIn, checkScreen }) => {
+test('disables the enquiry offline', async ({
+  page,
+  context,
+  t,
+  signIn,
+  checkScreen,
+}) => {
   await signIn();
   await page.goto('/my/corporate/inquiry');
   await expect(getButton(page, t('corporate.form.submit'))).toBeEnabled();
@@ -131,7 +217,12 @@ test('disables the enquiry offline', async ({ page, context, t, signIn, checkScr
   await checkScreen('corporate-form-offline');
 });
 
-test('shows the loading and error states', async ({ page, t, signIn, checkScreen }) => {
+test('shows the loading and error states', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
   await signIn();
   await failRequests(page, /api\/me\/corporate/);
   const releaseRequests = await delayRequests(page, /api\/me\/corporate/);

@@ -4,7 +4,11 @@ import { expect, test } from './support/fixtures';
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
-test('shows each permission with its state and opens the system settings', async ({ page, t, checkScreen }) => {
+test('shows each permission with its state and opens the system settings', async ({
+  page,
+  t,
+  checkScreen,
+}) => {
   const permissions = {
     photoLibrary: 'notRequired',
     camera: 'granted',
@@ -18,21 +22,39 @@ test('shows each permission with its state and opens the system settings', async
   await getButton(page, t('settings.title')).click();
 
   for (const [name, state] of Object.entries(permissions)) {
-    await expect(getButton(page, t(`settings.permissionPurposes.${name}`))).toContainText(t(`settings.permissionStates.${state}`));
+    await expect(
+      getButton(page, t(`settings.permissionPurposes.${name}`)),
+    ).toContainText(t(`settings.permissionStates.${state}`));
   }
   await checkScreen('app-settings');
 
   await getButton(page, t('settings.permissionPurposes.microphone')).click();
-  expect(await page.evaluate(() => JSON.parse(localStorage.getItem('dev:device')).settingsOpenCount)).toBe(1);
+  expect(
+    await page.evaluate(
+      () => JSON.parse(localStorage.getItem('dev:device')).settingsOpenCount,
+    ),
+  ).toBe(1);
 });
 
-test('keeps the chosen language after a restart', async ({ page, t, language, checkScreen }) => {
+test('keeps the chosen language after a restart', async ({
+  page,
+  t,
+  language,
+  checkScreen,
+}) => {
   const otherLanguage = language === 'ko' ? 'en' : 'ko';
-  const heading = page.getByRole('heading', { name: createI18n(otherLanguage).t('settings.title') });
+  const heading = page.getByRole('heading', {
+    name: createI18n(otherLanguage).t('settings.title'),
+  });
   await page.goto('/settings');
   await getButton(page, t('settings.language.title')).click();
   await checkScreen('app-settings-language');
-  await page.getByRole('radio', { name: otherLanguage === 'ko' ? '한국어' : 'English', exact: true }).click();
+  await page
+    .getByRole('radio', {
+      name: otherLanguage === 'ko' ? '한국어' : 'English',
+      exact: true,
+    })
+    .click();
   await expect(heading).toBeVisible();
 
   await page.reload();
@@ -40,10 +62,19 @@ test('keeps the chosen language after a restart', async ({ page, t, language, ch
   await expect(heading).toBeVisible();
 });
 
-test('credits the data, the fonts and the libraries', async ({ page, t, checkScreen }) => {
+test('credits the data, the fonts and the libraries', async ({
+  page,
+  t,
+  checkScreen,
+}) => {
   await page.goto('/my');
   await getButton(page, t('settings.licenses.title')).click();
-  for (const credit of [/Encar|엔카/, 'SGIS', 'Pretendard', 'react-native-maps']) {
+  for (const credit of [
+    /Encar|엔카/,
+    'SGIS',
+    'Pretendard',
+    'react-native-maps',
+  ]) {
     await expect(page.getByText(credit)).toBeVisible();
   }
   await checkScreen('licenses');

@@ -2,10 +2,12 @@ const en = {
   title: 'Corporate enquiries',
   summary: 'Buy or sell several cars',
   headline: 'Several cars,\none conversation',
-  detail: 'Tell us what your company wants to buy or sell, and we will call you.',
+  detail:
+    'Tell us what your company wants to buy or sell, and we will call you.',
   registration: {
     verify: 'Verify your business',
-    verifyDetail: 'Once we have checked your business number, you become a corporate member.',
+    verifyDetail:
+      'Once we have checked your business number, you become a corporate member.',
     change: 'Change details',
     submit: 'Submit for verification',
     submitted: 'We will check your business number.',
@@ -19,7 +21,8 @@ const en = {
   registrationDetails: {
     pending: 'We are checking this number. You can already send an enquiry.',
     verified: 'You are a corporate member.',
-    rejected: 'We could not verify this number. Correct it, or call the customer centre.',
+    rejected:
+      'We could not verify this number. Correct it, or call the customer centre.',
   },
   inquiries: 'My enquiries',
   buy_one: 'Buying {{count}} car',
@@ -68,14 +71,19 @@ const ko: typeof en = {
   registrationDetails: {
     pending: '사업자등록번호를 확인하고 있어요. 문의는 지금도 보낼 수 있어요.',
     verified: '법인 회원으로 이용하고 있어요.',
-    rejected: '사업자등록번호를 확인하지 못했어요. 정보를 수정하거나 고객센터로 전화해 주세요.',
+    rejected:
+      '사업자등록번호를 확인하지 못했어요. 정보를 수정하거나 고객센터로 전화해 주세요.',
   },
   inquiries: '문의 내역',
   buy_one: '{{count}}대 구매',
   buy_other: '{{count}}대 구매',
   sell_one: '{{count}}대 판매',
   sell_other: '{{count}}대 판매',
-  inquiryStates: { new: '접수 완료', contacted: '상담 중', closed: '상담 종료' },
+  inquiryStates: {
+    new: '접수 완료',
+    contacted: '상담 중',
+    closed: '상담 종료',
+  },
   form: {
     title: '새 문의 작성',
     request: '어떤 거래를 원하세요?',

@@ -1,7 +1,8 @@
 const en = {
   title: 'Request Data Deletion',
   headline: 'Delete your account\nand your data',
-  detail: 'We erase them {{days}} days after you ask. Until then you can change your mind.',
+  detail:
+    'We erase them {{days}} days after you ask. Until then you can change your mind.',
   blocked: {
     headline: 'We cannot delete\nyour account yet',
     detail: 'A purchase or sale is still open. Come back when it is settled.',
@@ -41,7 +42,8 @@ const en = {
   request: 'Request deletion',
   confirm: {
     title: 'Delete your account?',
-    detail: 'Your data will be erased on {{date}}. After that it cannot be restored.',
+    detail:
+      'Your data will be erased on {{date}}. After that it cannot be restored.',
     action: 'Yes, delete my data',
     cancel: 'Keep my account',
   },
@@ -49,7 +51,8 @@ const en = {
   pending: {
     badge: 'Deletion pending',
     overline: 'Your data will be erased on',
-    detail: 'Until then you cannot start an order or a sale, or accept an offer.',
+    detail:
+      'Until then you cannot start an order or a sale, or accept an offer.',
     requestedStep: 'Deletion requested',
     waitingStep: 'You can still withdraw',
     erasedStep: 'Account and data erased',
@@ -63,7 +66,8 @@ const en = {
 const ko: typeof en = {
   title: '데이터 삭제 요청',
   headline: '계정과 데이터를\n삭제할까요?',
-  detail: '요청하고 {{days}}일이 지나면 삭제돼요. 그 전에는 언제든 철회할 수 있어요.',
+  detail:
+    '요청하고 {{days}}일이 지나면 삭제돼요. 그 전에는 언제든 철회할 수 있어요.',
   blocked: {
     headline: '아직 계정을\n삭제할 수 없어요',
     detail: '끝나지 않은 거래가 있어요. 거래를 마친 뒤에 다시 요청해 주세요.',

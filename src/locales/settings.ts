@@ -7,7 +7,8 @@ const en = {
   },
   permissions: {
     title: 'Permissions',
-    detail: 'All are optional. You can sell and buy without any of them. Tap one to open your phone’s settings.',
+    detail:
+      'All are optional. You can sell and buy without any of them. Tap one to open your phone’s settings.',
     cannotOpen: 'Open your phone’s Settings and choose Carchi.',
   },
   permissionNames: {
@@ -63,7 +64,8 @@ const ko: typeof en = {
   },
   permissions: {
     title: '접근 권한',
-    detail: '모두 선택 권한이라 허용하지 않아도 차를 사고팔 수 있어요. 항목을 누르면 휴대폰 설정이 열려요.',
+    detail:
+      '모두 선택 권한이라 허용하지 않아도 차를 사고팔 수 있어요. 항목을 누르면 휴대폰 설정이 열려요.',
     cannotOpen: '휴대폰 설정에서 카치를 선택해 주세요.',
   },
   permissionNames: {

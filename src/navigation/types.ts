@@ -46,6 +46,12 @@ export type RootStackParamList = {
   SaleRequestDetail: { saleRequestId: string };
   PayoutAccount: { saleRequestId: string };
 
+  AppSettings: undefined;
+  Licenses: undefined;
+  Corporate: undefined;
+  CorporateInquiry: undefined;
+  DataDeletion: undefined;
+
   JobDetail: { jobId: string };
   InspectionForm: { jobId: string };
 

@@ -9,6 +9,7 @@ import { useIsSignedIn } from '../../hooks/useStore';
 import type { User } from '../../services/api/generated';
 import { formatPhone } from '../../utils/formatPhone';
 import { CarArtwork } from '../artwork';
+import { VerificationBadge } from '../corporate/VerificationBadge';
 import {
   Badge,
   Button,
@@ -86,10 +87,13 @@ function MemberCard({ user }: { user: User }) {
           >
             {user.email ?? formatPhone(user.phone)}
           </Text>
-          <Badge
-            tone={user.role === 'member' ? 'neutral' : 'positive'}
-            label={t(`accounts.roles.${user.role}`)}
-          />
+          <Row canWrap gap="xs" style={styles.line}>
+            <Badge
+              tone={user.role === 'member' ? 'neutral' : 'positive'}
+              label={t(`accounts.roles.${user.role}`)}
+            />
+            <VerificationBadge user={user} />
+          </Row>
         </Column>
         <Row>
           <ChevronRight size={18} color={colors.textSecondary} />

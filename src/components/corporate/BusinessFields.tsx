@@ -1,6 +1,10 @@
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatBusinessNumber, MAXIMUM_COMPANY_LENGTH, parseBusinessNumber } from '../../../server/src/input-rules/corporate';
+import {
+  formatBusinessNumber,
+  MAXIMUM_COMPANY_LENGTH,
+  parseBusinessNumber,
+} from '../../../server/src/input-rules/corporate';
 import type { CorporateOverview } from '../../services/api/generated';
 import { FormTextField } from '../ui';
 
@@ -8,13 +12,21 @@ export type Registration = CorporateOverview['registration'];
 
 export function getBusinessValues(registration: Registration) {
   return {
-    businessNo: registration ? formatBusinessNumber(registration.businessNo) : '',
+    businessNo: registration
+      ? formatBusinessNumber(registration.businessNo)
+      : '',
     company: registration?.company ?? '',
   };
 }
 
 /** The `businessNo` and `company` fields of a react-hook-form form. */
-export function BusinessFields<Values extends FieldValues>({ control, hint }: { control: Control<Values>; hint?: string }) {
+export function BusinessFields<Values extends FieldValues>({
+  control,
+  hint,
+}: {
+  control: Control<Values>;
+  hint?: string;
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -26,7 +38,11 @@ export function BusinessFields<Values extends FieldValues>({ control, hint }: { 
         placeholder="000-00-00000"
         keyboardType="number-pad"
         autoComplete="off"
-        rules={{ validate: value => parseBusinessNumber(value) !== null || t('corporate.form.businessNoInvalid') }}
+        rules={{
+          validate: value =>
+            parseBusinessNumber(value) !== null ||
+            t('corporate.form.businessNoInvalid'),
+        }}
       />
       <FormTextField
         control={control}
@@ -37,8 +53,11 @@ export function BusinessFields<Values extends FieldValues>({ control, hint }: { 
         autoCorrect={false}
         rules={{
           validate: value =>
-            (value.trim() !== '' && value.trim().length <= MAXIMUM_COMPANY_LENGTH) ||
-            t('corporate.form.companyInvalid', { maximum: MAXIMUM_COMPANY_LENGTH }),
+            (value.trim() !== '' &&
+              value.trim().length <= MAXIMUM_COMPANY_LENGTH) ||
+            t('corporate.form.companyInvalid', {
+              maximum: MAXIMUM_COMPANY_LENGTH,
+            }),
         }}
       />
     </>

@@ -4,11 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../hooks/useToast';
 import { applyFieldErrors } from '../../services/api/applyFieldErrors';
 import { useSubmitBusinessMutation } from '../../services/api/generated';
-import { FailureNotice, Sheet, SubmitButton, Text, type SheetProps } from '../ui';
-import { BusinessFields, getBusinessValues, type Registration } from './BusinessFields';
+import {
+  FailureNotice,
+  Sheet,
+  SubmitButton,
+  Text,
+  type SheetProps,
+} from '../ui';
+import {
+  BusinessFields,
+  getBusinessValues,
+  type Registration,
+} from './BusinessFields';
 
 /** Keeps its input while closed. */
-export function BusinessSheet({ registration, isVisible, onClose }: { registration: Registration } & Pick<SheetProps, 'isVisible' | 'onClose'>) {
+export function BusinessSheet({
+  registration,
+  isVisible,
+  onClose,
+}: { registration: Registration } & Pick<SheetProps, 'isVisible' | 'onClose'>) {
   const { t } = useTranslation();
   const showToast = useToast();
   const [submitBusiness] = useSubmitBusinessMutation();
@@ -36,11 +50,17 @@ export function BusinessSheet({ registration, isVisible, onClose }: { registrati
       footer={
         <>
           <FailureNotice error={submitError} />
-          <SubmitButton label={t('corporate.registration.submit')} isBusy={form.formState.isSubmitting} onPress={() => submitForm()} />
+          <SubmitButton
+            label={t('corporate.registration.submit')}
+            isBusy={form.formState.isSubmitting}
+            onPress={() => submitForm()}
+          />
         </>
       }
     >
-      <Text color="textSecondary">{t('corporate.registration.verifyDetail')}</Text>
+      <Text color="textSecondary">
+        {t('corporate.registration.verifyDetail')}
+      </Text>
       <BusinessFields control={form.control} />
     </Sheet>
   );

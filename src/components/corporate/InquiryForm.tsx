@@ -1,14 +1,33 @@
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MAXIMUM_VEHICLE_COUNT, parseVehicleCount } from '../../../server/src/input-rules/corporate';
+import {
+  MAXIMUM_VEHICLE_COUNT,
+  parseVehicleCount,
+} from '../../../server/src/input-rules/corporate';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { applyFieldErrors } from '../../services/api/applyFieldErrors';
-import { useCreateInquiryMutation, type InquiryDirection } from '../../services/api/generated';
+import {
+  useCreateInquiryMutation,
+  type InquiryDirection,
+} from '../../services/api/generated';
 import { formatPhone } from '../../utils/formatPhone';
 import { PhoneField } from '../accounts/PhoneField';
-import { Card, DiscardGuard, FailureNotice, FormTextField, Screen, Section, SegmentedControl, SubmitButton } from '../ui';
-import { BusinessFields, getBusinessValues, type Registration } from './BusinessFields';
+import {
+  Card,
+  DiscardGuard,
+  FailureNotice,
+  FormTextField,
+  Screen,
+  Section,
+  SegmentedControl,
+  SubmitButton,
+} from '../ui';
+import {
+  BusinessFields,
+  getBusinessValues,
+  type Registration,
+} from './BusinessFields';
 import { BusinessSummary } from './RegistrationCard';
 
 const DIRECTIONS: InquiryDirection[] = ['buy', 'sell'];
@@ -41,7 +60,9 @@ export function InquiryForm({ registration, phone, onSent }: InquiryFormProps) {
     setSubmitError(null);
     const vehicleCount = parseVehicleCount(values.vehicleCount) ?? 0;
     try {
-      await createInquiry({ body: { ...values, vehicleCount, idempotencyKey } }).unwrap();
+      await createInquiry({
+        body: { ...values, vehicleCount, idempotencyKey },
+      }).unwrap();
       onSent();
     } catch (error) {
       if (!applyFieldErrors(form, error)) {
@@ -56,14 +77,21 @@ export function InquiryForm({ registration, phone, onSent }: InquiryFormProps) {
       footer={
         <>
           <FailureNotice error={submitError} onRetry={sendInquiry} />
-          <SubmitButton label={t('corporate.form.submit')} isBusy={isSubmitting} onPress={() => sendInquiry()} />
+          <SubmitButton
+            label={t('corporate.form.submit')}
+            isBusy={isSubmitting}
+            onPress={() => sendInquiry()}
+          />
         </>
       }
     >
       <Section title={t('corporate.form.request')}>
         <SegmentedControl
           label={t('corporate.form.direction')}
-          options={DIRECTIONS.map(value => ({ value, label: t(`corporate.form.${value}`) }))}
+          options={DIRECTIONS.map(value => ({
+            value,
+            label: t(`corporate.form.${value}`),
+          }))}
           value={direction.value}
           onChange={direction.onChange}
         />
@@ -75,7 +103,9 @@ export function InquiryForm({ registration, phone, onSent }: InquiryFormProps) {
           rules={{
             validate: value =>
               parseVehicleCount(value) !== null ||
-              t('corporate.form.vehicleCountInvalid', { maximum: MAXIMUM_VEHICLE_COUNT }),
+              t('corporate.form.vehicleCountInvalid', {
+                maximum: MAXIMUM_VEHICLE_COUNT,
+              }),
           }}
         />
       </Section>
@@ -85,9 +115,16 @@ export function InquiryForm({ registration, phone, onSent }: InquiryFormProps) {
             <BusinessSummary registration={registration} />
           </Card>
         ) : (
-          <BusinessFields control={control} hint={t('corporate.form.unverifiedHint')} />
+          <BusinessFields
+            control={control}
+            hint={t('corporate.form.unverifiedHint')}
+          />
         )}
-        <PhoneField control={control} name="contactPhone" label={t('corporate.form.contactPhone')} />
+        <PhoneField
+          control={control}
+          name="contactPhone"
+          label={t('corporate.form.contactPhone')}
+        />
       </Section>
       <DiscardGuard hasUnsavedInput={isDirty} />
     </Screen>

@@ -2,12 +2,25 @@ import Building from 'lucide-react-native/icons/building-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatBusinessNumber } from '../../../server/src/input-rules/corporate';
-import { Button, Card, Column, IconTile, ListGroup, ListRow, Row, Text } from '../ui';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Row,
+  Text,
+} from '../ui';
 import type { Registration } from './BusinessFields';
 import { BusinessSheet } from './BusinessSheet';
 import { RegistrationBadge } from './RegistrationBadge';
 
-export function BusinessSummary({ registration }: { registration: NonNullable<Registration> }) {
+export function BusinessSummary({
+  registration,
+}: {
+  registration: NonNullable<Registration>;
+}) {
   return (
     <Row gap="md" align="flex-start">
       <IconTile icon={Building} size={48} />
@@ -25,7 +38,11 @@ export function BusinessSummary({ registration }: { registration: NonNullable<Re
 }
 
 /** The member's business and its verification, or the invitation to submit one. */
-export function RegistrationCard({ registration }: { registration: Registration }) {
+export function RegistrationCard({
+  registration,
+}: {
+  registration: Registration;
+}) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const startEditing = () => setIsEditing(true);
@@ -38,7 +55,12 @@ export function RegistrationCard({ registration }: { registration: Registration 
             {t(`corporate.registrationDetails.${registration.state}`)}
           </Text>
           {registration.state !== 'verified' && (
-            <Button label={t('corporate.registration.change')} variant="secondary" isCompact onPress={startEditing} />
+            <Button
+              label={t('corporate.registration.change')}
+              variant="secondary"
+              isCompact
+              onPress={startEditing}
+            />
           )}
         </Card>
       ) : (
@@ -52,7 +74,11 @@ export function RegistrationCard({ registration }: { registration: Registration 
           />
         </ListGroup>
       )}
-      <BusinessSheet registration={registration} isVisible={isEditing} onClose={() => setIsEditing(false)} />
+      <BusinessSheet
+        registration={registration}
+        isVisible={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
     </>
   );
 }

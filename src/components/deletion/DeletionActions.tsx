@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
-import { useRequestDeletionMutation, useWithdrawDeletionMutation, type DeletionStatus } from '../../services/api/generated';
+import {
+  useRequestDeletionMutation,
+  useWithdrawDeletionMutation,
+  type DeletionStatus,
+} from '../../services/api/generated';
 import { ConfirmSheet, FailureNotice, SubmitButton } from '../ui';
 import { DeletionEffects } from './DeletionScope';
 
@@ -10,7 +14,8 @@ export function RequestDeletionButton({ status }: { status: DeletionStatus }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const showToast = useToast();
-  const [requestDeletion, { isLoading, error, reset }] = useRequestDeletionMutation();
+  const [requestDeletion, { isLoading, error, reset }] =
+    useRequestDeletionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const isBlocked = status.blockers.length > 0;
 
@@ -28,11 +33,18 @@ export function RequestDeletionButton({ status }: { status: DeletionStatus }) {
 
   return (
     <>
-      <SubmitButton label={t('deletion.request')} variant="destructive" disabled={isBlocked} onPress={() => setIsConfirming(true)} />
+      <SubmitButton
+        label={t('deletion.request')}
+        variant="destructive"
+        disabled={isBlocked}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('deletion.confirm.title')}
-        detail={t('deletion.confirm.detail', { date: formatDate(status.purgeAt, 'date') })}
+        detail={t('deletion.confirm.detail', {
+          date: formatDate(status.purgeAt, 'date'),
+        })}
         confirmLabel={t('deletion.confirm.action')}
         cancelLabel={t('deletion.confirm.cancel')}
         isDestructive
@@ -50,7 +62,8 @@ export function RequestDeletionButton({ status }: { status: DeletionStatus }) {
 export function WithdrawDeletionButton() {
   const { t } = useTranslation();
   const showToast = useToast();
-  const [withdrawDeletion, { isLoading, error }] = useWithdrawDeletionMutation();
+  const [withdrawDeletion, { isLoading, error }] =
+    useWithdrawDeletionMutation();
 
   async function withdrawRequest() {
     if ((await withdrawDeletion()).data) {
@@ -61,7 +74,11 @@ export function WithdrawDeletionButton() {
   return (
     <>
       <FailureNotice error={error} />
-      <SubmitButton label={t('deletion.withdraw')} isBusy={isLoading} onPress={withdrawRequest} />
+      <SubmitButton
+        label={t('deletion.withdraw')}
+        isBusy={isLoading}
+        onPress={withdrawRequest}
+      />
     </>
   );
 }

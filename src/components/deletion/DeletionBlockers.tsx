@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { DeletionBlocker } from '../../services/api/generated';
 import { ListGroup, ListRow } from '../ui';
 
-export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }) {
+export function DeletionBlockers({
+  blockers,
+}: {
+  blockers: DeletionBlocker[];
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

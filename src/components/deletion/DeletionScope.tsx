@@ -4,12 +4,31 @@ import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { DeletionStatus } from '../../services/api/generated';
-import { Card, Column, Divider, IconTile, Notice, Row, Text, type Icon } from '../ui';
+import {
+  Card,
+  Column,
+  Divider,
+  IconTile,
+  Notice,
+  Row,
+  Text,
+  type Icon,
+} from '../ui';
 
 const ERASED_ITEMS = ['profile', 'cars', 'sales', 'activity'] as const;
 const KEPT_ITEMS = ['transactions', 'statistics'] as const;
 
-function ItemList({ icon, tone, title, items }: { icon: Icon; tone: Tone; title: string; items: string[] }) {
+function ItemList({
+  icon,
+  tone,
+  title,
+  items,
+}: {
+  icon: Icon;
+  tone: Tone;
+  title: string;
+  items: string[];
+}) {
   return (
     <Row gap="md" align="flex-start">
       <IconTile icon={icon} tone={tone} size={36} />
@@ -39,9 +58,19 @@ export function DeletionScope() {
   const { t } = useTranslation();
   return (
     <Card isLarge>
-      <ItemList icon={Trash} tone="negative" title={t('deletion.erased.title')} items={ERASED_ITEMS.map(item => t(`deletion.erased.${item}`))} />
+      <ItemList
+        icon={Trash}
+        tone="negative"
+        title={t('deletion.erased.title')}
+        items={ERASED_ITEMS.map(item => t(`deletion.erased.${item}`))}
+      />
       <Divider />
-      <ItemList icon={Archive} tone="neutral" title={t('deletion.kept.title')} items={KEPT_ITEMS.map(item => t(`deletion.kept.${item}`))} />
+      <ItemList
+        icon={Archive}
+        tone="neutral"
+        title={t('deletion.kept.title')}
+        items={KEPT_ITEMS.map(item => t(`deletion.kept.${item}`))}
+      />
     </Card>
   );
 }
@@ -50,11 +79,18 @@ export function DeletionScope() {
 export function DeletionEffects({ status }: { status: DeletionStatus }) {
   const { t } = useTranslation();
   const effects = [
-    status.visitCount > 0 && t('deletion.effects.visits', { count: status.visitCount }),
+    status.visitCount > 0 &&
+      t('deletion.effects.visits', { count: status.visitCount }),
     status.offerCount > 0 && t('deletion.effects.offers'),
     status.hasReservation && t('deletion.effects.reservation'),
     useCurrentUser()?.role === 'appraiser' && t('deletion.effects.jobs'),
     t('deletion.effects.trading'),
   ];
-  return <Notice tone="warning" title={t('deletion.effects.title')} message={effects.filter(Boolean).join('\n')} />;
+  return (
+    <Notice
+      tone="warning"
+      title={t('deletion.effects.title')}
+      message={effects.filter(Boolean).join('\n')}
+    />
+  );
 }

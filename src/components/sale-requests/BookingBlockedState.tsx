@@ -19,7 +19,10 @@ export function BookingBlockedState({
   };
   const actions = {
     noAppraisers: callAction,
-    deletionRequested: callAction,
+    deletionRequested: {
+      label: t('deletion.pending.review'),
+      onPress: () => navigation.navigate('DataDeletion'),
+    },
     estimateExpired: {
       label: t('booking.blocked.newEstimate'),
       onPress: () =>

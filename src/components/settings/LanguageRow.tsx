@@ -28,7 +28,11 @@ export function LanguageRow() {
         isVisible={isChoosing}
         title={t('settings.language.title')}
         options={[
-          { value: null, label: deviceLabel, detail: LANGUAGE_NAMES[getDeviceLanguage()] },
+          {
+            value: null,
+            label: deviceLabel,
+            detail: LANGUAGE_NAMES[getDeviceLanguage()],
+          },
           { value: 'en', label: LANGUAGE_NAMES.en },
           { value: 'ko', label: LANGUAGE_NAMES.ko },
         ]}

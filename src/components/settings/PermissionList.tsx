@@ -5,12 +5,30 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { PERMISSION_NAMES, usePermissionStates } from '../../hooks/usePermissionStates';
+import {
+  PERMISSION_NAMES,
+  usePermissionStates,
+} from '../../hooks/usePermissionStates';
 import { useDeviceAdapters } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { Badge, Column, ListGroup, ListRow, Section, Skeleton, Text } from '../ui';
+import {
+  Badge,
+  Column,
+  ListGroup,
+  ListRow,
+  Section,
+  Skeleton,
+  Text,
+} from '../ui';
 
-const ICONS = { photoLibrary: Images, camera: Camera, phone: Phone, contacts: BookUser, microphone: Mic, location: MapPin };
+const ICONS = {
+  photoLibrary: Images,
+  camera: Camera,
+  phone: Phone,
+  contacts: BookUser,
+  microphone: Mic,
+  location: MapPin,
+};
 
 const STATE_TONES = {
   granted: 'positive',
@@ -38,7 +56,10 @@ export function PermissionList() {
   }
 
   return (
-    <Section title={t('settings.permissions.title')} detail={t('settings.permissions.detail')}>
+    <Section
+      title={t('settings.permissions.title')}
+      detail={t('settings.permissions.detail')}
+    >
       <ListGroup>
         {PERMISSION_NAMES.map(name => {
           const state = states[name];
@@ -50,7 +71,10 @@ export function PermissionList() {
               detail={t(`settings.permissionPurposes.${name}`)}
               trailing={
                 state ? (
-                  <Badge label={t(`settings.permissionStates.${state}`)} tone={STATE_TONES[state]} />
+                  <Badge
+                    label={t(`settings.permissionStates.${state}`)}
+                    tone={STATE_TONES[state]}
+                  />
                 ) : (
                   <Skeleton width={64} height={23} radius="full" />
                 )
@@ -61,7 +85,9 @@ export function PermissionList() {
         })}
       </ListGroup>
       <Column gap="xs">
-        {EXPLAINED_STATES.filter(state => Object.values(states).includes(state)).map(state => (
+        {EXPLAINED_STATES.filter(state =>
+          Object.values(states).includes(state),
+        ).map(state => (
           <Text key={state} variant="caption" color="textTertiary">
             {t(`settings.permissionNotes.${state}`)}
           </Text>

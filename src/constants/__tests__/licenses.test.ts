@@ -9,10 +9,17 @@ function readPackageFile(packageName, filePattern) {
 }
 
 it('credits every dependency', () => {
-  expect(LIBRARY_CREDITS.map(([name]) => name)).toEqual(Object.keys(dependencies));
+  expect(LIBRARY_CREDITS.map(([name]) => name)).toEqual(
+    Object.keys(dependencies),
+  );
 });
 
-it.each(LIBRARY_CREDITS)('states the licence and holder that %s declares', (name, license, copyright) => {
-  expect(JSON.parse(readPackageFile(name, /^package\.json$/)).license).toBe(license);
-  expect(readPackageFile(name, /^licen[cs]e/i)).toContain(copyright);
-});
+it.each(LIBRARY_CREDITS)(
+  'states the licence and holder that %s declares',
+  (name, license, copyright) => {
+    expect(JSON.parse(readPackageFile(name, /^package\.json$/)).license).toBe(
+      license,
+    );
+    expect(readPackageFile(name, /^licen[cs]e/i)).toContain(copyright);
+  },
+);

@@ -28,6 +28,11 @@ import { OrdersScreen } from '../../screens/orders/OrdersScreen';
 import { DiagnosisScreen } from '../../screens/car-detail/DiagnosisScreen';
 import { HistoryLookupScreen } from '../../screens/history/HistoryLookupScreen';
 import { HistoryReportScreen } from '../../screens/history/HistoryReportScreen';
+import { CorporateInquiryScreen } from '../../screens/corporate/CorporateInquiryScreen';
+import { CorporateScreen } from '../../screens/corporate/CorporateScreen';
+import { DataDeletionScreen } from '../../screens/deletion/DataDeletionScreen';
+import { AppSettingsScreen } from '../../screens/settings/AppSettingsScreen';
+import { LicensesScreen } from '../../screens/settings/LicensesScreen';
 import type { RootScreenProps, RootStackParamList } from '../types';
 
 type StackRoutes = {
@@ -87,6 +92,23 @@ export const stackRoutes: StackRoutes = {
   VerifyContact: {
     component: VerifyContactScreen,
     path: 'profile/verify/:channel',
+    isMembersOnly: true,
+  },
+  AppSettings: { component: AppSettingsScreen, path: 'settings' },
+  Licenses: { component: LicensesScreen, path: 'licenses' },
+  Corporate: {
+    component: CorporateScreen,
+    path: 'my/corporate',
+    isMembersOnly: true,
+  },
+  CorporateInquiry: {
+    component: CorporateInquiryScreen,
+    path: 'my/corporate/inquiry',
+    isMembersOnly: true,
+  },
+  DataDeletion: {
+    component: DataDeletionScreen,
+    path: 'my/deletion',
     isMembersOnly: true,
   },
   JobDetail: {

@@ -6,7 +6,9 @@ import { useCurrentUserQuery } from '../../hooks/useCurrentUser';
 import { useToast } from '../../hooks/useToast';
 import type { RootScreenProps } from '../../navigation/types';
 
-export function CorporateInquiryScreen({ navigation }: RootScreenProps<'CorporateInquiry'>) {
+export function CorporateInquiryScreen({
+  navigation,
+}: RootScreenProps<'CorporateInquiry'>) {
   const { t } = useTranslation();
   const showToast = useToast();
   const overviewQuery = useCorporateOverviewQuery();
@@ -20,7 +22,13 @@ export function CorporateInquiryScreen({ navigation }: RootScreenProps<'Corporat
   }
 
   if (overview && user) {
-    return <InquiryForm registration={overview.registration} phone={user.phone} onSent={showInquiries} />;
+    return (
+      <InquiryForm
+        registration={overview.registration}
+        phone={user.phone}
+        onSent={showInquiries}
+      />
+    );
   }
   const skeleton = (
     <>
@@ -30,7 +38,10 @@ export function CorporateInquiryScreen({ navigation }: RootScreenProps<'Corporat
   );
   return (
     <Screen title={t('corporate.form.title')}>
-      <QueryView<unknown> query={overview ? userQuery : overviewQuery} skeleton={skeleton}>
+      <QueryView<unknown>
+        query={overview ? userQuery : overviewQuery}
+        skeleton={skeleton}
+      >
         {() => null}
       </QueryView>
     </Screen>

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { FleetArtwork } from '../../components/corporate/FleetArtwork';
 import { InquiryList } from '../../components/corporate/InquiryList';
 import { RegistrationCard } from '../../components/corporate/RegistrationCard';
-import { Button, PageHeading, QueryView, Screen, Skeleton } from '../../components/ui';
+import {
+  Button,
+  PageHeading,
+  QueryView,
+  Screen,
+  Skeleton,
+} from '../../components/ui';
 import { useCorporateOverviewQuery } from '../../hooks/useCorporateOverview';
 import { useCurrentUserQuery } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/types';
@@ -22,12 +28,24 @@ export function CorporateScreen({ navigation }: RootScreenProps<'Corporate'>) {
     <Screen
       title={t('corporate.title')}
       onRefresh={() => Promise.all([query.refetch(), userQuery.refetch()])}
-      footer={query.currentData && <Button label={t('corporate.form.title')} onPress={() => navigation.navigate('CorporateInquiry')} />}
+      footer={
+        query.currentData && (
+          <Button
+            label={t('corporate.form.title')}
+            onPress={() => navigation.navigate('CorporateInquiry')}
+          />
+        )
+      }
     >
       <QueryView query={query} skeleton={skeleton}>
         {({ registration, inquiries }) => (
           <>
-            {inquiries.length === 0 && <PageHeading title={t('corporate.headline')} detail={t('corporate.detail')} />}
+            {inquiries.length === 0 && (
+              <PageHeading
+                title={t('corporate.headline')}
+                detail={t('corporate.detail')}
+              />
+            )}
             <FleetArtwork />
             <RegistrationCard registration={registration} />
             {inquiries.length > 0 && <InquiryList inquiries={inquiries} />}

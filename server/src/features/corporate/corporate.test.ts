@@ -7,14 +7,25 @@ const OTHER_BUSINESS_NO = '1300000000';
 
 async function startAsMember(overrides = {}) {
   const server = await startTestServer();
-  const member = await server.signIn({ accountType: 'corporate', ...overrides });
+  const member = await server.signIn({
+    accountType: 'corporate',
+    ...overrides,
+  });
   return {
     ...server,
     member,
-    putBusiness: (changes = {}) => member.client.put('/me/business').send({ ...BUSINESS, ...changes }),
-    fetchOverview: async () => (await member.client.get('/me/corporate').expect(200)).body,
+    putBusiness: (changes = {}) =>
+      member.client.put('/me/business').send({ ...BUSINESS, ...changes }),
+    fetchOverview: async () =>
+      (await member.client.get('/me/corporate').expect(200)).body,
     fetchUser: async () => (await member.client.get('/me').expect(200)).body,
-    verifyBusiness: (...options) => server.runCommand('verify-business', member.user.id, BUSINESS.businessNo, ...options),
+    verifyBusiness: (...options) =>
+      server.runCommand(
+        'verify-business',
+        member.user.id,
+        BUSINESS.businessNo,
+        ...options,
+      ),
   };
 }
 
@@ -22,23 +33,40 @@ describe('business verification', () => {
   test('leaves a submitted business pending, without the role', async () => {
     const { putBusiness, fetchOverview, fetchUser } = await startAsMember();
     await putBusiness({ businessNo: '123-45-67891' }).expect(204);
-    expect((await fetchOverview()).registration).toMatchObject({ ...BUSINESS, state: 'pending' });
-    expect(await fetchUser()).toMatchObject({ role: 'member', businessNo: null });
+    expect((await fetchOverview()).registration).toMatchObject({
+      ...BUSINESS,
+      state: 'pending',
+    });
+    expect(await fetchUser()).toMatchObject({
+      role: 'member',
+      businessNo: null,
+    });
   });
 
   test('grants the role with verify-business', async () => {
     const { putBusiness, verifyBusiness, fetchUser } = await startAsMember();
     await putBusiness();
     await verifyBusiness();
-    expect(await fetchUser()).toMatchObject({ role: 'corporate', businessNo: BUSINESS.businessNo });
+    expect(await fetchUser()).toMatchObject({
+      role: 'corporate',
+      businessNo: BUSINESS.businessNo,
+    });
   });
 
-  test.each(['email', 'phone'])('finds the member by %s', async contactField => {
-    const { member, putBusiness, runCommand, fetchUser } = await startAsMember();
-    await putBusiness();
-    await runCommand('verify-business', member.user[contactField], '123-45-67891');
-    expect((await fetchUser()).role).toBe('corporate');
-  });
+  test.each(['email', 'phone'])(
+    'finds the member by %s',
+    async contactField => {
+      const { member, putBusiness, runCommand, fetchUser } =
+        await startAsMember();
+      await putBusiness();
+      await runCommand(
+        'verify-business',
+        member.user[contactField],
+        '123-45-67891',
+      );
+      expect((await fetchUser()).role).toBe('corporate');
+    },
+  );
 
   test('refuses to verify a number that the member has replaced', async () => {
     const { putBusiness, verifyBusiness } = await startAsMember();
@@ -56,7 +84,10 @@ describe('business verification', () => {
     await putBusiness();
     await verifyBusiness();
     await verifyBusiness('--reject');
-    expect(await fetchUser()).toMatchObject({ role: 'member', businessNo: null });
+    expect(await fetchUser()).toMatchObject({
+      role: 'member',
+      businessNo: null,
+    });
   });
 
   test('queues a rejected business again when it is corrected', async () => {
@@ -71,7 +102,9 @@ describe('business verification', () => {
     const { member, putBusiness, verifyBusiness } = await startAsMember();
     await putBusiness();
     await verifyBusiness();
-    const { body } = await postInquiry(member, { businessNo: OTHER_BUSINESS_NO }).expect(400);
+    const { body } = await postInquiry(member, {
+      businessNo: OTHER_BUSINESS_NO,
+    }).expect(400);
     expect(body.fieldErrors).toHaveProperty('businessNo');
   });
 });
@@ -81,12 +114,19 @@ describe('inquiries', () => {
     const { member, fetchOverview } = await startAsMember();
     await postInquiry(member, { businessNo: '123-45-67891' }).expect(201);
     expect((await fetchOverview()).inquiries).toMatchObject([
-      { ...BUSINESS, state: 'new', contactPhone: '+8225550123', vehicleCount: 12 },
+      {
+        ...BUSINESS,
+        state: 'new',
+        contactPhone: '+8225550123',
+        vehicleCount: 12,
+      },
     ]);
   });
 
   test('queues the business of an unverified sender', async () => {
-    const { member, fetchOverview } = await startAsMember({ accountType: 'individual' });
+    const { member, fetchOverview } = await startAsMember({
+      accountType: 'individual',
+    });
     await postInquiry(member);
     expect((await fetchOverview()).registration.state).toBe('pending');
   });
@@ -94,7 +134,10 @@ describe('inquiries', () => {
   test("omits another member's inquiries", async () => {
     const { signIn, fetchOverview } = await startAsMember();
     await postInquiry(await signIn()).expect(201);
-    expect(await fetchOverview()).toEqual({ registration: null, inquiries: [] });
+    expect(await fetchOverview()).toEqual({
+      registration: null,
+      inquiries: [],
+    });
   });
 
   test.each([
@@ -125,7 +168,9 @@ describe('inquiries', () => {
   test('creates one inquiry for parallel requests with one key', async () => {
     const { member, fetchOverview } = await startAsMember();
     const idempotencyKey = randomUUID();
-    await Promise.all([1, 2, 3].map(() => postInquiry(member, { idempotencyKey }).expect(201)));
+    await Promise.all(
+      [1, 2, 3].map(() => postInquiry(member, { idempotencyKey }).expect(201)),
+    );
     expect((await fetchOverview()).inquiries).toHaveLength(1);
   });
 
@@ -159,7 +204,9 @@ describe('inquiries', () => {
     const { member, runCommand } = await startAsMember();
     const { id } = (await postInquiry(member)).body;
     await runCommand('update-inquiry', id, from);
-    await expect(runCommand('update-inquiry', id, to)).rejects.toThrow('cannot change');
+    await expect(runCommand('update-inquiry', id, to)).rejects.toThrow(
+      'cannot change',
+    );
   });
 
   test('omits closed inquiries from list-inquiries', async () => {
@@ -169,9 +216,14 @@ describe('inquiries', () => {
     expect(await runCommand('list-inquiries')).not.toContain(id);
   });
 
-  test.each(['list-inquiries', 'list-businesses'])('%s prints typed separators as spaces', async command => {
-    const { member, runCommand } = await startAsMember();
-    await postInquiry(member, { company: 'A\tB\r\nC\u2028D\u202eE' }).expect(201);
-    expect(await runCommand(command)).toContain('\tA B C D E\t');
-  });
+  test.each(['list-inquiries', 'list-businesses'])(
+    '%s prints typed separators as spaces',
+    async command => {
+      const { member, runCommand } = await startAsMember();
+      await postInquiry(member, { company: 'A\tB\r\nC\u2028D\u202eE' }).expect(
+        201,
+      );
+      expect(await runCommand(command)).toContain('\tA B C D E\t');
+    },
+  );
 });

@@ -2,15 +2,33 @@ import { readdir } from 'node:fs/promises';
 import pg from 'pg';
 import { expect, test, vi } from 'vitest';
 import { linkConnectedCar } from '../../../dev/linkConnectedCar.js';
-import { requestCode, verifyContact } from '../../../test/factories/accounts.js';
+import {
+  requestCode,
+  verifyContact,
+} from '../../../test/factories/accounts.js';
 import { createAddress } from '../../../test/factories/addresses.js';
 import { BUSINESS, postInquiry } from '../../../test/factories/corporate.js';
-import { createDueSale, postOffer, putInspection } from '../../../test/factories/inspections.js';
+import {
+  createDueSale,
+  postOffer,
+  putInspection,
+} from '../../../test/factories/inspections.js';
 import { createListing } from '../../../test/factories/listings.js';
-import { createPendingOrder, placeOrder, reserveListing } from '../../../test/factories/orders.js';
-import { confirmPayout, postSaleAction, putPayoutAccount } from '../../../test/factories/payouts.js';
+import {
+  createPendingOrder,
+  placeOrder,
+  reserveListing,
+} from '../../../test/factories/orders.js';
+import {
+  confirmPayout,
+  postSaleAction,
+  putPayoutAccount,
+} from '../../../test/factories/payouts.js';
 import { uploadPhoto } from '../../../test/factories/photos.js';
-import { createScheduledSale, fetchSaleRequest } from '../../../test/factories/saleRequests.js';
+import {
+  createScheduledSale,
+  fetchSaleRequest,
+} from '../../../test/factories/saleRequests.js';
 import { fetchTrends } from '../../../test/factories/trends.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { DAY_MS } from '../../time/clock.js';
@@ -32,32 +50,52 @@ const PERSONAL_DATA = {
 
 /** The tables that can keep rows of a purged user. Each is listed in docs/privacy.md. */
 const ANONYMOUS_TABLES = [
-  'deposit_payments', 'order_events', 'orders', 'payouts', 'reservations',
-  'trend_rollups', 'trend_transactions', 'trend_view_counters', 'trend_view_salts', 'trend_views',
+  'deposit_payments',
+  'order_events',
+  'orders',
+  'payouts',
+  'reservations',
+  'trend_rollups',
+  'trend_transactions',
+  'trend_view_counters',
+  'trend_view_salts',
+  'trend_views',
 ];
 
 /** Returns the rows of every table, with all columns as text. */
-async function readAllTables({ context: { pool } }): Promise<Record<string, string[]>> {
+async function readAllTables({
+  context: { pool },
+}): Promise<Record<string, string[]>> {
   const { rows: tables } = await pool.query(
     `SELECT table_name AS name FROM information_schema.tables
      WHERE table_schema = current_schema() AND table_type = 'BASE TABLE' ORDER BY 1`,
   );
   const rowsByTable = {};
   for (const { name } of tables) {
-    const { rows } = await pool.query(`SELECT stored_row::text AS text FROM ${pg.escapeIdentifier(name)} stored_row`);
+    const { rows } = await pool.query(
+      `SELECT stored_row::text AS text FROM ${pg.escapeIdentifier(name)} stored_row`,
+    );
     rowsByTable[name] = rows.map(row => row.text);
   }
   return rowsByTable;
 }
 
 async function findStoredValues(server, values: string[]) {
-  const databaseText = Object.values(await readAllTables(server)).flat().join('\n');
+  const databaseText = Object.values(await readAllTables(server))
+    .flat()
+    .join('\n');
   return values.filter(value => databaseText.includes(value));
 }
 
 async function listMediaFiles({ mediaDirectory }) {
-  const entries = await readdir(mediaDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter(entry => entry.isFile()).map(entry => entry.name).sort();
+  const entries = await readdir(mediaDirectory, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries
+    .filter(entry => entry.isFile())
+    .map(entry => entry.name)
+    .sort();
 }
 
 /** `sale` is due. Its appraiser inspects it with a photo and confirms the offer. */
@@ -65,15 +103,26 @@ async function offerWithPhoto(sale) {
   await putInspection(sale, {
     notes: PERSONAL_DATA.notes,
     photoIds: [(await uploadPhoto(sale.appraiser.client)).id],
-    lines: [{ reason: 'bodywork', detail: PERSONAL_DATA.offerDetail, amountKrw: -100_000 }],
+    lines: [
+      {
+        reason: 'bodywork',
+        detail: PERSONAL_DATA.offerDetail,
+        amountKrw: -100_000,
+      },
+    ],
   }).expect(200);
-  await postOffer(sale, sale.saleRequest.estimate.baseKrw - 100_000).expect(200);
+  await postOffer(sale, sale.saleRequest.estimate.baseKrw - 100_000).expect(
+    200,
+  );
 }
 
 async function sellCar(server, seller) {
   await linkConnectedCar(server.context, seller.user.id);
   await seller.client.post('/me/connected-car/consents');
-  await seller.client.post('/vehicles/by-plate').send({ plate: PERSONAL_DATA.plate }).expect(201);
+  await seller.client
+    .post('/vehicles/by-plate')
+    .send({ plate: PERSONAL_DATA.plate })
+    .expect(201);
   await uploadPhoto(seller.client);
   const sale = await createDueSale(server, {
     seller,
@@ -87,7 +136,10 @@ async function sellCar(server, seller) {
 }
 
 async function buyCar(server, buyer, listing) {
-  await buyer.client.put('/me/preferences').send({ budgetKrw: 30_000_000, hashtags: [] }).expect(200);
+  await buyer.client
+    .put('/me/preferences')
+    .send({ budgetKrw: 30_000_000, hashtags: [] })
+    .expect(200);
   await buyer.client.post(`/listings/${listing.id}/views`).send({}).expect(204);
   await buyer.client.put(`/favorites/${listing.id}`).expect(204);
   await reserveListing(buyer, listing.id).expect(201);
@@ -100,7 +152,12 @@ async function buyCar(server, buyer, listing) {
       contactPhone: PERSONAL_DATA.deliveryPhone,
     },
   ).expect(201);
-  await server.runCommand('confirm-deposit', order.number, '--reference', PERSONAL_DATA.transferReference);
+  await server.runCommand(
+    'confirm-deposit',
+    order.number,
+    '--reference',
+    PERSONAL_DATA.transferReference,
+  );
   await server.runCommand('advance-order', order.number, 'contracted');
   await server.runCommand('advance-order', order.number, 'delivered');
 }
@@ -118,7 +175,10 @@ async function startWithActiveMember() {
   await requestCode(server, { channel: 'email', recipient: email });
   await sellCar(server, member);
   await buyCar(server, member, listing);
-  await member.client.post('/history/lookup').send({ plate: PERSONAL_DATA.plate }).expect(200);
+  await member.client
+    .post('/history/lookup')
+    .send({ plate: PERSONAL_DATA.plate })
+    .expect(200);
   await postInquiry(member).expect(201);
   await server.runCommand('verify-business', email, BUSINESS.businessNo);
   return { server, member, initialTables, initialFiles };
@@ -152,14 +212,22 @@ test('leaves no personal value in any table', async () => {
 // A search by value cannot find the encrypted bank account and car token, or a hashed code.
 test('leaves additional rows only in the anonymous tables', async () => {
   const { server, member, initialTables } = await startWithActiveMember();
-  const { rows: [appraiser] } = await server.context.pool.query(`SELECT id FROM users WHERE role = 'appraiser'`);
+  const {
+    rows: [appraiser],
+  } = await server.context.pool.query(
+    `SELECT id FROM users WHERE role = 'appraiser'`,
+  );
 
   await purgeAccounts(server, member);
 
   const grownTables = Object.entries(await readAllTables(server))
     // rate_limits also counts client addresses, which belong to no user.
     .filter(([name]) => name !== 'rate_limits')
-    .filter(([name, rows]) => rows.filter(row => !row.includes(appraiser.id)).length > initialTables[name].length)
+    .filter(
+      ([name, rows]) =>
+        rows.filter(row => !row.includes(appraiser.id)).length >
+        initialTables[name].length,
+    )
     .map(([name]) => name);
   expect(grownTables.sort()).toEqual(ANONYMOUS_TABLES);
 });
@@ -174,7 +242,9 @@ test("deletes the member's photos and the appraiser's photos of their car", asyn
 test('keeps the delivered order for the operator', async () => {
   const { server, member } = await startWithActiveMember();
   await purgeAccounts(server, member);
-  expect(await server.runCommand('list-orders', '--state', 'delivered')).toContain('\t20000000\t');
+  expect(
+    await server.runCommand('list-orders', '--state', 'delivered'),
+  ).toContain('\t20000000\t');
 });
 
 test('leaves the trends unchanged, also after a rebuild', async () => {
@@ -199,7 +269,10 @@ test("erases an appraiser and keeps the seller's offer", async () => {
 
   expect(await findStoredValues(server, [id, name, email, phone])).toEqual([]);
   expect(await listMediaFiles(server)).toEqual([]);
-  expect(await fetchSaleRequest(sale)).toMatchObject({ appraiser: null, finalOfferKrw: 24_900_000 });
+  expect(await fetchSaleRequest(sale)).toMatchObject({
+    appraiser: null,
+    finalOfferKrw: 24_900_000,
+  });
 });
 
 test('erases an appraiser who still holds a scheduled job', async () => {
@@ -239,7 +312,9 @@ test('keeps an account whose request was withdrawn', async () => {
 test('defers the purge while a late transfer awaits its refund', async () => {
   const server = await startTestServer();
   vi.spyOn(server.context.logger, 'error').mockReturnValue();
-  const { buyer, order } = await createPendingOrder(server, { payment: { method: 'cash' } });
+  const { buyer, order } = await createPendingOrder(server, {
+    payment: { method: 'cash' },
+  });
   await server.runCommand('cancel-order', order.number);
   await buyer.client.post('/me/deletion').expect(200);
   await server.runCommand('confirm-deposit', order.number);
@@ -255,9 +330,16 @@ test('defers the purge while a late transfer awaits its refund', async () => {
 test('purges the next user after a failure', async () => {
   const server = await startTestServer();
   vi.spyOn(server.context.logger, 'error').mockReturnValue();
-  const [failingMember, nextMember] = [await server.signIn(), await server.signIn()];
-  await server.context.pool.query('CREATE TABLE restrictions (user_id uuid REFERENCES users)');
-  await server.context.pool.query('INSERT INTO restrictions VALUES ($1)', [failingMember.user.id]);
+  const [failingMember, nextMember] = [
+    await server.signIn(),
+    await server.signIn(),
+  ];
+  await server.context.pool.query(
+    'CREATE TABLE restrictions (user_id uuid REFERENCES users)',
+  );
+  await server.context.pool.query('INSERT INTO restrictions VALUES ($1)', [
+    failingMember.user.id,
+  ]);
 
   await purgeAccounts(server, failingMember, nextMember);
 
@@ -268,7 +350,9 @@ test('purges the next user after a failure', async () => {
 test('deletes a file later when the storage fails during the purge', async () => {
   const server = await startTestServer();
   vi.spyOn(server.context.logger, 'error').mockReturnValue();
-  vi.spyOn(server.context.fileStorage, 'deleteFile').mockRejectedValueOnce(new Error('Storage unavailable'));
+  vi.spyOn(server.context.fileStorage, 'deleteFile').mockRejectedValueOnce(
+    new Error('Storage unavailable'),
+  );
   const member = await server.signIn();
   await uploadPhoto(member.client);
   await purgeAccounts(server, member);

@@ -1,10 +1,28 @@
 import { describe, expect, test } from 'vitest';
 import { postInquiry } from '../../../test/factories/corporate.js';
 import { createOfferedSale } from '../../../test/factories/inspections.js';
-import { createListing, fetchListing } from '../../../test/factories/listings.js';
-import { createPaidOrder, createPendingOrder, createReservation, placeOrder, reserveListing } from '../../../test/factories/orders.js';
-import { createAcceptedSale, createPaidSale, postSaleAction } from '../../../test/factories/payouts.js';
-import { createAppraisers, createScheduledSale, fetchSaleRequest, postBooking } from '../../../test/factories/saleRequests.js';
+import {
+  createListing,
+  fetchListing,
+} from '../../../test/factories/listings.js';
+import {
+  createPaidOrder,
+  createPendingOrder,
+  createReservation,
+  placeOrder,
+  reserveListing,
+} from '../../../test/factories/orders.js';
+import {
+  createAcceptedSale,
+  createPaidSale,
+  postSaleAction,
+} from '../../../test/factories/payouts.js';
+import {
+  createAppraisers,
+  createScheduledSale,
+  fetchSaleRequest,
+  postBooking,
+} from '../../../test/factories/saleRequests.js';
 import { startTestServer, TEST_START_TIME } from '../../../test/testServer.js';
 import { DAY_MS, MINUTE_MS } from '../../time/clock.js';
 
@@ -12,14 +30,17 @@ const RACE_COUNT = 6;
 
 const requestDeletion = ({ client }) => client.post('/me/deletion');
 const withdrawDeletion = ({ client }) => client.delete('/me/deletion');
-const fetchStatus = async ({ client }) => (await client.get('/me/deletion').expect(200)).body;
+const fetchStatus = async ({ client }) =>
+  (await client.get('/me/deletion').expect(200)).body;
 
 describe('request', () => {
   test('stamps deletionRequestedAt', async () => {
     const member = await (await startTestServer()).signIn();
     await requestDeletion(member).expect(200);
     const { body } = await member.client.get('/me');
-    expect(Date.parse(body.deletionRequestedAt)).toBe(Date.parse(TEST_START_TIME));
+    expect(Date.parse(body.deletionRequestedAt)).toBe(
+      Date.parse(TEST_START_TIME),
+    );
   });
 
   test('keeps the first purge date when repeated', async () => {
@@ -41,14 +62,21 @@ describe('request', () => {
     const server = await startTestServer();
     const { buyer, listing } = await createReservation(server);
     await requestDeletion(buyer).expect(200);
-    expect((await fetchListing(server.guest, listing.id)).state).toBe('available');
+    expect((await fetchListing(server.guest, listing.id)).state).toBe(
+      'available',
+    );
   });
 
   test('reports the visits and the reservation that it would end', async () => {
     const server = await startTestServer();
     const { buyer } = await createReservation(server);
     await createScheduledSale(server, { seller: buyer });
-    expect(await fetchStatus(buyer)).toMatchObject({ blockers: [], visitCount: 1, offerCount: 0, hasReservation: true });
+    expect(await fetchStatus(buyer)).toMatchObject({
+      blockers: [],
+      visitCount: 1,
+      offerCount: 0,
+      hasReservation: true,
+    });
   });
 });
 
@@ -64,7 +92,9 @@ describe('blockers', () => {
 
   test('the status identifies the blocking order', async () => {
     const { buyer, order } = await createPendingOrder(await startTestServer());
-    expect((await fetchStatus(buyer)).blockers).toEqual([{ type: 'order', id: order.id }]);
+    expect((await fetchStatus(buyer)).blockers).toEqual([
+      { type: 'order', id: order.id },
+    ]);
   });
 
   test('an expired order does not block, even before the job has run', async () => {
@@ -76,7 +106,9 @@ describe('blockers', () => {
 
   test('a refund due blocks the request', async () => {
     const server = await startTestServer();
-    const { buyer, order } = await createPendingOrder(server, { payment: { method: 'cash' } });
+    const { buyer, order } = await createPendingOrder(server, {
+      payment: { method: 'cash' },
+    });
     await server.runCommand('confirm-deposit', order.number);
     await server.runCommand('cancel-order', order.number);
     const { body } = await requestDeletion(buyer).expect(409);
@@ -98,22 +130,35 @@ describe('blockers', () => {
     const server = await startTestServer();
     for (let index = 0; index < RACE_COUNT; index++) {
       const reservation = await createReservation(server);
-      const responses = await Promise.all([placeOrder(reservation), requestDeletion(reservation.buyer)]);
-      expect([[201, 409], [409, 200]]).toContainEqual(responses.map(({ status }) => status));
+      const responses = await Promise.all([
+        placeOrder(reservation),
+        requestDeletion(reservation.buyer),
+      ]);
+      expect([
+        [201, 409],
+        [409, 200],
+      ]).toContainEqual(responses.map(({ status }) => status));
     }
   });
 
   test('exactly one of a request and a parallel acceptance succeeds', async () => {
     const server = await startTestServer();
     const sale = await createOfferedSale(server);
-    const responses = await Promise.all([postSaleAction(sale, 'accept'), requestDeletion(sale.seller)]);
+    const responses = await Promise.all([
+      postSaleAction(sale, 'accept'),
+      requestDeletion(sale.seller),
+    ]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 });
 
 describe('while pending', () => {
   test.each([
-    ['a reservation', async (server, member) => reserveListing(member, (await createListing(server)).id)],
+    [
+      'a reservation',
+      async (server, member) =>
+        reserveListing(member, (await createListing(server)).id),
+    ],
     ['a booking', postBooking],
     ['an inquiry', (_server, member) => postInquiry(member)],
   ])('refuses %s', async (_, sendRequest) => {
@@ -121,13 +166,17 @@ describe('while pending', () => {
     await createAppraisers(server);
     const member = await server.signIn();
     await requestDeletion(member);
-    expect((await sendRequest(server, member)).body.code).toBe('deletion_requested');
+    expect((await sendRequest(server, member)).body.code).toBe(
+      'deletion_requested',
+    );
   });
 
   test('refuses to accept an offer', async () => {
     const sale = await createOfferedSale(await startTestServer());
     await requestDeletion(sale.seller).expect(200);
-    expect((await postSaleAction(sale, 'accept')).body.code).toBe('deletion_requested');
+    expect((await postSaleAction(sale, 'accept')).body.code).toBe(
+      'deletion_requested',
+    );
   });
 
   test('a withdrawal makes the offer acceptable again', async () => {

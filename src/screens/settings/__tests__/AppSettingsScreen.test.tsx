@@ -37,7 +37,10 @@ it.each([
   ['notRequired', /Not needed/],
   ['unavailable', /Unavailable/],
 ])('labels the state %s', async (camera, expectedLabel) => {
-  await renderApp({ route, adapters: { permissions: createPermissions({ camera }) } });
+  await renderApp({
+    route,
+    adapters: { permissions: createPermissions({ camera }) },
+  });
   expect(getCameraRow()).toHaveTextContent(expectedLabel);
 });
 
@@ -51,10 +54,15 @@ it('opens the system settings from a permission', async () => {
 it('reads the states again on return to the app', async () => {
   const states = { camera: 'blocked' };
   AppState.addEventListener.mockClear();
-  await renderApp({ route, adapters: { permissions: createPermissions(states) } });
+  await renderApp({
+    route,
+    adapters: { permissions: createPermissions(states) },
+  });
   states.camera = 'granted';
   await act(async () => {
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('active'),
+    );
   });
   expect(getCameraRow()).toHaveTextContent(/Allowed/);
 });
