@@ -2,7 +2,7 @@ import { useStartCheckoutMutation } from '../services/api/generated';
 import { useRequireSignIn } from './useRequireSignIn';
 
 /** Reserves a car, after a guest has signed in, and then calls `onReserved`. */
-export function useReserveListing(listingId: string, onReserved?: () => void) {
+export function useReserveListing(listingId: string, onReserved: () => void) {
   const requireSignIn = useRequireSignIn();
   const [startCheckout, { isLoading, error, reset }] =
     useStartCheckoutMutation();
@@ -12,7 +12,7 @@ export function useReserveListing(listingId: string, onReserved?: () => void) {
       body: { listingId, replacesReservation },
     });
     if (data) {
-      onReserved?.();
+      onReserved();
     }
   }
 

@@ -4,6 +4,7 @@ const en = {
   open: 'In progress',
   closed: 'Past orders',
   seeAllOpen: 'See all {{total}} orders',
+  viewCar: 'See the car again',
   payBy: 'Pay by {{time}}',
   empty: {
     title: 'No orders yet',
@@ -13,7 +14,7 @@ const en = {
     pending: {
       label: 'Awaiting deposit',
       title: 'Pay your deposit',
-      detail: 'The car is yours once the deposit arrives in time.',
+      detail: 'We hold the car for you until the timer ends.',
     },
     deposit_paid: {
       label: 'Deposit paid',
@@ -37,7 +38,7 @@ const en = {
     },
     expired: {
       label: 'Expired',
-      title: 'The reservation ran out',
+      title: 'Reservation expired',
       detail:
         'The deposit was not confirmed within 30 minutes. If you have sent it, we refund it in full.',
     },
@@ -82,11 +83,11 @@ const en = {
     },
     refund_due: {
       title: 'Your refund is on its way',
-      detail: 'We are returning {{amount}} the way you paid it.',
+      detail: '{{amount}} goes back the way you paid.',
     },
     refunded: {
       title: 'Deposit refunded',
-      detail: 'We have returned {{amount}} the way you paid it.',
+      detail: '{{amount}} went back the way you paid.',
     },
   },
   transfer: {
@@ -126,6 +127,7 @@ const ko: typeof en = {
   open: '진행 중',
   closed: '지난 주문',
   seeAllOpen: '주문 {{total}}건 모두 보기',
+  viewCar: '차량 다시 보기',
   payBy: '{{time}}까지 결제',
   empty: {
     title: '아직 주문이 없어요',
@@ -135,7 +137,7 @@ const ko: typeof en = {
     pending: {
       label: '계약금 대기',
       title: '계약금을 결제해 주세요',
-      detail: '시간 안에 계약금이 확인되면 차량이 확정돼요.',
+      detail: '남은 시간 안에 계약금이 확인되면 차량이 확정돼요.',
     },
     deposit_paid: {
       label: '계약금 완료',
@@ -214,7 +216,7 @@ const ko: typeof en = {
     account: '입금 계좌',
     holder: '예금주',
     memo: '입금자명',
-    note: '입금자명에 이름 대신 위 번호를 적어 주세요. 입금이 확인되면 이 화면에 바로 표시돼요.',
+    note: '입금자명에 이름 대신 위 번호를 적어 주세요. 입금이 확인되면 이 화면에 표시돼요.',
     share: '입금 정보 복사·공유',
     cannotShare: '번호를 길게 누르면 복사할 수 있어요.',
   },

@@ -8,11 +8,13 @@ import { ReservationFailure } from './ReservationFailure';
 
 export function CheckoutEnded({
   checkout: { listing, status },
+  onReserved,
 }: {
   checkout: Checkout;
+  onReserved(): void;
 }) {
   const { t } = useTranslation();
-  const reservation = useReserveListing(listing.id);
+  const reservation = useReserveListing(listing.id, onReserved);
   const isAvailable = listing.state === 'available';
   const isExpired = status === 'expired';
   const footer = (

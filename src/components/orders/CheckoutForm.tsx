@@ -1,7 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useController, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import {
+  Keyboard,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 import { spacing } from '../../constants/theme';
 import {
   useCheckoutForm,
@@ -52,7 +57,7 @@ export function CheckoutForm({
   const { form, creation, depositKrw } = state;
   const [isReleasing, setIsReleasing] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
-  const deliveryOffset = useRef(0);
+  const sectionOffsets = useRef({ deposit: 0, delivery: 0 });
   const address = useController({
     control: form.control,
     name: 'address',
@@ -73,9 +78,17 @@ export function CheckoutForm({
     }
   }, [orderId, opensCardSheet, creation.isLoading, onOrdered]);
 
+  function trackOffset(name: 'deposit' | 'delivery') {
+    return (event: LayoutChangeEvent) => {
+      sectionOffsets.current[name] = event.nativeEvent.layout.y;
+    };
+  }
+
   function revealErrors(errors: FieldErrors<CheckoutValues>) {
     scrollRef.current?.scrollTo({
-      y: errors.depositKrw ? 0 : deliveryOffset.current - spacing.md,
+      y:
+        sectionOffsets.current[errors.depositKrw ? 'deposit' : 'delivery'] -
+        spacing.md,
     });
   }
 
@@ -85,7 +98,7 @@ export function CheckoutForm({
   }
 
   if (checkout.status !== 'active' && orderId === null) {
-    return <CheckoutEnded checkout={checkout} />;
+    return <CheckoutEnded checkout={checkout} onReserved={creation.reset} />;
   }
 
   const footer = (
@@ -135,13 +148,11 @@ export function CheckoutForm({
         hasCards={state.hasCards}
         onChange={state.setMethod}
       />
-      <DepositFields checkout={checkout} state={state} />
+      <View onLayout={trackOffset('deposit')}>
+        <DepositFields checkout={checkout} state={state} />
+      </View>
       <QuoteSummary priceKrw={checkout.priceKrw} state={state} />
-      <View
-        onLayout={event => {
-          deliveryOffset.current = event.nativeEvent.layout.y;
-        }}
-      >
+      <View onLayout={trackOffset('delivery')}>
         <Section title={t('checkout.delivery')}>
           <AddressPicker
             hasMap={false}

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckoutForm } from '../../components/orders/CheckoutForm';
-import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
+import { CheckoutSkeleton } from '../../components/orders/Skeletons';
 import { ErrorState, LoadingState, Screen } from '../../components/ui';
 import { useCurrentUserQuery } from '../../hooks/useCurrentUser';
 import { useCheckoutQuery } from '../../hooks/useOrders';
@@ -39,7 +39,7 @@ export function CheckoutScreen({
         <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (
         <LoadingState>
-          <OrderSkeleton />
+          <CheckoutSkeleton />
         </LoadingState>
       )}
     </Screen>

@@ -1,14 +1,16 @@
 import Headset from 'lucide-react-native/icons/headset';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { BrowseCarsButton } from '../../components/orders/BrowseCarsButton';
 import { CancelOrderSheet } from '../../components/orders/CancelOrderSheet';
 import { CardPaymentSheet } from '../../components/orders/CardPaymentSheet';
 import { DepositDue } from '../../components/orders/DepositDue';
 import { OrderRecord } from '../../components/orders/OrderRecord';
-import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
+import { OrderSkeleton } from '../../components/orders/Skeletons';
 import { OrderStatusBadge } from '../../components/orders/OrderStatusBadge';
 import {
+  Button,
   Column,
   IconButton,
   PageHeading,
@@ -22,7 +24,10 @@ import type { RootScreenProps } from '../../navigation/types';
 import type { DepositChannel, Order } from '../../services/api/generated';
 import { getOrderStatus } from '../../utils/orderProgress';
 
-export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
+export function OrderDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
   const { query, deadlineMs } = useOrderQuery(route.params.orderId);
   const { callCustomerCenter } = useCustomerCenter();
@@ -31,6 +36,13 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
     route.params.opensCardSheet ? 'card' : null,
   );
   const closeSheet = () => setOpenSheet(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const state = query.currentData?.state;
+
+  // A new state shows in the heading, and Cancel is at the other end of the screen.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [state]);
 
   function getChannel(order: Order): DepositChannel {
     return order.paymentOptions?.cards.length
@@ -40,7 +52,16 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
 
   function renderFooter(order: Order) {
     if (order.state === 'cancelled') {
-      return <BrowseCarsButton />;
+      return order.listing.state === 'available' ? (
+        <Button
+          label={t('orders.viewCar')}
+          onPress={() =>
+            navigation.navigate('CarDetail', { listingId: order.listing.id })
+          }
+        />
+      ) : (
+        <BrowseCarsButton />
+      );
     }
     const cardState = getCardPaymentState(order);
     const isProcessing = cardState === 'processing';
@@ -111,6 +132,7 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
       }
       footer={query.currentData && renderFooter(query.currentData)}
       onRefresh={query.refetch}
+      scrollRef={scrollRef}
     >
       <QueryView query={query} skeleton={<OrderSkeleton />}>
         {renderContent}
