@@ -28,3 +28,19 @@ export async function pickPhotos(page, t, photoCount, source = 'library') {
     .click();
   await (await fileChooser).setFiles(files);
 }
+
+/** Uploads generated photos through the API as `account`, and returns their IDs. */
+export async function uploadPhotos(page, { token }, photoCount) {
+  const photoIds = [];
+  for (let index = 0; index < photoCount; index++) {
+    const buffer = Buffer.from(await page.evaluate(drawPhoto, index), 'base64');
+    const response = await page.request.post('/api/photos', {
+      headers: { Authorization: `Bearer ${token}` },
+      multipart: {
+        file: { name: 'photo.jpg', mimeType: 'image/jpeg', buffer },
+      },
+    });
+    photoIds.push((await response.json()).id);
+  }
+  return photoIds;
+}

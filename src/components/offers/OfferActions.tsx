@@ -17,6 +17,7 @@ export function OfferActions(props: {
       <SubmitButton
         label={t('offers.declined.action')}
         variant="secondary"
+        style={styles.decline}
         onPress={() => setDecision('declined')}
       />
       <SubmitButton
@@ -35,4 +36,7 @@ export function OfferActions(props: {
   );
 }
 
-const styles = StyleSheet.create({ accept: { flex: 1 } });
+const styles = StyleSheet.create({
+  decline: { minWidth: '30%' },
+  accept: { flex: 1 },
+});
