@@ -11,8 +11,7 @@ export function TipActionButton({ action }: Pick<Tip, 'action'>) {
       navigation.navigate('Tabs', { screen: 'Buy', params: {} }, { pop: true }),
     sellCar: () => navigation.navigate('PlateEntry'),
     marketPrice: () => navigation.navigate('MarketPrice'),
-    historyLookup: () =>
-      navigation.navigate('Tabs', { screen: 'Insights' }, { pop: true }),
+    historyLookup: () => navigation.navigate('HistoryLookup'),
   };
   return (
     <Button

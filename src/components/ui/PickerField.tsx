@@ -52,6 +52,7 @@ export function PickerField<Value extends string | number>({
         <Picker.Item
           key={option.value}
           {...option}
+          color={colors.text}
           style={isWheel ? undefined : styles.dropdownItem}
         />
       ))}
@@ -101,7 +102,7 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     opacity: 0.01,
-    color: colors.text,
+    color: colors.transparent,
     backgroundColor: colors.surfaceRaised,
   },
   dropdownItem: { color: colors.text, backgroundColor: colors.surfaceRaised },

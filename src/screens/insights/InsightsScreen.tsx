@@ -31,18 +31,18 @@ export function InsightsScreen() {
           onPress={() => navigation.navigate('MarketPrice')}
         />
         <InsightTile
-          icon={BookOpen}
-          tone="warning"
-          title={t('tips.title')}
-          detail={t('tips.tileDetail')}
-          onPress={() => navigation.navigate('Tips')}
-        />
-        <InsightTile
           icon={FileSearch}
           tone="positive"
           title={t('history.lookup.title')}
           detail={t('history.lookup.tileDetail')}
           onPress={() => navigation.navigate('HistoryLookup')}
+        />
+        <InsightTile
+          icon={BookOpen}
+          tone="warning"
+          title={t('tips.title')}
+          detail={t('tips.tileDetail')}
+          onPress={() => navigation.navigate('Tips')}
         />
         <InsightTile
           icon={ShieldAlert}
