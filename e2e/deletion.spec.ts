@@ -10,41 +10,72 @@ function requestDeletion(backend, { token }) {
   return backend.sendRequest('POST', '/me/deletion', { token });
 }
 
-test('acceptance check 12: an open order blocks deletion with an explanation', async ({ page, t, signIn, backend, checkScreen }) => {
+test('acceptance check 12: an open order blocks deletion with an explanation', async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
   const account = await signIn();
   const order = await createOrder(backend, account);
   await page.goto('/my');
 
   await getButton(page, t('deletion.title')).click();
 
-  await expect(page.getByText(t('deletion.blockerDetails.order'))).toBeVisible();
+  await expect(
+    page.getByText(t('deletion.blockerDetails.order')),
+  ).toBeVisible();
   await expect(getButton(page, t('deletion.request'))).toBeDisabled();
-  await expect(requestDeletion(backend, account)).rejects.toThrow('deletion_blocked');
+  await expect(requestDeletion(backend, account)).rejects.toThrow(
+    'deletion_blocked',
+  );
   await checkScreen('deletion-blocked');
   await getButton(page, t('deletion.blockers.order')).click();
   await expect(page).toHaveURL(`/orders/${order.id}`);
 });
 
-test('links to an accepted sale that is not yet paid', async ({ page, t, signIn, backend }) => {
+test('links to an accepted sale that is not yet paid', async ({
+  page,
+  t,
+  signIn,
+  backend,
+}) => {
   const account = await signIn();
   const { saleRequest } = await createOfferedSale(backend, account);
-  await backend.sendRequest('POST', `/sale-requests/${saleRequest.id}/accept`, { token: account.token });
+  await backend.sendRequest('POST', `/sale-requests/${saleRequest.id}/accept`, {
+    token: account.token,
+  });
   await page.goto('/my/deletion');
   await getButton(page, t('deletion.blockers.payout')).click();
   await expect(page).toHaveURL(`/sales/${saleRequest.id}`);
 });
 
-test('explains an order that was placed while the screen was open', async ({ page, t, signIn, backend, checkScreen }) => {
+test('explains an order that was placed while the screen was open', async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
   const account = await signIn();
   await page.goto('/my/deletion');
   await getButton(page, t('deletion.request')).click();
   await createOrder(backend, account);
   await getButton(page, t('deletion.confirm.action')).click();
-  await expect(page.getByRole('alert')).toContainText(/open order|진행 중인 주문/);
+  await expect(page.getByRole('alert')).toContainText(
+    /open order|진행 중인 주문/,
+  );
   await checkScreen('deletion-refused');
 });
 
-test('names what a request ends, then shows it as pending', async ({ page, t, signIn, backend, checkScreen }) => {
+test('names what a request ends, then shows it as pending', async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
   const account = await signIn();
   await createRequestedSale(backend, account);
   await createReservation(backend, account);
@@ -52,8 +83,12 @@ test('names what a request ends, then shows it as pending', async ({ page, t, si
   await expect(page.getByText(t('deletion.erased.profile'))).toBeVisible();
   await checkScreen('deletion');
   await getButton(page, t('deletion.request')).click();
-  await expect(page.getByRole('dialog')).toContainText(t('deletion.effects.visits', { count: 1 }));
-  await expect(page.getByRole('dialog')).toContainText(t('deletion.effects.reservation'));
+  await expect(page.getByRole('dialog')).toContainText(
+    t('deletion.effects.visits', { count: 1 }),
+  );
+  await expect(page.getByRole('dialog')).toContainText(
+    t('deletion.effects.reservation'),
+  );
   await checkScreen('deletion-confirm');
 
   await getButton(page, t('deletion.confirm.action')).click();
@@ -62,7 +97,13 @@ test('names what a request ends, then shows it as pending', async ({ page, t, si
   await checkScreen('deletion-pending');
 });
 
-test('withdraws a request from My Page', async ({ page, t, signIn, backend, checkScreen }) => {
+test('withdraws a request from My Page', async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
   await requestDeletion(backend, await signIn());
   await page.goto('/my');
   await expect(page.getByText(t('deletion.pending.notice'))).toBeVisible();
@@ -76,15 +117,28 @@ test('withdraws a request from My Page', async ({ page, t, signIn, backend, chec
   await expect(page.getByText(t('deletion.pending.notice'))).toBeHidden();
 });
 
-test('asks a purged member to sign in', async ({ page, t, signIn, backend }) => {
+test('asks a purged member to sign in', async ({
+  page,
+  t,
+  signIn,
+  backend,
+}) => {
   await requestDeletion(backend, await signIn());
   await backend.advanceClock(30 * DAY_MS);
   await backend.runJob('purgeDeletedUsers');
   await page.goto('/my');
-  await expect(page.getByText(t('accounts.recipient.expiredDetail'))).toBeVisible();
+  await expect(
+    page.getByText(t('accounts.recipient.expiredDetail')),
+  ).toBeVisible();
 });
 
-test('disables the request offline', async ({ page, context, t, signIn, checkScreen }) => {
+test('disables the request offline', async ({
+  page,
+  context,
+  t,
+  signIn,
+  checkScreen,
+}) => {
   await signIn();
   await page.goto('/my/deletion');
   await expect(getButton(page, t('deletion.request'))).toBeEnabled();
@@ -93,7 +147,12 @@ test('disables the request offline', async ({ page, context, t, signIn, checkScr
   await checkScreen('deletion-offline');
 });
 
-test('shows the loading and error states', async ({ page, t, signIn, checkScreen }) => {
+test('shows the loading and error states', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
   await signIn();
   await failRequests(page, /api\/me\/deletion/);
   const releaseRequests = await delayRequests(page, /api\/me\/deletion/);

@@ -2,14 +2,27 @@ import { chooseDistrict } from './support/address';
 import { setDeviceState } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
-import { getDetailField, getSlot, replaceAppraisers, submitBookingForm } from './support/saleRequests';
+import {
+  getDetailField,
+  getSlot,
+  replaceAppraisers,
+  submitBookingForm,
+} from './support/saleRequests';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
 
 test.beforeEach(async ({ page, signIn }) => {
   await signIn();
   await setDeviceState(page, {
-    permissions: { photoLibrary: 'blocked', camera: 'blocked', phone: 'blocked', contacts: 'blocked', microphone: 'blocked', location: 'blocked' },
+    permissions: {
+      photoLibrary: 'blocked',
+      camera: 'blocked',
+      phone: 'blocked',
+      contacts: 'blocked',
+      microphone: 'blocked',
+      location: 'blocked',
+    },
   });
 });
 
@@ -18,13 +31,19 @@ async function typeAddress(page, t) {
   await getDetailField(page, t).fill('판교역로 166');
 }
 
-test('sells a car with every permission denied', async ({ page, t, backend }) => {
+test('sells a car with every permission denied', async ({
+  page,
+  t,
+  backend,
+}) => {
   await replaceAppraisers(backend);
   await page.goto('/sell/manual?model=Santa%20Fe&year=2022');
   await getButton(page, t('common.continue')).click();
   await page.getByRole('radio', { name: t('estimate.manual.notSure') }).click();
-  await page.getByRole('textbox', { name: t('estimate.manual.mileage') }).fill('45000');
-  await getButton(page, t('estimate.manual.submit')).click();
+  await page
+    .getByRole('textbox', { name: t('estimate.manual.mileage') })
+    .fill('45000');
+  await getButton(page, t('estimate.plate.submit')).click();
   await getButton(page, t('estimate.result.book')).click();
   await typeAddress(page, t);
   await getSlot(page, '10:00').click();
@@ -36,7 +55,11 @@ test('sells a car with every permission denied', async ({ page, t, backend }) =>
   await expect(page).toHaveURL(/\/booked$/);
 });
 
-test('buys a car with every permission denied', async ({ page, t, backend }) => {
+test('buys a car with every permission denied', async ({
+  page,
+  t,
+  backend,
+}) => {
   const listing = await createListing(backend);
   await page.goto(`/cars/${listing.id}`);
   await getButton(page, t('checkout.buyBar.buy')).click();
@@ -44,7 +67,9 @@ test('buys a car with every permission denied', async ({ page, t, backend }) => 
   await typeAddress(page, t);
   await getButton(page, t('accounts.phone.fillFromContacts')).click();
   await expect(page.getByText(t('accounts.phone.denied'))).toBeVisible();
-  await page.getByRole('textbox', { name: t('checkout.contactPhone') }).fill('010-2222-3333');
+  await page
+    .getByRole('textbox', { name: t('checkout.contactPhone') })
+    .fill('010-2222-3333');
 
   await getButton(page, t('checkout.submit')).click();
 

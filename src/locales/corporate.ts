@@ -13,7 +13,7 @@ const en = {
     submitted: 'We will check your business number.',
   },
   registrationStates: {
-    missing: 'Not verified',
+    missing: 'Business not verified',
     pending: 'Verification pending',
     verified: 'Verified',
     rejected: 'Verification failed',

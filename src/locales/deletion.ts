@@ -28,14 +28,14 @@ const en = {
     trading: 'You cannot start an order, a sale or an enquiry.',
   },
   erased: {
-    title: 'Erased',
-    profile: 'Name, phone, e-mail and sign-ins',
+    title: 'What we erase',
+    profile: 'Name, phone and e-mail',
     cars: 'Cars, prices, photos and the connected car link',
     sales: 'Sale requests, addresses and bank accounts',
     activity: 'Favourites, viewed cars and corporate enquiries',
   },
   kept: {
-    title: 'Kept, with no link to you',
+    title: 'What we keep, with no link to you',
     transactions: 'The car, amount and date of past orders and paid sales',
     statistics: 'Counts in the market trends',
   },
@@ -52,7 +52,7 @@ const en = {
     badge: 'Deletion pending',
     overline: 'Your data will be erased on',
     detail:
-      'Until then you cannot start an order or a sale, or accept an offer.',
+      'Meanwhile you cannot start an order or a sale, or accept an offer.',
     requestedStep: 'Deletion requested',
     waitingStep: 'You can still withdraw',
     erasedStep: 'Account and data erased',
@@ -94,7 +94,7 @@ const ko: typeof en = {
   },
   erased: {
     title: '삭제되는 정보',
-    profile: '이름, 전화번호, 이메일, 로그인 정보',
+    profile: '이름, 전화번호, 이메일',
     cars: '내 차, 시세 조회, 사진, 커넥티드카 연결',
     sales: '판매 신청, 주소, 계좌 정보',
     activity: '찜한 차, 최근 본 차, 법인 문의',
@@ -115,7 +115,7 @@ const ko: typeof en = {
   pending: {
     badge: '삭제 대기 중',
     overline: '데이터 삭제 예정일',
-    detail: '그때까지 새 주문과 판매 신청, 제안 수락은 할 수 없어요.',
+    detail: '이 기간에는 새 주문과 판매 신청, 제안 수락을 할 수 없어요.',
     requestedStep: '삭제 요청',
     waitingStep: '철회할 수 있는 기간',
     erasedStep: '계정과 데이터 삭제',
