@@ -1,5 +1,5 @@
 const en = {
-  certified: '{{brand}} certified',
+  certified: 'Certified · {{brand}}',
   gallery: { zoom: 'Enlarge photo {{number}}' },
   state: {
     sold: 'This car has been sold.',
@@ -70,7 +70,7 @@ const en = {
   },
   air: {
     title: 'Cabin air quality',
-    detail: '{{level}}. Lower is cleaner, from 0 to 500.',
+    detail: '{{level}}. Lower is cleaner.',
     good: 'Good',
     moderate: 'Moderate',
     poor: 'Poor',
@@ -92,7 +92,7 @@ const en = {
 };
 
 const ko: typeof en = {
-  certified: '{{brand}} 인증 중고차',
+  certified: '인증 중고차 · {{brand}}',
   gallery: { zoom: '{{number}}번째 사진 크게 보기' },
   state: {
     sold: '판매가 끝난 차량이에요.',
@@ -163,7 +163,7 @@ const ko: typeof en = {
   },
   air: {
     title: '실내 공기질',
-    detail: '{{level}} · 0~500 중 낮을수록 깨끗해요',
+    detail: '{{level}} · 낮을수록 깨끗해요',
     good: '좋음',
     moderate: '보통',
     poor: '나쁨',

@@ -47,7 +47,7 @@ export function CarOverview({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
   const { formatName, formatSpecs } = useListingText();
-  const { brand, brandName, trimName, hashtags, state, history } = listing;
+  const { brand, brandName, hashtags, state, history } = listing;
   return (
     <Column>
       <Column gap="sm">
@@ -62,10 +62,7 @@ export function CarOverview({ listing }: { listing: ListingDetail }) {
         <Text role="heading" variant="headline">
           {formatName(listing)}
         </Text>
-        <Text color="textSecondary">
-          {trimName && `${localize(trimName)} · `}
-          {formatSpecs(listing)}
-        </Text>
+        <Text color="textSecondary">{formatSpecs(listing)}</Text>
         {hashtags.length > 0 && (
           <Row canWrap>
             {hashtags.map(({ code, name }) => (

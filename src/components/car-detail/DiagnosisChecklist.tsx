@@ -31,7 +31,10 @@ export function DiagnosisChecklist({
       key: code as string,
       title: localize(name),
       score: `${passedCount}/${itemTotal}`,
-      data: items,
+      // Unfiltered, the findings have their own section above the categories.
+      data: selectedCode
+        ? items
+        : items.filter(({ result }) => result === 'pass'),
     }));
   if (selectedCode === null && findings.length > 0) {
     sections.unshift({
