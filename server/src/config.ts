@@ -9,6 +9,17 @@ const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(
   new URL('../media', import.meta.url),
 );
 const MINIMUM_DISTINCT_KEY_BYTES = 16;
+const KEY_REQUIREMENT =
+  'expected 32 random bytes in base64 (openssl rand -base64 32)';
+
+/** Refuses repeated bytes and encoded text. A random key fails with a probability below 1e-9. */
+function isPlausibleRandomKey(key: Buffer): boolean {
+  return (
+    key.length === 32 &&
+    new Set(key).size >= MINIMUM_DISTINCT_KEY_BYTES &&
+    key.some(byte => byte > 0x7f)
+  );
+}
 
 export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 
@@ -26,19 +37,16 @@ export const baseEnvironmentSchema = z.object({
 
 export const secretEnvironmentSchema = z.object({
   ENCRYPTION_KEY: z
-    .base64('expected 32 random bytes in base64 (openssl rand -base64 32)')
+    .base64(KEY_REQUIREMENT)
     .transform(value => Buffer.from(value, 'base64'))
-    .refine(
-      key =>
-        key.length === 32 && new Set(key).size >= MINIMUM_DISTINCT_KEY_BYTES,
-      'expected 32 random bytes in base64 (openssl rand -base64 32)',
-    ),
+    .refine(isPlausibleRandomKey, KEY_REQUIREMENT),
 });
 
 export const productionEnvironmentSchema = z.object({
   ...baseEnvironmentSchema.shape,
   ...secretEnvironmentSchema.shape,
   DATABASE_URL: databaseUrlSchema,
+  HOST: z.string().min(1).optional(),
   PUBLIC_URL: z.url({ protocol: /^https$/, error: 'expected an https URL' }),
   TRUSTED_PROXY_COUNT: z
     .string()

@@ -9,16 +9,28 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // The default parser returns local midnight, which shifts the day with the process time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, value => value);
 
+const CONNECTION_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MARGIN_MS = 2000;
+
+/** `overrides.statement_timeout` of 0 also disables the client-side query timeout. */
 export function createPool(
   databaseUrl: string,
   logger: Logger,
   overrides: pg.PoolConfig = {},
 ): pg.Pool {
+  const statementTimeoutMs =
+    overrides.statement_timeout ?? STATEMENT_TIMEOUT_MS;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: 10,
-    connectionTimeoutMillis: 5000,
-    statement_timeout: 10_000,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    // PostgreSQL enforces statement_timeout, so it cannot end the wait for a server that has stopped answering.
+    query_timeout: statementTimeoutMs
+      ? statementTimeoutMs + QUERY_TIMEOUT_MARGIN_MS
+      : undefined,
+    keepAlive: true,
     idle_in_transaction_session_timeout: 30_000,
     ...overrides,
   });
@@ -34,7 +46,7 @@ export function createPool(
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   try {
     await client.connect();

@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { isDatabaseUnavailable } from './errors.js';
 import type { Database } from './pool.js';
 
 export async function runInTransaction<Result>(
@@ -13,9 +14,13 @@ export async function runInTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isClientBroken = true;
-    });
+    // ROLLBACK would queue behind an unanswered query. Closing the connection also rolls back.
+    isClientBroken = isDatabaseUnavailable(error);
+    if (!isClientBroken) {
+      await client.query('ROLLBACK').catch(() => {
+        isClientBroken = true;
+      });
+    }
     throw error;
   } finally {
     client.release(isClientBroken);

@@ -1,7 +1,8 @@
 import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../db/errors.js';
 import type { Language } from '../localization.js';
-import { ApiError } from './errors.js';
+import { ApiError, createUnavailableError } from './errors.js';
 
 export function getRequestLanguage(request: Request): Language {
   return request.acceptsLanguages('en', 'ko') === 'ko' ? 'ko' : 'en';
@@ -25,6 +26,9 @@ function toApiError(error: unknown): ApiError {
       ko: '요청을 읽을 수 없어요.',
     });
   }
+  if (isDatabaseUnavailable(error)) {
+    return createUnavailableError();
+  }
   return new ApiError(500, 'internal_error', {
     en: 'Something went wrong on our side. Try again.',
     ko: '일시적인 오류가 발생했어요. 다시 시도해 주세요.',
@@ -32,16 +36,17 @@ function toApiError(error: unknown): ApiError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error, request, response, next) => {
-    if (response.headersSent) {
-      return next(error);
-    }
+  return (error, request, response, _next) => {
     const { status, code, userMessage, details } = toApiError(error);
     if (status >= 500) {
       logger.error(
         { err: error, requestId: response.get('X-Request-Id') },
         'Request failed',
       );
+    }
+    // Express's own handler would also close the connection, but it prints the error unredacted.
+    if (response.headersSent) {
+      return void response.destroy();
     }
     if (details.retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(details.retryAfterSeconds));

@@ -61,3 +61,15 @@ export function createForbiddenError(): ApiError {
     ko: '이 계정으로는 이용할 수 없어요.',
   });
 }
+
+export function createUnavailableError(): ApiError {
+  return new ApiError(
+    503,
+    'service_unavailable',
+    {
+      en: 'Carchi is briefly unavailable. Try again in a moment.',
+      ko: '서비스 연결이 원활하지 않아요. 잠시 후 다시 시도해 주세요.',
+    },
+    { retryAfterSeconds: 5 },
+  );
+}

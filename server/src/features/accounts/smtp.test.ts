@@ -1,32 +1,13 @@
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { EMAIL_CONTACT } from '../../../test/factories/accounts.js';
+import { startSmtpServer } from '../../../test/processes/smtpServer.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { createSmtpMailer } from '../../gateways/mailer.js';
 
 /** Serves the API with the production mailer, connected to a local SMTP server. */
 async function startServerWithSmtp(smtpOptions = {}) {
-  const mails = [];
-  const smtpServer = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, callback) {
-      mails.push({
-        ...(await simpleParser(stream)),
-        recipients: envelope.rcptTo.map(({ address }) => address),
-      });
-      callback();
-    },
-    ...smtpOptions,
-  });
-  await new Promise(resolve => smtpServer.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));
-  const mailer = createSmtpMailer(
-    `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-    'Carchi <no-reply@example.com>',
-  );
+  const { url, mails } = await startSmtpServer(smtpOptions);
+  const mailer = createSmtpMailer(url, 'Carchi <no-reply@example.com>');
   return { ...(await startTestServer({ mailer })), mails };
 }
 

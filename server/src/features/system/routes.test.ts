@@ -7,6 +7,11 @@ it('answers the health check', async () => {
   expect(response.body).toEqual({ status: 'ok' });
 });
 
+it('is ready while the database answers', async () => {
+  const { guest } = await startTestServer();
+  await guest.get('/ready').expect(200, { status: 'ready' });
+});
+
 it('reports a missing gateway as an unavailable capability', async () => {
   const { guest } = await startTestServer({ smsGateway: null });
   const response = await guest.get('/capabilities');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { listCards } from '../orders/service.js';
+import { checkReadiness } from './service.js';
 
 const capabilitiesSchema = z
   .object({
@@ -21,6 +22,19 @@ export const systemRoutes = [
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
     handle: () => ({ status: 'ok' as const }),
+  }),
+  defineRoute({
+    operationId: 'getReadiness',
+    method: 'get',
+    path: '/ready',
+    summary: 'Report that the database answers, or fail with 503',
+    tags: ['System'],
+    access: 'public',
+    response: z.object({ status: z.literal('ready') }),
+    handle: async ({ context }) => {
+      await checkReadiness(context);
+      return { status: 'ready' as const };
+    },
   }),
   defineRoute({
     operationId: 'getCapabilities',
