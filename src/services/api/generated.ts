@@ -31,6 +31,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ['System'],
       }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/ready` }),
+        providesTags: ['System'],
+      }),
       getCapabilities: build.query<
         GetCapabilitiesApiResponse,
         GetCapabilitiesApiArg
@@ -743,6 +747,10 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: 'ok';
 };
 export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = /** status 200 Success */ {
+  status: 'ready';
+};
+export type GetReadinessApiArg = void;
 export type GetCapabilitiesApiResponse = /** status 200 Success */ Capabilities;
 export type GetCapabilitiesApiArg = void;
 export type GetCatalogApiResponse = /** status 200 Success */ Catalog;
@@ -2071,6 +2079,8 @@ export type DeletionStatus = {
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useGetReadinessQuery,
+  useLazyGetReadinessQuery,
   useGetCapabilitiesQuery,
   useLazyGetCapabilitiesQuery,
   useGetCatalogQuery,
