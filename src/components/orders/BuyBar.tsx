@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useOrdersQuery } from '../../hooks/useOrders';
 import { useReserveListing } from '../../hooks/useReserveListing';
@@ -71,7 +72,7 @@ export function BuyBar({ listing }: BuyBarProps) {
   return (
     <>
       <ReservationFailure reservation={reservation} />
-      <Row gap="lg" justify="space-between">
+      <Row gap="md" justify="space-between" canWrap>
         <Column accessible gap="none">
           <Text variant="micro" color="textSecondary">
             {t('checkout.buyBar.price')}
@@ -86,4 +87,7 @@ export function BuyBar({ listing }: BuyBarProps) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({
+  // Moves below the price when a long price or large text leaves less than the basis.
+  action: { flexGrow: 1, flexBasis: 104, paddingHorizontal: spacing.sm },
+});
