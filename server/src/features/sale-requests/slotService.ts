@@ -1,4 +1,4 @@
-import type { Context } from '../../context.js';
+import { memoizePerPool, type Context } from '../../context.js';
 import type { Database } from '../../db/pool.js';
 import { acquireTransactionLock } from '../../db/transaction.js';
 import { addMilliseconds, DAY_MS } from '../../time/clock.js';
@@ -10,27 +10,42 @@ import { countBookingsBySlot } from './slotQueries.js';
 import { isBookableSlot, listBookableDays } from './slots.js';
 
 /** A slot holds one request per active appraiser. Appraisers do not count for their own cars. */
-async function getSlotCapacity(
-  database: Database,
-  sellerId: string,
-): Promise<number> {
-  const appraiserIds = await listActiveAppraiserIds(database);
+function getSlotCapacity(appraiserIds: string[], sellerId: string): number {
   return appraiserIds.filter(id => id !== sellerId).length;
+}
+
+async function readOccupancy({ pool, clock }: Context) {
+  const now = clock.now();
+  const rangeEnd = addMilliseconds(now, (BOOKABLE_DAY_COUNT + 1) * DAY_MS);
+  const [appraiserIds, bookingCounts] = await Promise.all([
+    listActiveAppraiserIds(pool),
+    countBookingsBySlot(pool, now, rangeEnd),
+  ]);
+  return { days: listBookableDays(now), appraiserIds, bookingCounts };
+}
+
+const getSharedRead = memoizePerPool<{
+  occupancy?: ReturnType<typeof readOccupancy>;
+}>(() => ({}));
+
+/** Concurrent requests share one read, whose cost grows with the bookings. Booking checks again under a lock. */
+function getOccupancy(context: Context) {
+  const sharedRead = getSharedRead(context);
+  sharedRead.occupancy ??= readOccupancy(context).finally(() => {
+    sharedRead.occupancy = undefined;
+  });
+  return sharedRead.occupancy;
 }
 
 export async function getSlotAvailability(
   context: Context,
   sellerId: string,
 ): Promise<SlotAvailability> {
-  const now = context.clock.now();
-  const rangeEnd = addMilliseconds(now, (BOOKABLE_DAY_COUNT + 1) * DAY_MS);
-  const [capacity, bookingCounts] = await Promise.all([
-    getSlotCapacity(context.pool, sellerId),
-    countBookingsBySlot(context.pool, now, rangeEnd),
-  ]);
+  const { days, appraiserIds, bookingCounts } = await getOccupancy(context);
+  const capacity = getSlotCapacity(appraiserIds, sellerId);
   return {
     hasAppraisers: capacity > 0,
-    days: listBookableDays(now).map(({ date, slotStarts }) => ({
+    days: days.map(({ date, slotStarts }) => ({
       date,
       slots: slotStarts.map(start => ({
         start,
@@ -51,7 +66,10 @@ export async function lockAvailableSlot(
     throw createInvalidSlotError();
   }
   await acquireTransactionLock(transaction, `slot:${slotStart.getTime()}`);
-  const capacity = await getSlotCapacity(transaction, sellerId);
+  const capacity = getSlotCapacity(
+    await listActiveAppraiserIds(transaction),
+    sellerId,
+  );
   const counts = await countBookingsBySlot(transaction, slotStart, slotStart);
   if ((counts.get(slotStart.getTime()) ?? 0) >= capacity) {
     throw createSlotFullError();

@@ -4,7 +4,6 @@ import { RELIABLE_LISTING_COUNT } from '../pricing/schemas.js';
 import type {
   Estimate,
   EstimatePrice,
-  Vehicle,
   VehicleDetails,
   VehicleInput,
 } from './schemas.js';
@@ -16,19 +15,30 @@ const ESTIMATE_COLUMNS = `estimates.id, vehicle_snapshot AS vehicle,
   data_month AS "dataMonth",
   model_version AS "modelVersion", estimates.created_at AS "createdAt"`;
 
-export async function upsertVehicle(
+/** Inserts or updates the user's record of the car and inserts the estimate, in one statement. */
+export async function insertEstimate(
   database: Database,
   userId: string,
   details: VehicleDetails,
-): Promise<string> {
-  const result = await database.query<{ id: string }>(
-    `INSERT INTO owned_vehicles (user_id, plate, brand, model, year, trim_id, mileage_km, options, source)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-     ON CONFLICT (user_id, identity_key) DO UPDATE
-     SET brand = $3, model = $4, year = $5, trim_id = $6, mileage_km = $7,
-         options = $8, source = $9, is_listed = true
-     RETURNING id`,
-    [
+  price: EstimatePrice,
+  createdAt: Date,
+): Promise<Estimate> {
+  const result = await database.query<Estimate>({
+    name: 'insert-estimate',
+    text: `WITH vehicle AS (
+             INSERT INTO owned_vehicles (user_id, plate, brand, model, year, trim_id, mileage_km, options, source)
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+             ON CONFLICT (user_id, identity_key) DO UPDATE
+             SET brand = $3, model = $4, year = $5, trim_id = $6, mileage_km = $7,
+                 options = $8, source = $9, is_listed = true
+             RETURNING id
+           )
+           INSERT INTO estimates (vehicle_id, vehicle_snapshot, model_value_krw, option_lines, base_krw,
+                                  low_krw, high_krw, listing_count, data_month, model_version, created_at)
+           SELECT id, $10::jsonb || jsonb_build_object('id', id), $11, $12, $13, $14, $15, $16, $17, $18, $19
+           FROM vehicle
+           RETURNING ${ESTIMATE_COLUMNS}`,
+    values: [
       userId,
       details.plate,
       details.brand,
@@ -38,25 +48,7 @@ export async function upsertVehicle(
       details.mileageKm,
       details.options,
       details.source,
-    ],
-  );
-  return getSingleRow(result).id;
-}
-
-export async function insertEstimate(
-  database: Database,
-  vehicle: Vehicle,
-  price: EstimatePrice,
-  createdAt: Date,
-): Promise<Estimate> {
-  const result = await database.query<Estimate>(
-    `INSERT INTO estimates (vehicle_id, vehicle_snapshot, model_value_krw, option_lines, base_krw,
-                            low_krw, high_krw, listing_count, data_month, model_version, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
-     RETURNING ${ESTIMATE_COLUMNS}`,
-    [
-      vehicle.id,
-      JSON.stringify(vehicle),
+      JSON.stringify(details),
       price.modelValueKrw,
       JSON.stringify(price.optionLines),
       price.baseKrw,
@@ -67,7 +59,7 @@ export async function insertEstimate(
       price.modelVersion,
       createdAt,
     ],
-  );
+  });
   return getSingleRow(result);
 }
 

@@ -1,5 +1,4 @@
 import type { Context } from '../../context.js';
-import { runInTransaction } from '../../db/transaction.js';
 import { createNotFoundError } from '../../http/errors.js';
 import {
   insertEstimate,
@@ -7,7 +6,6 @@ import {
   selectLatestEstimates,
   selectOwnedEstimate,
   unlistVehicle,
-  upsertVehicle,
 } from './queries.js';
 import type { Estimate, EstimatePrice, VehicleDetails } from './schemas.js';
 
@@ -20,15 +18,13 @@ export function saveEstimate(
   details: VehicleDetails,
   price: EstimatePrice,
 ): Promise<Estimate> {
-  return runInTransaction(context.pool, async transaction => {
-    const id = await upsertVehicle(transaction, userId, details);
-    return insertEstimate(
-      transaction,
-      { id, ...details },
-      price,
-      context.clock.now(),
-    );
-  });
+  return insertEstimate(
+    context.pool,
+    userId,
+    details,
+    price,
+    context.clock.now(),
+  );
 }
 
 /** Throws a 404 ApiError unless the estimate belongs to `userId`. */
