@@ -35,10 +35,11 @@ const dailyRecipientLimit = defineRateLimit(
   30,
   24 * HOUR_SECONDS,
 );
-const requestAddressLimit = defineRateLimit('codeAddress', 60, HOUR_SECONDS);
+// A mobile carrier puts hundreds of subscribers behind one address.
+const requestAddressLimit = defineRateLimit('codeAddress', 1000, HOUR_SECONDS);
 const attemptAddressLimit = defineRateLimit(
   'attemptAddress',
-  200,
+  2000,
   HOUR_SECONDS,
 );
 
