@@ -134,6 +134,17 @@ export async function selectUserForUpdate(
   return rows[0] ?? null;
 }
 
+export async function selectUserForShare(
+  transaction: Database,
+  userId: string,
+): Promise<User | null> {
+  const { rows } = await transaction.query<User>(
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR SHARE`,
+    [userId],
+  );
+  return rows[0] ?? null;
+}
+
 export async function updateBusiness(
   database: Database,
   userId: string,

@@ -6,6 +6,7 @@ import {
   selectUserByEmail,
   selectUserById,
   selectUserByVerifiedPhone,
+  selectUserForShare,
   selectUserForUpdate,
   updateBusiness,
   updateRole,
@@ -67,6 +68,14 @@ export function lockUser(
   userId: string,
 ): Promise<User | null> {
   return selectUserForUpdate(transaction, userId);
+}
+
+/** Makes a concurrent deletion request wait for `transaction`. Null when the user no longer exists. */
+export function lockUserForShare(
+  transaction: Database,
+  userId: string,
+): Promise<User | null> {
+  return selectUserForShare(transaction, userId);
 }
 
 /** Grants the corporate role with `businessNo`, or revokes it with null. */

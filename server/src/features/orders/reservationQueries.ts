@@ -115,17 +115,3 @@ export async function closeReservation(
     [id, state],
   );
 }
-
-/** The shared lock makes a concurrent deletion request wait for this transaction. */
-export async function selectBuyerForShare(
-  transaction: Database,
-  userId: string,
-): Promise<{ deletionRequestedAt: Date | null } | null> {
-  const { rows } = await transaction.query<{
-    deletionRequestedAt: Date | null;
-  }>(
-    'SELECT deletion_requested_at AS "deletionRequestedAt" FROM users WHERE id = $1 FOR SHARE',
-    [userId],
-  );
-  return rows[0] ?? null;
-}

@@ -9,6 +9,7 @@ import {
   createUnauthenticatedError,
 } from '../../http/errors.js';
 import { addMilliseconds, type Clock } from '../../time/clock.js';
+import { lockUserForShare } from '../accounts/userService.js';
 import { lockListing, setListingState } from '../listings/service.js';
 import { createConflictError } from './errors.js';
 import { getDepositRange, listDepositPresets } from './financing.js';
@@ -21,7 +22,6 @@ import {
 import {
   insertReservation,
   selectActiveReservationByUser,
-  selectBuyerForShare,
   selectLatestReservation,
   selectUnpaidListingIds,
   type ReservationRow,
@@ -40,7 +40,7 @@ export async function lockBuyer(
   userId: string,
 ): Promise<void> {
   await acquireTransactionLock(transaction, `buyer:${userId}`);
-  const buyer = await selectBuyerForShare(transaction, userId);
+  const buyer = await lockUserForShare(transaction, userId);
   if (buyer === null) {
     throw createUnauthenticatedError();
   }

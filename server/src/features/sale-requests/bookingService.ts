@@ -7,6 +7,7 @@ import {
 import { createUnauthenticatedError } from '../../http/errors.js';
 import { defineRateLimit } from '../../http/rateLimit.js';
 import type { User } from '../accounts/user.js';
+import { lockUserForShare } from '../accounts/userService.js';
 import { attachPhotos } from '../photos/service.js';
 import type { Estimate } from '../vehicles/schemas.js';
 import { getOwnedEstimate } from '../vehicles/service.js';
@@ -21,7 +22,6 @@ import {
   insertEvent,
   insertPhotoLinks,
   insertSaleRequest,
-  lockSeller,
   selectIdByIdempotencyKey,
   selectOpenSaleRequests,
   updateSlot,
@@ -77,7 +77,7 @@ async function storeSaleRequest(
     return existingId;
   }
 
-  const seller = await lockSeller(transaction, userId);
+  const seller = await lockUserForShare(transaction, userId);
   if (seller === null) {
     throw createUnauthenticatedError();
   }

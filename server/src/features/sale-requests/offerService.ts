@@ -2,6 +2,7 @@ import type { Context } from '../../context.js';
 import type { Database } from '../../db/pool.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { createNotFoundError } from '../../http/errors.js';
+import { lockUserForShare } from '../accounts/userService.js';
 import {
   createAcceptanceBlockedError,
   createOfferExpiredError,
@@ -14,7 +15,6 @@ import {
 } from './offerQueries.js';
 import {
   lockSaleRequest,
-  lockSeller,
   selectSaleRequest,
   type SaleRequestRow,
 } from './queries.js';
@@ -35,7 +35,7 @@ export async function decideOffer(
 ): Promise<SaleRequest> {
   await runInTransaction(context.pool, async transaction => {
     // Locked before the request, in the same order as a deletion request.
-    const seller = await lockSeller(transaction, userId);
+    const seller = await lockUserForShare(transaction, userId);
     if (decision === 'accepted' && seller?.deletionRequestedAt) {
       throw createAcceptanceBlockedError();
     }

@@ -87,20 +87,6 @@ export async function selectPhotoIds(
   return rows.map(row => row.id);
 }
 
-/** Blocks a concurrent deletion request until `transaction` ends. Null when the user no longer exists. */
-export async function lockSeller(
-  transaction: Database,
-  userId: string,
-): Promise<{ deletionRequestedAt: Date | null } | null> {
-  const { rows } = await transaction.query<{
-    deletionRequestedAt: Date | null;
-  }>(
-    'SELECT deletion_requested_at AS "deletionRequestedAt" FROM users WHERE id = $1 FOR SHARE',
-    [userId],
-  );
-  return rows[0] ?? null;
-}
-
 export async function selectIdByIdempotencyKey(
   database: Database,
   userId: string,
