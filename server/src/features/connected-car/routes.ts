@@ -49,7 +49,7 @@ export const connectedCarRoutes = [
     access: 'public',
     query: callbackQuerySchema,
     status: 302,
-    rawContentTypes: ['text/html'],
+    rawContentTypes: ['text/plain', 'text/html'],
     handle({ context, query, response }) {
       const deepLink = `${context.settings.appLinkPrefix}connected-car?${new URLSearchParams(query)}`;
       response.set('Cache-Control', 'no-store').redirect(deepLink);

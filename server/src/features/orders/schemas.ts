@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idempotencyKeySchema } from '../../http/validation.js';
+import { idempotencyKeySchema, idSchema } from '../../http/validation.js';
 import { localizedTextSchema } from '../../localization.js';
 import { phoneSchema } from '../accounts/schemas.js';
 import { addressSchema } from '../districts/addressSchema.js';
@@ -37,10 +37,10 @@ const instalmentSchema = z
   .meta({ id: 'Instalment' });
 export type Instalment = z.infer<typeof instalmentSchema>;
 
-export const checkoutParamsSchema = z.object({ listingId: z.uuid() });
+export const checkoutParamsSchema = z.object({ listingId: idSchema });
 
 export const newCheckoutSchema = z.object({
-  listingId: z.uuid().toLowerCase(),
+  listingId: idSchema,
   /** Releases the buyer's reservation of another car, provided that this one can be reserved. */
   replacesReservation: z.boolean().default(false),
 });
@@ -80,7 +80,7 @@ export type Quote = z.infer<typeof quoteSchema>;
 
 export const newOrderSchema = z.object({
   idempotencyKey: idempotencyKeySchema,
-  listingId: z.uuid(),
+  listingId: idSchema,
   depositKrw: z.int(),
   payment: z.discriminatedUnion('method', [
     z.object({
@@ -129,7 +129,7 @@ export const orderSchema = z
     depositChannel: depositChannelSchema,
     depositKrw: z.int(),
     balanceKrw: z.int(),
-    instalment: instalmentSchema.nullable(),
+    instalment: z.object(instalmentSchema.shape).nullable(),
     delivery: z
       .object({ address: localizedTextSchema, contactPhone: z.string() })
       .nullable(),

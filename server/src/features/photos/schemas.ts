@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { withMessage } from '../../http/validation.js';
+import { idSchema, withMessage } from '../../http/validation.js';
 import { MAXIMUM_PHOTO_COUNT } from '../../input-rules/photos.js';
 
 export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
@@ -16,7 +16,7 @@ export const photoQuerySchema = z.object({
 });
 
 export const photoIdsSchema = z
-  .array(z.uuid())
+  .array(idSchema)
   .max(MAXIMUM_PHOTO_COUNT)
   .refine(
     photoIds => new Set(photoIds).size === photoIds.length,

@@ -67,10 +67,7 @@ export function readPhoto(
   photoId: string,
   size: PhotoSize,
 ): Promise<Buffer> {
-  // A UUID from a URL can be in upper case, which PostgreSQL ignores and a file system does not.
-  return context.fileStorage.readFile(
-    getStorageKey(photoId.toLowerCase(), size),
-  );
+  return context.fileStorage.readFile(getStorageKey(photoId, size));
 }
 
 export async function readOwnPhoto(

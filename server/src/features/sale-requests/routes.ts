@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/validation.js';
+import { idParamsSchema, idSchema } from '../../http/validation.js';
 import { photoQuerySchema } from '../photos/schemas.js';
 import { sendPhoto } from '../photos/sendPhoto.js';
 import {
@@ -94,7 +94,7 @@ export const saleRequestRoutes = [
       'Get a photo of a sale request, as its seller or assigned appraiser',
     tags,
     access: 'member',
-    params: idParamsSchema.extend({ photoId: z.uuid() }),
+    params: idParamsSchema.extend({ photoId: idSchema }),
     query: photoQuerySchema,
     rawContentTypes: ['image/jpeg'],
     handle: async ({ context, user, params, query, response }) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idempotencyKeySchema } from '../../http/validation.js';
+import { idempotencyKeySchema, idSchema } from '../../http/validation.js';
 import { localizedTextSchema } from '../../localization.js';
 import { addressSchema } from '../districts/addressSchema.js';
 import { inspectionSchema } from '../inspections/schemas.js';
@@ -45,7 +45,7 @@ const slotStartSchema = z.iso
 
 export const newSaleRequestSchema = z.object({
   idempotencyKey: idempotencyKeySchema,
-  estimateId: z.uuid(),
+  estimateId: idSchema,
   address: addressSchema,
   slotStart: slotStartSchema,
   photoIds: photoIdsSchema.default([]),
