@@ -2012,7 +2012,12 @@ export type Order = {
   depositChannel: DepositChannel;
   depositKrw: number;
   balanceKrw: number;
-  instalment: Instalment & (any | null);
+  instalment: {
+    termMonths: number;
+    aprPct: number;
+    monthlyKrw: number;
+    totalInterestKrw: number;
+  } | null;
   delivery: {
     address: LocalizedText;
     contactPhone: string;
