@@ -36,7 +36,8 @@ const en = {
     unavailable: 'Unavailable',
   },
   permissionNotes: {
-    requestable: 'Not allowed: Carchi asks when you use the feature.',
+    requestable:
+      'Not allowed: allow it when asked, or in your phone’s settings.',
     notRequired: 'Not needed: works on this phone without a permission.',
   },
   licenses: {
@@ -93,7 +94,7 @@ const ko: typeof en = {
     unavailable: '사용 불가',
   },
   permissionNotes: {
-    requestable: '허용 안 됨: 기능을 사용할 때 권한을 요청해요.',
+    requestable: '허용 안 됨: 기능을 쓸 때나 휴대폰 설정에서 허용할 수 있어요.',
     notRequired: '필요 없음: 이 휴대폰에서는 권한 없이 쓸 수 있어요.',
   },
   licenses: {
