@@ -1,4 +1,3 @@
-export const MINIMUM_MILEAGE_KM = 0;
 export const MAXIMUM_MILEAGE_KM = 500_000;
 
 const MILEAGE_PATTERN = /^(\d+|\d{1,3}(?:[, ]\d{3})+)\s*(?:km)?$/i;

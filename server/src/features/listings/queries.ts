@@ -85,17 +85,6 @@ export async function updateListingState(
   );
 }
 
-export async function selectExpiredReservationIds(
-  database: Database,
-  now: Date,
-): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
-    'SELECT id FROM listings WHERE reserved_until <= $1 ORDER BY reserved_until',
-    [now],
-  );
-  return rows.map(row => row.id);
-}
-
 export async function updateViewCount(
   database: Database,
   id: string,

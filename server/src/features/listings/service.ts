@@ -7,7 +7,6 @@ import {
   type StateChange,
 } from './listing.js';
 import {
-  selectExpiredReservationIds,
   selectListingForUpdate,
   selectListings,
   selectListingStatuses,
@@ -62,14 +61,6 @@ export function setListingState(
   change: StateChange,
 ): Promise<void> {
   return updateListingState(transaction, id, change);
-}
-
-/** Returns the listings still stored as reserved although their reservation has expired. */
-export function listExpiredReservationIds(
-  database: Database,
-  now: Date,
-): Promise<string[]> {
-  return selectExpiredReservationIds(database, now);
 }
 
 export function incrementViewCount(

@@ -1,7 +1,6 @@
 import type { DepositRange } from '../../input-rules/deposit.js';
 
 export const TERMS_MONTHS = [12, 24, 36, 48, 60] as const;
-export type TermMonths = (typeof TERMS_MONTHS)[number];
 
 const MINIMUM_DEPOSIT_PERCENT = 10;
 const MAXIMUM_DEPOSIT_PERCENT = 90;
