@@ -5,23 +5,32 @@ import {
   useGetAppraiserScheduleQuery,
   type AppraiserJobDetail,
 } from '../services/api/generated';
-import { draftCleared } from '../store/inspectionDraftsSlice';
+import { draftCleared, draftsPruned } from '../store/inspectionDraftsSlice';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const POLLING_INTERVAL_MS = 60_000;
 const PREFETCH_OPTIONS = { ifOlderThan: 300 };
 
-/** Also loads today's jobs, so that their forms open in a car park without a connection. */
+/** Also loads today's jobs, so that their forms open in a car park without a connection, and drops the drafts of withdrawn jobs. */
 export function useScheduleQuery() {
+  const dispatch = useAppDispatch();
   const prefetchJob = api.usePrefetch('getAppraiserJob', PREFETCH_OPTIONS);
   const query = useGetAppraiserScheduleQuery(undefined, {
     pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0,
     skipPollingIfUnfocused: true,
   });
-  const todayJobs = query.currentData?.today;
+  const schedule = query.currentData;
+  const todayJobs = schedule?.today;
   useEffect(() => {
     todayJobs?.forEach(({ id }) => prefetchJob({ id }));
   }, [todayJobs, prefetchJob]);
+  useEffect(() => {
+    if (schedule) {
+      const { unfinished, today, upcoming } = schedule;
+      const jobs = [...unfinished, ...today, ...upcoming];
+      dispatch(draftsPruned(jobs.map(job => job.id)));
+    }
+  }, [schedule, dispatch]);
   return query;
 }
 

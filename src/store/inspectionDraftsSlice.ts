@@ -40,6 +40,12 @@ export const inspectionDraftsSlice = createSlice({
     draftCleared(state, { payload: jobId }: PayloadAction<string>) {
       delete state.draftsByJobId[jobId];
     },
+    /** Removes the draft of every job that is not in `openJobIds`. */
+    draftsPruned(state, { payload: openJobIds }: PayloadAction<string[]>) {
+      Object.keys(state.draftsByJobId)
+        .filter(jobId => !openJobIds.includes(jobId))
+        .forEach(jobId => delete state.draftsByJobId[jobId]);
+    },
   },
   extraReducers: builder =>
     builder
@@ -55,4 +61,5 @@ export const inspectionDraftsSlice = createSlice({
       ),
 });
 
-export const { draftSaved, draftCleared } = inspectionDraftsSlice.actions;
+export const { draftSaved, draftCleared, draftsPruned } =
+  inspectionDraftsSlice.actions;

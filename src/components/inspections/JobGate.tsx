@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppDispatch } from '../../hooks/useStore';
 import {
   useGetAppraiserJobQuery,
   type AppraiserJobDetail,
 } from '../../services/api/generated';
 import { getRefusalCode } from '../../services/api/requestFailure';
+import { draftCleared } from '../../store/inspectionDraftsSlice';
 import { EmptyState, QueryView, Screen, Skeleton } from '../ui';
 
 const skeleton = (
@@ -28,9 +30,18 @@ interface JobGateProps {
 export function JobGate({ jobId, title, children }: JobGateProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const query = useGetAppraiserJobQuery({ id: jobId });
   const refusalCode = getRefusalCode(query.error);
-  if (refusalCode === 'not_found' || refusalCode === 'forbidden') {
+  const isWithdrawn =
+    refusalCode === 'not_found' || refusalCode === 'forbidden';
+  useEffect(() => {
+    if (isWithdrawn) {
+      dispatch(draftCleared(jobId));
+    }
+  }, [dispatch, isWithdrawn, jobId]);
+
+  if (isWithdrawn) {
     return (
       <Screen title={title}>
         <EmptyState

@@ -1,4 +1,8 @@
-import { draftSaved, inspectionDraftsSlice } from '../inspectionDraftsSlice';
+import {
+  draftSaved,
+  draftsPruned,
+  inspectionDraftsSlice,
+} from '../inspectionDraftsSlice';
 import { sessionEnded, sessionExpired, sessionStarted } from '../sessionSlice';
 
 const draft = { mileage: '52000', notes: 'Clean', lines: [], photos: [] };
@@ -34,4 +38,12 @@ test('clears the drafts when another user signs in after an expiry', () => {
       createSignIn('second'),
     ),
   ).toEqual({});
+});
+
+test('clears the draft of a job that left the schedule', () => {
+  expect(getRemainingDrafts(draftsPruned(['other']))).toEqual({});
+});
+
+test('keeps the draft of a job that is on the schedule', () => {
+  expect(getRemainingDrafts(draftsPruned(['job']))).toEqual({ job: draft });
 });
