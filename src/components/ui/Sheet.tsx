@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,9 +34,11 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  // A Modal covers every screen, including the Sign in that a 401 opens.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       aria-label={title}
       transparent
       statusBarTranslucent
