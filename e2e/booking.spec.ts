@@ -1,8 +1,9 @@
 import { formatDate } from '../src/utils/formatDates';
 import { signInWithCode } from './support/accounts';
-import { chooseDistrict } from './support/address';
+import { chooseDistrict, openDistrictSearch } from './support/address';
 import { delayRequests, failRequests, setDeviceState } from './support/device';
 import { expect, test as base } from './support/fixtures';
+import { getButton, getField, getHeading } from './support/locators';
 import { pickPhotos } from './support/photos';
 import {
   bookInspection,
@@ -27,14 +28,6 @@ const test = base.extend({
     await use({ ...account, estimate, bookingPath: `/book/${estimate.id}` });
   },
 });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
-
-function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 test.describe('journeys', () => {
   test('acceptance check 4: booking tomorrow at 10:00 creates a request in state requested', async ({
@@ -448,5 +441,77 @@ test.describe('connection', () => {
     await expect(
       getHeading(page, t('saleRequests.status.requested.title')),
     ).toBeVisible();
+  });
+});
+
+test('keeps the form through an expired session', async ({
+  page,
+  t,
+  backend,
+  seller,
+}) => {
+  await page.goto(seller.bookingPath);
+  await fillBookingForm(page, t);
+  await backend.sendRequest('POST', '/auth/signout', { token: seller.token });
+
+  await getBookingButton(page, t).click();
+  await signInWithCode(page, t, backend, seller.user.email);
+
+  await submitBookingForm(page, t);
+});
+
+test('says when the next day opens if every day is full', async ({
+  page,
+  t,
+  seller,
+  checkScreen,
+}) => {
+  await page.route('**/inspection-slots', async route => {
+    const availability = await (await route.fetch()).json();
+    availability.days
+      .flatMap(day => day.slots)
+      .forEach(slot => (slot.isAvailable = false));
+    await route.fulfill({ json: availability });
+  });
+
+  await page.goto(seller.bookingPath);
+
+  await page.getByText(t('booking.slots.allFull')).scrollIntoViewIfNeeded();
+  await checkScreen('booking-all-full');
+});
+
+test.describe('district search', () => {
+  test.beforeEach(async ({ page, t, seller }) => {
+    await page.goto(seller.bookingPath);
+    await openDistrictSearch(page, t);
+  });
+
+  test('lists the matching districts', async ({ page, t, checkScreen }) => {
+    await getField(page, t('address.districtPlaceholder')).fill('중구');
+
+    await expect(page.getByRole('radio', { name: /Busan|부산/ })).toBeVisible();
+    await checkScreen('district-results');
+  });
+
+  test('suggests what to type when nothing matches', async ({
+    page,
+    t,
+    checkScreen,
+  }) => {
+    await getField(page, t('address.districtPlaceholder')).fill('zzzz');
+
+    await expect(
+      getHeading(page, t('address.search.emptyTitle')),
+    ).toBeVisible();
+    await checkScreen('district-empty');
+  });
+
+  test('offers a retry after a failure', async ({ page, t, checkScreen }) => {
+    await failRequests(page, '**/api/districts?*');
+
+    await getField(page, t('address.districtPlaceholder')).fill('강남');
+
+    await expect(getButton(page, t('common.retry'))).toBeVisible();
+    await checkScreen('district-error');
   });
 });

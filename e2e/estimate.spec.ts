@@ -1,7 +1,8 @@
-import { formatPrice } from '../src/utils/formatNumbers';
+import { formatPrice, formatPriceRange } from '../src/utils/formatNumbers';
 import { signInWithCode } from './support/accounts';
 import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 import {
   createEstimate,
   expireLatestLink,
@@ -10,14 +11,6 @@ import {
 } from './support/vehicles';
 
 const SANTA_FE = /^(Santa Fe|싼타페)$/;
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
-
-function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 function getMileageField(page, t) {
   return page.getByRole('textbox', { name: t('estimate.manual.mileage') });
@@ -341,6 +334,32 @@ test.describe('Estimate', () => {
 
     await expect(page.getByText(t('estimate.result.thinTitle'))).toBeVisible();
     await checkScreen('estimate-thin');
+  });
+
+  test('fits a nine-digit range on one line of a small phone', async ({
+    page,
+    t,
+    language,
+    signIn,
+    backend,
+    checkScreen,
+  }) => {
+    const estimate = await createEstimate(backend, await signIn(), {
+      model: 'G90',
+      year: 2024,
+    });
+    const range = { lowKrw: 118_080_000, highKrw: 127_920_000 };
+    await page.route('**/api/estimates/*', route =>
+      route.fulfill({ json: { ...estimate, ...range } }),
+    );
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await page.goto(`/estimates/${estimate.id}`);
+
+    await expectEstimate(page, t);
+    const figure = page.getByText(formatPriceRange(range, language));
+    expect((await figure.boundingBox()).height).toBeLessThan(40);
+    await checkScreen('estimate-nine-digits');
   });
 
   test('opens its details in the manual form', async ({

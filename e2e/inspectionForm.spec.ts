@@ -7,13 +7,12 @@ import {
   confirmSending,
   fillFindings,
   fillLine,
-  getButton,
-  getField,
   getReasonChip,
   inspectAndOffer,
   NOTES,
   submitInspectionForm,
 } from './support/inspectionForm';
+import { getExactButton, getField } from './support/locators';
 import {
   createDueSale,
   createInspectedSale,
@@ -62,10 +61,10 @@ test('sends the total that the form showed, with every line', async ({
 
   await fillFindings(page, t);
   await pickPhotos(page, t, 3);
-  await getButton(page, t('inspections.line.create')).click();
+  await getExactButton(page, t('inspections.line.create')).click();
   await fillLine(page, t, BUMPER_LINE);
   await checkScreen('inspection-line');
-  await getButton(page, t('common.save')).click();
+  await getExactButton(page, t('common.save')).click();
   await addLine(page, t, { reason: 'serviceHistory', amountKrw: 200_000 });
   const quote = await backend.sendRequest(
     'GET',
@@ -80,10 +79,12 @@ test('sends the total that the form showed, with every line', async ({
 
   await submitInspectionForm(page, t);
   await checkScreen('job-review');
-  await getButton(page, t('inspections.offer.send')).click();
+  await getExactButton(page, t('inspections.offer.send')).click();
   await checkScreen('job-confirm');
   await confirmSending(page, t);
-  await expect(getButton(page, t('inspections.job.backToJobs'))).toBeVisible();
+  await expect(
+    getExactButton(page, t('inspections.job.backToJobs')),
+  ).toBeVisible();
   await checkScreen('job-offered');
 
   const job = await fetchJob(backend, sale);
@@ -101,7 +102,7 @@ test('marks the visit done in the list after its offer', async ({
   await page.goto('/jobs');
 
   await inspectAndOffer(page, t);
-  await getButton(page, t('inspections.job.backToJobs')).click();
+  await getExactButton(page, t('inspections.job.backToJobs')).click();
 
   await expect(
     page.getByText(
@@ -118,7 +119,7 @@ test('names the missing findings', async ({
 }) => {
   await openForm(page, backend);
 
-  await getButton(page, t('inspections.form.submit')).click();
+  await getExactButton(page, t('inspections.form.submit')).click();
 
   await expect(page.getByRole('alert')).toHaveText([
     t('estimate.manual.mileageInvalid', { maximum: '500,000' }),
@@ -134,9 +135,9 @@ test('refuses a line without an amount in won or an explanation', async ({
   checkScreen,
 }) => {
   await openForm(page, backend);
-  await getButton(page, t('inspections.line.create')).click();
+  await getExactButton(page, t('inspections.line.create')).click();
   await getField(page, t('inspections.line.amount')).fill('30');
-  await getButton(page, t('common.save')).click();
+  await getExactButton(page, t('common.save')).click();
   await expect(page.getByRole('alert')).toHaveText([
     /10,000/,
     t('inspections.line.reasonRequired'),
@@ -157,10 +158,10 @@ test('asks before closing a line that is not saved', async ({
   checkScreen,
 }) => {
   await openForm(page, backend);
-  await getButton(page, t('inspections.line.create')).click();
+  await getExactButton(page, t('inspections.line.create')).click();
   await fillLine(page, t, BUMPER_LINE);
 
-  await getButton(page, t('common.close')).click();
+  await getExactButton(page, t('common.close')).click();
 
   await expect(page.getByText(t('inspections.discard.title'))).toBeVisible();
   await checkScreen('inspection-line-discard');
@@ -174,14 +175,18 @@ test('blocks submission until a deduction above the estimate is removed', async 
 }) => {
   await openForm(page, backend);
   await addLine(page, t, { ...BUMPER_LINE, amountKrw: -100_000_000 });
-  await expect(getButton(page, t('inspections.form.submit'))).toBeDisabled();
+  await expect(
+    getExactButton(page, t('inspections.form.submit')),
+  ).toBeDisabled();
   await checkScreen('inspection-non-positive');
 
   await page.getByRole('button', { name: BUMPER_LINE.detail }).click();
   await checkScreen('inspection-line-edit');
-  await getButton(page, t('inspections.line.remove')).click();
+  await getExactButton(page, t('inspections.line.remove')).click();
 
-  await expect(getButton(page, t('inspections.form.submit'))).toBeEnabled();
+  await expect(
+    getExactButton(page, t('inspections.form.submit')),
+  ).toBeEnabled();
 });
 
 test('asks for an offer far from the estimate to be typed again', async ({
@@ -193,7 +198,7 @@ test('asks for an offer far from the estimate to be typed again', async ({
   const { job } = await openJob(page, backend, createInspectedSale, '', {
     inspection: { lines: [{ ...BUMPER_LINE, amountKrw: -8_000_000 }] },
   });
-  await getButton(page, t('inspections.offer.send')).click();
+  await getExactButton(page, t('inspections.offer.send')).click();
   await checkScreen('job-confirm-deviation');
   await confirmSending(page, t);
   await expect(page.getByRole('alert')).toBeVisible();
@@ -220,7 +225,7 @@ test('keeps the submitted photos and lines through a correction', async ({
   await expect(getUploadedBadge(page, t, 2)).toBeVisible();
   await submitInspectionForm(page, t);
 
-  await getButton(page, t('inspections.job.edit')).click();
+  await getExactButton(page, t('inspections.job.edit')).click();
   await getField(page, t('inspections.measuredMileage')).fill('45000');
   await checkScreen('inspection-correction');
   await submitInspectionForm(page, t);
@@ -237,17 +242,19 @@ test('withholds Send offer while edits are not submitted', async ({
   checkScreen,
 }) => {
   await openJob(page, backend, createInspectedSale);
-  await getButton(page, t('inspections.job.edit')).click();
+  await getExactButton(page, t('inspections.job.edit')).click();
   await addLine(page, t, BUMPER_LINE);
-  await getButton(page, t('common.back')).click();
-  await expect(getButton(page, t('inspections.job.continue'))).toBeVisible();
+  await getExactButton(page, t('common.back')).click();
+  await expect(
+    getExactButton(page, t('inspections.job.continue')),
+  ).toBeVisible();
   await checkScreen('job-review-edited');
 
-  await getButton(page, t('inspections.offer.discardEdits')).click();
+  await getExactButton(page, t('inspections.offer.discardEdits')).click();
   await checkScreen('job-discard-edits');
-  await getButton(page, t('inspections.discard.confirm')).click();
+  await getExactButton(page, t('inspections.discard.confirm')).click();
 
-  await expect(getButton(page, t('inspections.offer.send'))).toBeVisible();
+  await expect(getExactButton(page, t('inspections.offer.send'))).toBeVisible();
 });
 
 test('submits a draft that was written offline before a restart', async ({
@@ -273,7 +280,7 @@ test('submits a draft that was written offline before a restart', async ({
   await page.goto('about:blank');
   await context.setOffline(false);
   await page.goto(`/jobs/${sale.saleRequest.id}`);
-  await getButton(page, t('inspections.job.continue')).click();
+  await getExactButton(page, t('inspections.job.continue')).click();
   await expect(getUploadedBadge(page, t, 2)).toBeVisible();
   await submitInspectionForm(page, t);
 
@@ -292,7 +299,7 @@ test('keeps the form through an expired session', async ({
   await fillFindings(page, t, '45000');
   await backend.sendRequest('POST', '/auth/signout', appraiser);
 
-  await getButton(page, t('inspections.form.submit')).click();
+  await getExactButton(page, t('inspections.form.submit')).click();
   await signInWithCode(page, t, backend, appraiser.user.email);
 
   await expect(getField(page, t('inspections.form.notes'))).toHaveValue(NOTES);
@@ -315,7 +322,7 @@ test('submits again after the response was lost', async ({
     { times: 1 },
   );
 
-  await getButton(page, t('inspections.form.submit')).click();
+  await getExactButton(page, t('inspections.form.submit')).click();
   await expect(page.getByText(t('common.failure.network'))).toBeVisible();
   await checkScreen('inspection-failed');
 
@@ -336,7 +343,7 @@ test('reports a visit that the seller cancelled meanwhile', async ({
     seller,
   );
 
-  await getButton(page, t('inspections.form.submit')).click();
+  await getExactButton(page, t('inspections.form.submit')).click();
 
   await expect(page.getByText(t('inspections.job.withdrawn'))).toBeVisible();
   await checkScreen('job-withdrawn');

@@ -6,7 +6,8 @@ import {
   storeSession,
 } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, getJobRow } from './support/inspectionForm';
+import { getJobRow } from './support/inspectionForm';
+import { getExactButton } from './support/locators';
 import {
   confirmOffer,
   createDueSale,
@@ -109,10 +110,10 @@ test('opens a job with its seller from a map marker', async ({
   const seller = await backend.createUser({ name: '김도윤' });
   await openAsAppraiser(page, await createDueSale(backend, seller));
 
-  await getButton(page, '10:00').click();
+  await getExactButton(page, '10:00').click();
 
   await expect(
-    getButton(page, t('inspections.job.call', { name: '김도윤' })),
+    getExactButton(page, t('saleRequests.seller.call', { name: '김도윤' })),
   ).toBeVisible();
   await checkScreen('job-scheduled');
 });
@@ -159,7 +160,7 @@ test('keeps the form closed before the day of the visit', async ({
   await expect(page.getByText(t('inspections.form.closed'))).toBeVisible();
   await checkScreen('inspection-closed');
 
-  await getButton(page, t('inspections.form.viewJob')).click();
+  await getExactButton(page, t('inspections.form.viewJob')).click();
 
   const notice = new RegExp(t('inspections.job.opensOn', { day: '.+' }));
   await expect(page.getByText(notice)).toBeVisible();
@@ -184,7 +185,7 @@ test('shows the loading, error and empty states of the list', async ({
   await checkScreen('jobs-error');
 
   await page.unroute(SCHEDULE_URL);
-  await getButton(page, t('common.retry')).click();
+  await getExactButton(page, t('common.retry')).click();
   await expect(page.getByText(t('inspections.jobs.empty'))).toBeVisible();
   await checkScreen('jobs-empty');
 });
@@ -224,7 +225,9 @@ test('opens today’s form offline without an earlier visit to the job', async (
   await checkScreen('jobs-offline');
 
   await getJobRow(page).click();
-  await getButton(page, t('inspections.job.start')).click();
+  await getExactButton(page, t('inspections.job.start')).click();
 
-  await expect(getButton(page, t('inspections.form.submit'))).toBeDisabled();
+  await expect(
+    getExactButton(page, t('inspections.form.submit')),
+  ).toBeDisabled();
 });

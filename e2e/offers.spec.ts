@@ -1,12 +1,9 @@
 import { formatPrice, formatSignedPrice } from '../src/utils/formatNumbers';
+import { signInWithCode } from './support/accounts';
 import { delayRequests, failRequests, storeSession } from './support/device';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  getField,
-  inspectAndOffer,
-  NOTES,
-} from './support/inspectionForm';
+import { inspectAndOffer, NOTES } from './support/inspectionForm';
+import { getExactButton, getField } from './support/locators';
 import {
   confirmOffer,
   createDueSale,
@@ -61,11 +58,11 @@ test('a sale goes from plate to paid with the appraiser on a second device', asy
   await test.step('the seller prices the plate and books', async () => {
     await page.goto('/sell');
     await getField(page, t('estimate.plate.label')).fill(LINKED_PLATE);
-    await getButton(page, t('estimate.plate.submit')).click();
-    await getButton(page, t('estimate.result.book')).click();
+    await getExactButton(page, t('estimate.plate.submit')).click();
+    await getExactButton(page, t('estimate.result.book')).click();
     await fillBookingForm(page, t);
     await submitBookingForm(page, t);
-    await getButton(page, t('booking.confirmation.viewRequest')).click();
+    await getExactButton(page, t('booking.confirmation.viewRequest')).click();
     await expect(getStatusHeading(page, t, 'requested')).toBeVisible();
   });
 
@@ -80,9 +77,9 @@ test('a sale goes from plate to paid with the appraiser on a second device', asy
 
   await test.step('the seller accepts', async () => {
     await page.clock.fastForward(POLLING_INTERVAL_MS);
-    await getButton(page, t('offers.accepted.action')).click();
+    await getExactButton(page, t('offers.accepted.action')).click();
     await checkScreen('offer-accept-sheet');
-    await getButton(page, t('offers.accepted.confirm')).click();
+    await getExactButton(page, t('offers.accepted.confirm')).click();
   });
 
   await test.step('the seller enters an account', async () => {
@@ -152,7 +149,9 @@ test.describe('offer', () => {
         page.getByText(text, { exact: true }).filter({ visible: true }).first(),
       ).toBeVisible();
     }
-    await expect(getButton(page, t('offers.accepted.action'))).toBeEnabled();
+    await expect(
+      getExactButton(page, t('offers.accepted.action')),
+    ).toBeEnabled();
     await checkScreen('sale-offered');
   });
 
@@ -219,10 +218,10 @@ test.describe('offer', () => {
     signIn,
   }) => {
     await openSale(page, await createOfferedSale(backend, await signIn()));
-    await getButton(page, t('offers.accepted.action')).click();
+    await getExactButton(page, t('offers.accepted.action')).click();
 
     await backend.advanceClock(VALIDITY_MS);
-    await getButton(page, t('offers.accepted.confirm')).click();
+    await getExactButton(page, t('offers.accepted.confirm')).click();
 
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(getStatusHeading(page, t, 'expired')).toBeVisible();
@@ -237,9 +236,9 @@ test.describe('offer', () => {
   }) => {
     await openSale(page, await createOfferedSale(backend, await signIn()));
 
-    await getButton(page, t('offers.declined.action')).click();
+    await getExactButton(page, t('offers.declined.action')).click();
     await checkScreen('offer-decline-sheet');
-    await getButton(page, t('offers.declined.confirm')).click();
+    await getExactButton(page, t('offers.declined.confirm')).click();
 
     await expect(getStatusHeading(page, t, 'declined')).toBeVisible();
     await checkScreen('sale-declined');
@@ -254,13 +253,13 @@ test.describe('offer', () => {
   }) => {
     await openSale(page, await createOfferedSale(backend, await signIn()));
     await failRequests(page, '**/accept');
-    await getButton(page, t('offers.accepted.action')).click();
-    await getButton(page, t('offers.accepted.confirm')).click();
+    await getExactButton(page, t('offers.accepted.action')).click();
+    await getExactButton(page, t('offers.accepted.confirm')).click();
     await expect(page.getByText(t('common.failure.server'))).toBeVisible();
     await checkScreen('offer-accept-failed');
 
     await page.unroute('**/accept');
-    await getButton(page, t('offers.accepted.confirm')).click();
+    await getExactButton(page, t('offers.accepted.confirm')).click();
 
     await expect(getField(page, t('offers.payout.number'))).toBeVisible();
   });
@@ -278,8 +277,12 @@ test.describe('offer', () => {
 
     await context.setOffline(true);
 
-    await expect(getButton(page, t('offers.accepted.action'))).toBeDisabled();
-    await expect(getButton(page, t('offers.declined.action'))).toBeDisabled();
+    await expect(
+      getExactButton(page, t('offers.accepted.action')),
+    ).toBeDisabled();
+    await expect(
+      getExactButton(page, t('offers.declined.action')),
+    ).toBeDisabled();
     await checkScreen('sale-offered-offline');
   });
 });
@@ -350,7 +353,7 @@ test.describe('payout account', () => {
     await openSale(page, await createAcceptedSale(backend, await signIn()));
     await expect(getStatusHeading(page, t, 'needsAccount')).toBeVisible();
     await checkScreen('sale-needs-account');
-    await getButton(page, t('offers.payout.add')).click();
+    await getExactButton(page, t('offers.payout.add')).click();
 
     await getField(page, t('offers.payout.holder')).fill('');
     await submitAccountNumber(page, t, '123-45');
@@ -366,7 +369,7 @@ test.describe('payout account', () => {
   test('can be corrected', async ({ page, t, backend, signIn }) => {
     await openSale(page, await createPayableSale(backend, await signIn()));
 
-    await getButton(page, t('offers.payout.change')).click();
+    await getExactButton(page, t('offers.payout.change')).click();
     await submitAccountNumber(page, t, '110-222-333444');
 
     await expect(
@@ -434,5 +437,46 @@ test.describe('payout account', () => {
       page.getByText(t('offers.payout.unavailableTitle')),
     ).toBeVisible();
     await checkScreen('payout-unavailable');
+  });
+});
+
+test.describe('after an expired session', () => {
+  test('keeps the typed payout account', async ({
+    page,
+    t,
+    language,
+    backend,
+    signIn,
+  }) => {
+    const seller = await signIn(SELLER);
+    await openSale(page, await createAcceptedSale(backend, seller), '/payout');
+    await openBankPicker(page, t);
+    await chooseBank(page, language, ACCOUNT.bankCode);
+    await backend.sendRequest('POST', '/auth/signout', seller);
+
+    await submitAccountNumber(page, t, ACCOUNT.number);
+    await signInWithCode(page, t, backend, seller.user.email);
+    await getExactButton(page, t('offers.payout.submit')).click();
+
+    await expect(getStatusHeading(page, t, 'accepted')).toBeVisible();
+  });
+
+  test('shows Sign in in place of an open sheet, then the sheet again', async ({
+    page,
+    t,
+    backend,
+    signIn,
+  }) => {
+    const seller = await signIn(SELLER);
+    await openSale(page, await createOfferedSale(backend, seller));
+    await getExactButton(page, t('offers.declined.action')).click();
+    await backend.sendRequest('POST', '/auth/signout', seller);
+    const confirmButton = getExactButton(page, t('offers.declined.confirm'));
+
+    await confirmButton.click();
+    await signInWithCode(page, t, backend, seller.user.email);
+    await confirmButton.click();
+
+    await expect(getStatusHeading(page, t, 'declined')).toBeVisible();
   });
 });

@@ -2,6 +2,8 @@ import { formatDate } from '../src/utils/formatDates';
 import { formatPhone } from '../src/utils/formatPhone';
 import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
+import { getStatusHeading } from './support/offers';
 import {
   bookInspection,
   createRequestedSale,
@@ -11,16 +13,6 @@ import {
   getSlotStart,
   listSaleRequests,
 } from './support/saleRequests';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
-
-function getStatusHeading(page, t, status) {
-  return page.getByRole('heading', {
-    name: t(`saleRequests.status.${status}.title`),
-  });
-}
 
 async function submitNewSlot(page, t, time) {
   await getSlot(page, time).click();

@@ -1,16 +1,9 @@
 import { expect } from '@playwright/test';
 import { LINE_REASON_NAMES } from '../../server/src/input-rules/inspection';
+import { getExactButton, getField } from './locators';
 
 export const NOTES =
   '무사고 차량이고 실내가 깨끗해요. 뒤 범퍼에 긁힘이 있어요.';
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getField(scope, name) {
-  return scope.getByRole('textbox', { name, exact: true });
-}
 
 export function getReasonChip(page, reason) {
   const { en, ko } = LINE_REASON_NAMES[reason];
@@ -39,19 +32,19 @@ export async function fillLine(page, t, { reason, detail = '', amountKrw }) {
 }
 
 export async function addLine(page, t, line) {
-  await getButton(page, t('inspections.line.create')).click();
+  await getExactButton(page, t('inspections.line.create')).click();
   await fillLine(page, t, line);
-  await getButton(page, t('common.save')).click();
+  await getExactButton(page, t('common.save')).click();
 }
 
 export async function submitInspectionForm(page, t) {
-  await getButton(page, t('inspections.form.submit')).click();
-  await expect(getButton(page, t('inspections.offer.send'))).toBeVisible();
+  await getExactButton(page, t('inspections.form.submit')).click();
+  await expect(getExactButton(page, t('inspections.offer.send'))).toBeVisible();
 }
 
 /** Presses the button of the open confirmation sheet. */
 export function confirmSending(page, t) {
-  return getButton(
+  return getExactButton(
     page.getByRole('dialog'),
     t('inspections.offer.send'),
   ).click();
@@ -60,7 +53,7 @@ export function confirmSending(page, t) {
 /** Takes the job at `time` on the open Jobs tab to a sent offer with a mileage line and one deduction. */
 export async function inspectAndOffer(page, t, time = '10:00') {
   await getJobRow(page, time).click();
-  await getButton(page, t('inspections.job.start')).click();
+  await getExactButton(page, t('inspections.job.start')).click();
   await fillFindings(page, t);
   await addLine(page, t, {
     reason: 'bodywork',
@@ -68,7 +61,9 @@ export async function inspectAndOffer(page, t, time = '10:00') {
     amountKrw: -300_000,
   });
   await submitInspectionForm(page, t);
-  await getButton(page, t('inspections.offer.send')).click();
+  await getExactButton(page, t('inspections.offer.send')).click();
   await confirmSending(page, t);
-  await expect(getButton(page, t('inspections.job.backToJobs'))).toBeVisible();
+  await expect(
+    getExactButton(page, t('inspections.job.backToJobs')),
+  ).toBeVisible();
 }

@@ -1,5 +1,5 @@
 import { BANK_NAMES } from '../../server/src/input-rules/payoutAccount';
-import { getButton, getField } from './inspectionForm';
+import { getExactButton, getField } from './locators';
 import { createOfferedSale } from './inspections';
 
 export const ACCOUNT = {
@@ -64,5 +64,5 @@ export function chooseBank(page, language, bankCode) {
 
 export async function submitAccountNumber(page, t, number) {
   await getField(page, t('offers.payout.number')).fill(number);
-  await getButton(page, t('offers.payout.submit')).click();
+  await getExactButton(page, t('offers.payout.submit')).click();
 }

@@ -27,7 +27,10 @@ function scaleText(scale) {
   }
   const elements = [
     ...document.querySelectorAll('[dir="auto"], input, textarea'),
-  ].filter(element => !element.closest('[role="tab"]'));
+  ].filter(
+    element =>
+      !element.closest('[role="tab"], [data-testid="fixed-size-text"]'),
+  );
   const rules = elements.map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.dataset.textIndex = index;

@@ -93,6 +93,12 @@ export const fontFamilies = {
 export type FontWeight = keyof typeof fontFamilies.latin;
 
 export const textVariants = {
+  display: {
+    weight: 'extraBold',
+    fontSize: 40,
+    lineHeight: 48,
+    letterSpacing: -1.6,
+  },
   headline: {
     weight: 'extraBold',
     fontSize: 30,

@@ -6,7 +6,9 @@ import {
   formatExactPrice,
   formatMileage,
   formatPrice,
+  formatPriceRange,
   formatSignedPrice,
+  type PriceRange,
 } from '../utils/formatNumbers';
 
 export function useLanguage(): Language {
@@ -21,6 +23,8 @@ export function useFormat() {
       language,
       localize: (text: Record<Language, string>) => text[language],
       formatPrice: (amountKrw: number) => formatPrice(amountKrw, language),
+      formatPriceRange: (range: PriceRange) =>
+        formatPriceRange(range, language),
       formatExactPrice: (amountKrw: number) =>
         formatExactPrice(amountKrw, language),
       formatSignedPrice: (amountKrw: number) =>

@@ -36,7 +36,7 @@ const en = {
   },
   recipient: {
     overline: 'Sign in or sign up',
-    title: 'One code,\nand you are in',
+    title: 'Sign in with\njust one code',
     detail: 'No password. If you are new, the same code starts your account.',
     expiredDetail:
       'Your session has ended. Sign in again to carry on where you were.',
@@ -134,7 +134,7 @@ const ko: typeof en = {
     invalid: '전화번호를 정확히 입력해 주세요.',
     fillFromContacts: '연락처에서 가져오기',
     chooseNumber: '번호 선택',
-    denied: '연락처 접근이 꺼져 있어요. 번호를 직접 입력해 주세요.',
+    denied: '연락처 권한이 꺼져 있어요. 번호를 직접 입력해 주세요.',
     failed: '연락처를 열지 못했어요. 번호를 직접 입력해 주세요.',
     noNumber: '전화번호가 없는 연락처예요.',
   },
@@ -159,7 +159,7 @@ const ko: typeof en = {
   },
   code: {
     title: '인증번호 6자리를\n입력해 주세요',
-    sentTo: '받는 곳: {{recipient}}',
+    sentTo: '인증번호를 보냈어요.\n{{recipient}}',
     label: '인증번호',
     invalid: '인증번호 6자리를 입력해 주세요.',
     expiresIn: '남은 시간 {{time}}',

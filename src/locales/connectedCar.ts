@@ -32,7 +32,7 @@ const ko: typeof en = {
   detail: '제조사 페이지에서 동의하면 앱으로 바로 돌아와요.',
   specs: '입력할 게 없어요',
   specsDetail: '등급, 주행거리, 옵션을 차에서 가져와요.',
-  privacy: '조회할 때만 읽어요',
+  privacy: '조회할 때만 정보를 가져와요',
   privacyDetail: '위치와 운행 기록은 요청하지 않아요.',
   control: '언제든 해제할 수 있어요',
   controlDetail: '해제하면 접근 권한을 바로 삭제해요.',
@@ -44,12 +44,12 @@ const ko: typeof en = {
   linkedOn: '{{date}} 연동',
   expired: '연동 만료',
   expiredDetail:
-    '제조사 연동이 끝났어요. 번호로 조회하려면 다시 연동해 주세요.',
+    '제조사 연동이 만료됐어요. 번호로 조회하려면 다시 연동해 주세요.',
   browserFailure: '브라우저를 열지 못했어요. 다시 시도해 주세요.',
   unlink: '연동 해제',
   unlinkTitle: '연동을 해제할까요?',
   unlinkDetail:
-    '번호만으로 시세를 조회할 수 없게 돼요. 조회한 시세와 판매 신청 내역은 남아요.',
+    '번호만으로 시세를 조회할 수 없게 돼요. 조회한 시세와 판매 내역은 남아요.',
   unlinkedToast: '연동을 해제했어요',
   unsupportedTitle: '아직 연동을 지원하지 않아요',
   unsupportedDetail: '모델을 직접 선택해 시세를 볼 수 있어요.',

@@ -35,9 +35,7 @@ const en = {
       inspected: 'Review the offer',
       offered: 'Offer',
     },
-    seller: 'Seller · {{phone}}',
-    call: 'Call {{name}}',
-    range: 'The seller saw {{low}} – {{high}}',
+    range: 'The seller saw {{range}}',
     sellerPhotos: 'Seller’s photos',
     findings: 'Findings',
     start: 'Start inspection',
@@ -120,9 +118,9 @@ const ko: typeof en = {
   won: '원',
   tooLong: '{{maximum}}자 이하로 입력해 주세요.',
   discard: {
-    title: '입력한 내용을 버릴까요?',
+    title: '수정한 내용을 삭제할까요?',
     detail: '마지막으로 제출한 평가서는 그대로 남아요.',
-    confirm: '버리기',
+    confirm: '삭제',
   },
   status: {
     scheduled: '방문 예정',
@@ -141,7 +139,7 @@ const ko: typeof en = {
     upcoming: '다가오는 일정',
     empty: '아직 배정된 일정이 없어요',
     emptyDetail: '방문 평가가 배정되면 여기에 바로 보여드려요.',
-    refresh: '새로 고침',
+    refresh: '새로고침',
   },
   job: {
     title: {
@@ -149,9 +147,7 @@ const ko: typeof en = {
       inspected: '매입가 확인',
       offered: '제안 내역',
     },
-    seller: '판매자 · {{phone}}',
-    call: '{{name}} 님에게 전화하기',
-    range: '판매자에게 안내한 범위 {{low}} ~ {{high}}',
+    range: '판매자에게 안내한 시세 {{range}}',
     sellerPhotos: '판매자가 올린 사진',
     findings: '평가 결과',
     start: '평가 시작하기',
@@ -202,7 +198,7 @@ const ko: typeof en = {
     reason: '사유',
     reasonRequired: '사유를 선택해 주세요.',
     detail: '확인한 내용',
-    detailPlaceholder: '예: 뒤 범퍼 긁힘',
+    detailPlaceholder: '예) 뒤 범퍼 긁힘',
     detailRequired: '판매자가 알 수 있게 사유를 적어 주세요.',
   },
   offer: {
@@ -210,7 +206,7 @@ const ko: typeof en = {
     below: '예상 시세보다 {{amount}}({{share}}) 낮아요',
     above: '예상 시세보다 {{amount}}({{share}}) 높아요',
     unsubmittedEdits: '수정 중인 내용은 아직 반영되지 않았어요.',
-    discardEdits: '수정 내용 버리기',
+    discardEdits: '수정 내용 삭제',
     send: '매입가 제안하기',
     confirmTitle: '{{amount}}을 제안할까요?',
     confirmDetail:

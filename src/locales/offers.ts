@@ -63,7 +63,6 @@ const en = {
       'You can add an account once you have accepted an offer.',
     viewSale: 'View your sale',
   },
-  backToHome: 'Back to Home',
 };
 
 const ko: typeof en = {
@@ -79,11 +78,11 @@ const ko: typeof en = {
   findings: '평가 결과',
   timeLeft: '남은 시간',
   timeLeftLabel: '{{hours}}시간 {{minutes}}분 남음',
-  decideBy: '{{time}}까지 결정',
+  decideBy: '{{time}}까지 결정해 주세요',
   deadlinePassed: '제안 기한이 지났어요',
   accepted: {
     action: '제안 수락',
-    title: '이 가격에 판매할까요?',
+    title: '이 금액에 판매할까요?',
     detail: '수락하면 되돌릴 수 없어요. 이어서 입금받을 계좌를 등록해요.',
     confirm: '판매하기',
     done: '제안을 수락했어요.',
@@ -125,9 +124,8 @@ const ko: typeof en = {
     paidDetail: '입금 후에는 계좌를 바꿀 수 없어요.',
     unavailableTitle: '입금받을 대금이 없어요',
     unavailableDetail: '제안을 수락한 뒤에 계좌를 등록할 수 있어요.',
-    viewSale: '판매 상세 보기',
+    viewSale: '진행 상황 보기',
   },
-  backToHome: '홈으로',
 };
 
 export const offers = { en, ko };

@@ -26,7 +26,7 @@ const en = {
 const ko: typeof en = {
   camera: '카메라',
   library: '앨범',
-  count: '사진 {{photoCount}} / {{maximumCount}}장',
+  count: '사진 {{photoCount}}/{{maximumCount}}장',
   photo: '사진 {{number}}',
   remove: '사진 {{number}} 삭제',
   retry: '사진 {{number}} 다시 올리기',

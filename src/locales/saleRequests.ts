@@ -100,9 +100,9 @@ const en = {
   },
   progress: 'Progress',
   visit: 'Inspection visit',
-  marketPrice: 'Market price',
   photos: 'Your photos',
   appraiser: { role: 'Certified appraiser', call: 'Call {{name}}' },
+  seller: { role: 'Seller', call: 'Call {{name}}' },
   reschedule: {
     action: 'Change time',
     title: 'Choose a new time',
@@ -135,9 +135,8 @@ const ko: typeof en = {
   status: {
     requested: {
       label: '예약 접수',
-      title: '평가사를 찾고 있어요',
-      detail:
-        '시간은 확보해 두었어요. 배정되면 이름과 연락처를 여기서 알려드릴게요.',
+      title: '평가사를 배정하고 있어요',
+      detail: '예약은 접수됐어요. 배정이 끝나면 이름과 연락처를 알려드릴게요.',
     },
     scheduled: {
       label: '방문 예정',
@@ -182,13 +181,13 @@ const ko: typeof en = {
     },
     cancelled: {
       label: '취소',
-      title: '신청이 취소됐어요',
+      title: '예약이 취소됐어요',
       detail: '언제든 시세를 다시 조회하고 예약할 수 있어요.',
     },
     missed: {
       label: '일정 변경 필요',
       title: '방문하지 못했어요',
-      detail: '새 시간을 선택하거나 신청을 취소해 주세요.',
+      detail: '새 시간을 선택하거나 예약을 취소해 주세요.',
     },
     noAppraiser: {
       label: '일정 변경 필요',
@@ -197,21 +196,21 @@ const ko: typeof en = {
     },
   },
   steps: {
-    requested: '방문 평가 신청',
+    requested: '방문 평가 예약',
     scheduled: '평가사 배정 완료',
     inspected: '차량 평가 완료',
     offered: '매입가 제안',
     accepted: '제안 수락',
     declined: '제안 거절',
     paid: '입금 완료',
-    cancelled: '신청 취소',
+    cancelled: '예약 취소',
     rescheduled: '방문 일정 변경',
     visitMissed: '방문 미진행',
     appraiserDeactivated: '평가사 배정 해제',
     expired: '기한 만료로 종료',
   },
   nextSteps: {
-    requested: '방문 평가 신청',
+    requested: '방문 평가 예약',
     scheduled: '평가사 배정',
     inspected: '차량 평가',
     offered: '매입가 제안',
@@ -220,9 +219,9 @@ const ko: typeof en = {
   },
   progress: '진행 상황',
   visit: '방문 평가',
-  marketPrice: '시세',
   photos: '올린 사진',
-  appraiser: { role: '담당 인증 평가사', call: '{{name}} 평가사에게 전화하기' },
+  appraiser: { role: '담당 평가사', call: '{{name}} 평가사에게 전화하기' },
+  seller: { role: '판매자', call: '{{name}}님에게 전화하기' },
   reschedule: {
     action: '일정 변경',
     title: '새 방문 시간 선택',
@@ -232,12 +231,12 @@ const ko: typeof en = {
     done: '방문 일정을 변경했어요.',
   },
   cancel: {
-    action: '신청 취소',
-    title: '신청을 취소할까요?',
+    action: '예약 취소',
+    title: '예약을 취소할까요?',
     detail: '{{time}} 방문 예약이 취소돼요. 나중에 다시 예약할 수 있어요.',
     confirm: '취소하기',
     keep: '예약 유지',
-    done: '신청을 취소했어요.',
+    done: '예약을 취소했어요.',
   },
 };
 

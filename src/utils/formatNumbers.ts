@@ -41,6 +41,23 @@ export function formatShortPrice(
     : `₩${amountKrw / 1_000_000}M`;
 }
 
+export interface PriceRange {
+  lowKrw: number;
+  highKrw: number;
+}
+
+/** ₩24.11–26.11M or 2,411~2,611만 원. Exact for ends that are multiples of 10,000. */
+export function formatPriceRange(
+  { lowKrw, highKrw }: PriceRange,
+  language: Language,
+): string {
+  if (language === 'en') {
+    return `₩${(lowKrw / 1_000_000).toFixed(2)}–${(highKrw / 1_000_000).toFixed(2)}M`;
+  }
+  const omittedUnit = highKrw < WON_PER_EOK ? '만 원' : ' 원';
+  return `${formatPrice(lowKrw, language).replace(omittedUnit, '')}~${formatPrice(highKrw, language)}`;
+}
+
 export function formatSignedPrice(
   amountKrw: number,
   language: Language,

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 import { toManualEstimateParams } from '../../hooks/useEstimateRequest';
 import { useFormat } from '../../hooks/useFormat';
-import { useVehicleText } from '../../hooks/useVehicleText';
 import type { Estimate } from '../../services/api/generated';
 import { formatInteger } from '../../utils/formatNumbers';
 import {
-  Badge,
   Card,
   Divider,
   Notice,
@@ -16,15 +13,41 @@ import {
   Timeline,
   ValueRow,
 } from '../ui';
-import { VehicleHero } from '../vehicles/VehicleHero';
-import { PriceRange } from './PriceRange';
+import { EstimateBreakdown } from './EstimateBreakdown';
+import { EstimateHero } from './EstimateHero';
 
 const NEXT_STEPS = ['booking', 'offer', 'payout'] as const;
 
-function PriceBreakdown({ estimate }: { estimate: Estimate }) {
+function PriceBasis({ estimate }: { estimate: Estimate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  return (
+    <Card>
+      <ValueRow
+        label={t('estimate.result.listings')}
+        value={t('estimate.result.listingCount', {
+          total: formatInteger(estimate.listingCount),
+        })}
+      />
+      <ValueRow
+        label={t('estimate.result.dataMonth')}
+        value={formatDate(estimate.dataMonth, 'month')}
+      />
+      <ValueRow
+        label={t('estimate.result.date')}
+        value={formatDate(estimate.createdAt, 'date')}
+      />
+      <Divider />
+      <Text variant="caption" color="textSecondary">
+        {t('estimate.result.basisDetail')}
+      </Text>
+    </Card>
+  );
+}
+
+export function EstimateDetails({ estimate }: { estimate: Estimate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { localize, formatPrice, formatSignedPrice } = useFormat();
   const editAction = {
     label: t('estimate.result.edit'),
     onPress: () =>
@@ -35,84 +58,8 @@ function PriceBreakdown({ estimate }: { estimate: Estimate }) {
       ),
   };
   return (
-    <Section
-      title={t('estimate.result.breakdown')}
-      isCompact
-      action={editAction}
-    >
-      <Card>
-        <ValueRow
-          label={t('estimate.result.modelValue')}
-          value={formatPrice(estimate.modelValueKrw)}
-        />
-        {estimate.optionLines.map(({ option, name, valueKrw }) => (
-          <ValueRow
-            key={option}
-            label={localize(name)}
-            value={
-              valueKrw > 0
-                ? formatSignedPrice(valueKrw)
-                : t('estimate.result.included')
-            }
-          />
-        ))}
-        <Divider />
-        <ValueRow
-          label={t('estimate.result.base')}
-          value={formatPrice(estimate.baseKrw)}
-          isEmphasized
-        />
-        <Text variant="caption" color="textTertiary">
-          {t('estimate.result.rangeRule')}
-        </Text>
-      </Card>
-    </Section>
-  );
-}
-
-function PriceBasis({ estimate }: { estimate: Estimate }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  return (
-    <Section title={t('estimate.result.basis')} isCompact>
-      <ValueRow
-        label={t('estimate.result.listings')}
-        value={formatInteger(estimate.listingCount)}
-      />
-      <ValueRow
-        label={t('estimate.result.dataMonth')}
-        value={formatDate(estimate.dataMonth, 'month')}
-      />
-      <ValueRow
-        label={t('estimate.result.date')}
-        value={formatDate(estimate.createdAt, 'date')}
-      />
-      <Notice tone="neutral" message={t('estimate.result.basisDetail')} />
-    </Section>
-  );
-}
-
-export function EstimateDetails({ estimate }: { estimate: Estimate }) {
-  const { t } = useTranslation();
-  const { formatName, formatSpecs } = useVehicleText();
-  const { vehicle } = estimate;
-  return (
     <>
-      <VehicleHero
-        car={vehicle}
-        name={formatName(vehicle)}
-        detail={formatSpecs(vehicle)}
-        badge={
-          vehicle.source === 'connected' && (
-            <Badge
-              icon={Link}
-              tone="positive"
-              label={t('estimate.result.fromMaker')}
-            />
-          )
-        }
-      />
-      <PriceRange estimate={estimate} />
+      <EstimateHero estimate={estimate} />
       {estimate.isDataThin && (
         <Notice
           tone="warning"
@@ -120,11 +67,19 @@ export function EstimateDetails({ estimate }: { estimate: Estimate }) {
           message={t('estimate.result.thinDetail')}
         />
       )}
-      {vehicle.trimId === null && (
+      {estimate.vehicle.trimId === null && (
         <Notice message={t('estimate.result.unknownTrim')} />
       )}
-      <PriceBreakdown estimate={estimate} />
-      <PriceBasis estimate={estimate} />
+      <Section
+        title={t('estimate.result.breakdown')}
+        isCompact
+        action={editAction}
+      >
+        <EstimateBreakdown estimate={estimate} />
+      </Section>
+      <Section title={t('estimate.result.basis')} isCompact>
+        <PriceBasis estimate={estimate} />
+      </Section>
       <Section title={t('estimate.result.steps')} isCompact>
         <Timeline
           steps={NEXT_STEPS.map((step, index) => ({

@@ -32,7 +32,7 @@ import { VehicleSummary } from '../vehicles/VehicleSummary';
 export function OwnedVehicleCard({ estimate }: { estimate: Estimate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPrice, formatDate } = useFormat();
+  const { formatPriceRange, formatDate } = useFormat();
   const { formatName } = useVehicleText();
   const showToast = useToast();
   const { repriceVehicle, isLoading, error } = useEstimateRequest();
@@ -64,10 +64,8 @@ export function OwnedVehicleCard({ estimate }: { estimate: Estimate }) {
                 date: formatDate(estimate.createdAt, 'date'),
               })}
             </Text>
-            <Text variant="subtitle" hasFigures>
-              {[estimate.lowKrw, estimate.highKrw]
-                .map(formatPrice)
-                .join(` ${t('estimate.result.rangeSeparator')} `)}
+            <Text variant="title" hasFigures>
+              {formatPriceRange(estimate)}
             </Text>
           </Column>
           <ChevronRight size={18} color={colors.textTertiary} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { Estimate } from '../../services/api/generated';
-import { Column, GradientFill, Row, Text } from '../ui';
+import { Column, GradientFill, HeroFigure, Row, Text } from '../ui';
 
 const BAND_STOPS = [
   { offset: 0, color: colors.accentDeep },
@@ -11,73 +11,62 @@ const BAND_STOPS = [
   { offset: 1, color: colors.accentDeep },
 ];
 
-/** The range as the largest figure, above a bar that marks its midpoint. */
+/** The range as the largest figure, above a bar with its exact ends. */
 export function PriceRange({ estimate }: { estimate: Estimate }) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormat();
+  const { formatPrice, formatPriceRange } = useFormat();
   const low = formatPrice(estimate.lowKrw);
   const high = formatPrice(estimate.highKrw);
   return (
-    <Column gap="sm">
-      <Text role="heading" variant="overline">
+    <Column gap="xs">
+      <Text role="heading" variant="overline" isCentered>
         {t('estimate.result.marketPrice')}
       </Text>
-      <Row
+      <Column
         accessible
         role="group"
         aria-label={t('estimate.result.range', { low, high })}
-        canWrap
-        style={styles.figures}
+        gap="sm"
       >
-        <Text variant="headline" hasFigures>
-          {low}
-        </Text>
-        <Text variant="title" color="textTertiary">
-          {t('estimate.result.rangeSeparator')}
-        </Text>
-        <Text variant="headline" hasFigures>
-          {high}
-        </Text>
-      </Row>
-      <View aria-hidden style={styles.track}>
-        <View style={styles.band}>
-          <GradientFill stops={BAND_STOPS} direction="right" />
+        <HeroFigure isCentered>{formatPriceRange(estimate)}</HeroFigure>
+        <View style={styles.bar}>
+          <View style={styles.band}>
+            <GradientFill stops={BAND_STOPS} direction="right" />
+          </View>
+          <View style={styles.marker} />
         </View>
-        <View style={styles.marker} />
-      </View>
-      <Text variant="label" color="textSecondary" hasFigures isCentered>
-        {t('estimate.result.midpoint', {
-          price: formatPrice(estimate.baseKrw),
-        })}
-      </Text>
+        <Row justify="space-between" canWrap>
+          <Text variant="label" color="textSecondary" hasFigures>
+            {low}
+          </Text>
+          <Text variant="label" color="textSecondary" hasFigures>
+            {high}
+          </Text>
+        </Row>
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { rowGap: 0 },
-  track: {
-    height: 8,
-    marginTop: spacing.md,
-    marginBottom: spacing.xs,
+  bar: {
+    marginTop: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceRaised,
   },
   band: {
-    width: '72%',
-    height: '100%',
+    alignSelf: 'stretch',
+    height: 6,
     borderRadius: radii.full,
     overflow: 'hidden',
   },
   marker: {
     position: 'absolute',
-    width: 22,
-    height: 22,
+    width: 16,
+    height: 16,
     borderRadius: radii.full,
-    borderWidth: 4,
-    borderColor: colors.background,
+    borderWidth: 3,
+    borderColor: colors.accent,
     backgroundColor: colors.text,
   },
 });

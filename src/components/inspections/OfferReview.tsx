@@ -11,6 +11,7 @@ import {
   Column,
   ConfirmSheet,
   Divider,
+  HeroFigure,
   Notice,
   Section,
   Text,
@@ -49,9 +50,7 @@ export function OfferReview({ job, inspection }: OfferReviewProps) {
     <>
       <Column align="flex-start" gap="sm">
         <JobStatusBadge job={job} />
-        <Text role="heading" variant="headline" hasFigures>
-          {formatPrice(offer.totalKrw)}
-        </Text>
+        <HeroFigure role="heading">{formatPrice(offer.totalKrw)}</HeroFigure>
         <Text color={hasWarning ? 'warning' : 'textSecondary'}>
           {deviationText}
         </Text>

@@ -3,7 +3,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { ItemizedOffer, SaleRequest } from '../../services/api/generated';
 import { OfferBreakdown } from '../inspections/OfferBreakdown';
 import { AccentGlow } from '../trends/AccentGlow';
-import { Card, Column, Divider, Text } from '../ui';
+import { Card, Column, Divider, HeroFigure, Text } from '../ui';
 import { VehicleSummary } from '../vehicles/VehicleSummary';
 import { OfferCountdown } from './OfferCountdown';
 
@@ -38,13 +38,9 @@ export function OfferCard({ request, offer, onDeadline }: OfferCardProps) {
         <Text variant="overline" color={isOpen ? 'accent' : 'textSecondary'}>
           {t(isOpen ? 'offers.finalOffer' : `offers.${outcome}Offer`)}
         </Text>
-        <Text
-          variant="headline"
-          color={isOpen ? 'text' : 'textSecondary'}
-          hasFigures
-        >
+        <HeroFigure color={isOpen ? 'text' : 'textSecondary'}>
           {formatPrice(offer.totalKrw)}
-        </Text>
+        </HeroFigure>
         <Text variant="caption" color="textSecondary">
           {isOpen
             ? describeDifference()

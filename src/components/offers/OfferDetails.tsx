@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { SaleRequest } from '../../services/api/generated';
 import { FindingsCard } from '../inspections/FindingsCard';
 import { OfferBreakdown } from '../inspections/OfferBreakdown';
-import { AppraiserCard } from '../sale-requests/AppraiserCard';
+import { ContactCard } from '../sale-requests/ContactCard';
 import { Card, Section } from '../ui';
 import { OfferCard } from './OfferCard';
 import { PayoutCard } from './PayoutCard';
@@ -40,7 +40,9 @@ export function OfferDetails({
           findings={findings}
           statedMileageKm={request.estimate.vehicle.mileageKm}
         />
-        {request.appraiser && <AppraiserCard {...request.appraiser} />}
+        {request.appraiser && (
+          <ContactCard party="appraiser" {...request.appraiser} />
+        )}
       </Section>
     </>
   );

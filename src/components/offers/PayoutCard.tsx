@@ -15,6 +15,7 @@ import {
   Column,
   Divider,
   GradientFill,
+  HeroFigure,
   IconButton,
   IconTile,
   Row,
@@ -115,9 +116,7 @@ export function PayoutCard({
                   })
                 : t('offers.payout.amountDue')}
             </Text>
-            <Text variant="headline" hasFigures isCentered>
-              {formatPrice(amountKrw)}
-            </Text>
+            <HeroFigure isCentered>{formatPrice(amountKrw)}</HeroFigure>
             <Text variant="caption" color="textSecondary" isCentered>
               {formatName(vehicle)}
             </Text>

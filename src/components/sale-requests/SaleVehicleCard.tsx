@@ -6,15 +6,14 @@ import { VehicleSummary } from '../vehicles/VehicleSummary';
 
 export function SaleVehicleCard({ request }: { request: SaleRequestSummary }) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormat();
-  const { vehicle, lowKrw, highKrw } = request.estimate;
+  const { formatPriceRange } = useFormat();
   return (
     <Card>
-      <VehicleSummary vehicle={vehicle} />
+      <VehicleSummary vehicle={request.estimate.vehicle} />
       <Divider />
       <ValueRow
-        label={t('saleRequests.marketPrice')}
-        value={`${formatPrice(lowKrw)} – ${formatPrice(highKrw)}`}
+        label={t('estimate.result.marketPrice')}
+        value={formatPriceRange(request.estimate)}
       />
     </Card>
   );

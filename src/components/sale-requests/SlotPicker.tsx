@@ -1,10 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, radii, spacing, tones } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { SlotAvailability } from '../../services/api/generated';
-import { Column, FieldError, Notice, Skeleton, Text, Touchable } from '../ui';
+import {
+  ChoiceGrid,
+  Column,
+  FieldError,
+  Notice,
+  Skeleton,
+  Text,
+  Touchable,
+} from '../ui';
 
 type Day = SlotAvailability['days'][number];
 
@@ -12,36 +20,36 @@ function hasFreeSlot(day: Day): boolean {
   return day.slots.some(slot => slot.isAvailable);
 }
 
-interface ChoiceProps {
-  label: string;
+interface DayTileProps {
+  day: Day;
   isSelected: boolean;
-  disabled: boolean;
   onPress(): void;
-  style: ViewStyle;
-  selectedStyle: ViewStyle;
-  children: ReactNode;
 }
 
-function Choice({
-  label,
-  isSelected,
-  style,
-  selectedStyle,
-  ...props
-}: ChoiceProps) {
+function DayTile({ day, isSelected, onPress }: DayTileProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const isFull = !hasFreeSlot(day);
+  const label = formatDate(day.date, 'day');
   return (
     <Touchable
-      {...props}
       role="radio"
-      aria-label={label}
+      aria-label={isFull ? `${label}, ${t('booking.slots.full')}` : label}
       aria-checked={isSelected}
-      style={[
-        styles.choice,
-        style,
-        isSelected && selectedStyle,
-        props.disabled && styles.unavailable,
-      ]}
-    />
+      disabled={isFull}
+      onPress={onPress}
+      style={[styles.day, isSelected && styles.selected, isFull && styles.full]}
+    >
+      <Text variant="micro" color={isSelected ? 'accent' : 'textSecondary'}>
+        {formatDate(day.date, 'weekday')}
+      </Text>
+      <Text variant="title" hasFigures color={isFull ? 'textTertiary' : 'text'}>
+        {formatDate(day.date, 'dayOfMonth')}
+      </Text>
+      <Text variant="micro" color="textSecondary">
+        {isFull ? t('booking.slots.full') : formatDate(day.date, 'monthShort')}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -70,75 +78,18 @@ export function SlotPicker({
     return <Notice tone="warning" message={t('booking.slots.allFull')} />;
   }
 
-  function renderDay(day: Day) {
-    const isSelected = day === selectedDay;
-    const isFull = !hasFreeSlot(day);
-    const label = formatDate(day.date, 'day');
-    return (
-      <Choice
-        key={day.date}
-        label={isFull ? `${label}, ${t('booking.slots.full')}` : label}
-        isSelected={isSelected}
-        disabled={isFull}
-        style={styles.day}
-        selectedStyle={styles.selectedDay}
-        onPress={() => {
-          setSelectedDate(day.date);
-          if (!isSelected) {
-            onChange(null);
-          }
-        }}
-      >
-        <Text variant="micro" color={isSelected ? 'accent' : 'textSecondary'}>
-          {formatDate(day.date, 'weekday')}
-        </Text>
-        <Text
-          variant="title"
-          hasFigures
-          color={isFull ? 'textTertiary' : 'text'}
-        >
-          {formatDate(day.date, 'dayOfMonth')}
-        </Text>
-        <Text variant="micro" color="textSecondary">
-          {isFull
-            ? t('booking.slots.full')
-            : formatDate(day.date, 'monthShort')}
-        </Text>
-      </Choice>
-    );
+  function selectDay(day: Day) {
+    setSelectedDate(day.date);
+    if (day !== selectedDay) {
+      onChange(null);
+    }
   }
 
-  function renderSlot({ start, isAvailable }: Day['slots'][number]) {
-    const isCurrent = start === currentSlotStart;
-    const isDisabled = isCurrent || !isAvailable;
-    const time = formatDate(start, 'time');
-    const note = t(`booking.slots.${isCurrent ? 'current' : 'full'}`);
-    const enabledColor = start === value ? 'onAccent' : 'text';
-    return (
-      <View key={start} style={styles.cell}>
-        <Choice
-          label={isDisabled ? `${time}, ${note}` : time}
-          isSelected={start === value}
-          disabled={isDisabled}
-          style={styles.slot}
-          selectedStyle={styles.selectedSlot}
-          onPress={() => onChange(start)}
-        >
-          <Text
-            variant="label"
-            hasFigures
-            color={isDisabled ? 'textTertiary' : enabledColor}
-          >
-            {time}
-          </Text>
-          {isDisabled && (
-            <Text variant="micro" color={isCurrent ? 'accent' : 'textTertiary'}>
-              {note}
-            </Text>
-          )}
-        </Choice>
-      </View>
-    );
+  function getUnavailableReason({ start, isAvailable }: Day['slots'][number]) {
+    if (start === currentSlotStart) {
+      return t('booking.slots.current');
+    }
+    return isAvailable ? undefined : t('booking.slots.full');
   }
 
   return (
@@ -152,15 +103,26 @@ export function SlotPicker({
         style={styles.strip}
         contentContainerStyle={styles.stripContent}
       >
-        {days.map(renderDay)}
+        {days.map(day => (
+          <DayTile
+            key={day.date}
+            day={day}
+            isSelected={day === selectedDay}
+            onPress={() => selectDay(day)}
+          />
+        ))}
       </ScrollView>
-      <View
-        role="radiogroup"
-        aria-label={t('booking.slots.time')}
-        style={styles.grid}
-      >
-        {selectedDay.slots.map(renderSlot)}
-      </View>
+      <ChoiceGrid
+        label={t('booking.slots.time')}
+        choices={selectedDay.slots.map(slot => ({
+          value: slot.start,
+          label: formatDate(slot.start, 'time'),
+          unavailableReason: getUnavailableReason(slot),
+        }))}
+        value={value}
+        columnCount={5}
+        onChange={onChange}
+      />
       <FieldError message={errorMessage} />
     </Column>
   );
@@ -170,7 +132,7 @@ export function SlotPickerSkeleton() {
   return (
     <>
       <Skeleton height={80} />
-      <Skeleton height={160} />
+      <Skeleton height={102} />
     </>
   );
 }
@@ -178,23 +140,19 @@ export function SlotPickerSkeleton() {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -spacing.page },
   stripContent: { gap: spacing.sm, paddingHorizontal: spacing.page },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '25%', padding: spacing.xs },
-  choice: {
+  day: {
+    minWidth: 58,
+    padding: spacing.sm,
+    gap: 2,
     alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
-  day: { minWidth: 58, padding: spacing.sm, gap: 2 },
-  selectedDay: {
+  selected: {
     borderColor: colors.accent,
     backgroundColor: tones.accent.background,
   },
-  slot: { flexGrow: 1, minHeight: sizes.touchTarget + spacing.xs },
-  selectedSlot: { backgroundColor: colors.accent },
-  // Stays legible, because its note says why it cannot be chosen.
-  unavailable: { opacity: 1, backgroundColor: colors.transparent },
+  full: { opacity: 1, backgroundColor: colors.transparent },
 });

@@ -6,10 +6,8 @@ import { useGetEstimateQuery } from '../../services/api/generated';
 
 const SKELETON = (
   <>
-    <Skeleton height={260} radius="cardLarge" />
-    <Skeleton height={16} width="30%" />
-    <Skeleton height={40} width="80%" />
-    <Skeleton height={8} />
+    <Skeleton height={370} radius="cardLarge" />
+    <Skeleton height={22} width="40%" />
     <Skeleton height={200} />
   </>
 );

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { parsePlate } from '../../../server/src/input-rules/plate';
+import { CarArtwork } from '../../components/artwork';
 import { LinkedCarCard } from '../../components/connected-car/LinkedCarCard';
 import {
   FailureNotice,
@@ -62,7 +63,11 @@ export function PlateEntryScreen({
         overline={t('estimate.plate.overline')}
         title={t('estimate.plate.title')}
       />
-      {activeLink && <LinkedCarCard link={activeLink} />}
+      {activeLink ? (
+        <LinkedCarCard link={activeLink} />
+      ) : (
+        <CarArtwork bodyType="fastback" paint="silver" />
+      )}
       <PlateField
         control={form.control}
         name="plate"

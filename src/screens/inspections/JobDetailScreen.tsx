@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EstimateSummary } from '../../components/inspections/EstimateSummary';
+import { EstimateBreakdown } from '../../components/estimate/EstimateBreakdown';
 import { JobActions } from '../../components/inspections/JobActions';
 import { JobGate } from '../../components/inspections/JobGate';
 import { JobStatusBadge } from '../../components/inspections/JobStatusBadge';
@@ -8,11 +8,13 @@ import { VisitDetails } from '../../components/inspections/VisitDetails';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { Screen, Section } from '../../components/ui';
 import { VehicleHero } from '../../components/vehicles/VehicleHero';
+import { useFormat } from '../../hooks/useFormat';
 import { useVehicleText } from '../../hooks/useVehicleText';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>) {
   const { t } = useTranslation();
+  const { formatPriceRange } = useFormat();
   const { formatName, formatSpecs } = useVehicleText();
   return (
     <JobGate
@@ -39,7 +41,15 @@ export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>) {
           )}
           <VisitDetails job={job} />
           {job.inspection === null && (
-            <EstimateSummary estimate={job.estimate} />
+            <Section
+              isCompact
+              title={t('inspections.estimate')}
+              detail={t('inspections.job.range', {
+                range: formatPriceRange(job.estimate),
+              })}
+            >
+              <EstimateBreakdown estimate={job.estimate} />
+            </Section>
           )}
           {job.sellerPhotos.length > 0 && (
             <Section isCompact title={t('inspections.job.sellerPhotos')}>

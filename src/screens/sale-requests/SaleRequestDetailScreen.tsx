@@ -6,7 +6,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { OfferActions } from '../../components/offers/OfferActions';
 import { OfferDetails } from '../../components/offers/OfferDetails';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
-import { AppraiserCard } from '../../components/sale-requests/AppraiserCard';
+import { ContactCard } from '../../components/sale-requests/ContactCard';
 import { CancelSheet } from '../../components/sale-requests/CancelSheet';
 import { RescheduleSheet } from '../../components/sale-requests/RescheduleSheet';
 import { SaleRequestSkeleton } from '../../components/sale-requests/SaleRequestSkeleton';
@@ -75,7 +75,7 @@ export function SaleRequestDetailScreen({
     if (request.state === 'paid') {
       return (
         <Button
-          label={t('offers.backToHome')}
+          label={t('booking.confirmation.goHome')}
           variant="secondary"
           onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
         />
@@ -124,7 +124,9 @@ export function SaleRequestDetailScreen({
                 />
               )}
             </VisitCard>
-            {request.appraiser && <AppraiserCard {...request.appraiser} />}
+            {request.appraiser && (
+              <ContactCard party="appraiser" {...request.appraiser} />
+            )}
             <SaleVehicleCard request={request} />
           </Column>
         )}

@@ -1,5 +1,5 @@
 import { formatDate } from '../formatDates';
-import { formatPrice } from '../formatNumbers';
+import { formatPrice, formatPriceRange } from '../formatNumbers';
 
 it.each([
   [28_800_000, 'en', '₩28,800,000'],
@@ -21,3 +21,14 @@ it('formats an instant in Korea time', () => {
 it('formats a month without shifting it', () => {
   expect(formatDate('2023-09', 'month', 'ko')).toBe('2023년 9월');
 });
+
+test.each([
+  [24_100_000, 26_110_000, 'en', '₩24.10–26.11M'],
+  [24_100_000, 26_110_000, 'ko', '2,410~2,611만 원'],
+  [96_000_000, 104_000_000, 'ko', '9,600만~1억 400만 원'],
+] as const)(
+  'formats the range %d to %d in %s',
+  (lowKrw, highKrw, language, expected) => {
+    expect(formatPriceRange({ lowKrw, highKrw }, language)).toBe(expected);
+  },
+);
