@@ -135,7 +135,7 @@ export async function seedTrends(context: Context): Promise<void> {
        SELECT $2, model, occurred_at FROM views WHERE occurred_at > $3 AND occurred_at <= $4
      )
      INSERT INTO trend_transactions (kind, id, model, occurred_at)
-     SELECT 'order', md5(model || occurred_at)::uuid, model, occurred_at
+     SELECT 'order', md5(model || extract(epoch FROM occurred_at))::uuid, model, occurred_at
      FROM sales WHERE occurred_at > $3 AND occurred_at <= $4
      ON CONFLICT DO NOTHING`,
     [JSON.stringify(dailyCounts), SEED_LISTING_ID, seededUntil, now],
