@@ -12,7 +12,7 @@ import { jobs } from './features/index.js';
 import { checkoutEnvironmentSchema } from './features/orders/settings.js';
 import { createDiskStorage } from './gateways/fileStorage.js';
 import { createSmtpMailer } from './gateways/mailer.js';
-import { vendorGateways } from './gateways/vendorGateways.js';
+import { createVendorGateways } from './gateways/vendorGateways.js';
 import { startHttpServer } from './http/server.js';
 import { startJobs } from './jobs/scheduler.js';
 import { createLogger } from './logger.js';
@@ -65,7 +65,7 @@ await runMain(async () => {
     keyring: createKeyring(environment.ENCRYPTION_KEY),
     fileStorage: createDiskStorage(environment.MEDIA_DIRECTORY),
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
-    ...vendorGateways,
+    ...createVendorGateways(),
     settings: {
       publicUrl: environment.PUBLIC_URL.replace(/\/$/, ''),
       appLinkPrefix: 'carchi://',

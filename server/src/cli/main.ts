@@ -10,7 +10,7 @@ import type { Context } from '../context.js';
 import { applyMigrations } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { createDiskStorage } from '../gateways/fileStorage.js';
-import { vendorGateways } from '../gateways/vendorGateways.js';
+import { createVendorGateways } from '../gateways/vendorGateways.js';
 import { createLogger } from '../logger.js';
 import { runMain } from '../runMain.js';
 import { createKeyring } from '../security/keyring.js';
@@ -36,7 +36,7 @@ async function createCliContext(): Promise<Context> {
       );
     },
     fileStorage: createDiskStorage(environment.MEDIA_DIRECTORY),
-    ...vendorGateways,
+    ...createVendorGateways(),
   };
 }
 

@@ -4,11 +4,13 @@ import type { Context } from '../context.js';
  * The production adapters for SMS, connected cars and card payments. While one is null,
  * GET /capabilities reports it as unavailable and the app offers the remaining path.
  */
-export const vendorGateways: Pick<
+export function createVendorGateways(): Pick<
   Context,
   'smsGateway' | 'connectedCarService' | 'paymentGateway'
-> = {
-  smsGateway: null,
-  connectedCarService: null,
-  paymentGateway: null,
-};
+> {
+  return {
+    smsGateway: null,
+    connectedCarService: null,
+    paymentGateway: null,
+  };
+}

@@ -44,10 +44,17 @@ export function createKeyring(masterKey: Buffer): Keyring {
       )
         .setAAD(Buffer.from(associatedData))
         .setAuthTag(ciphertext.subarray(-TAG_LENGTH));
-      return Buffer.concat([
-        decipher.update(ciphertext.subarray(IV_LENGTH, -TAG_LENGTH)),
-        decipher.final(),
-      ]).toString();
+      try {
+        return Buffer.concat([
+          decipher.update(ciphertext.subarray(IV_LENGTH, -TAG_LENGTH)),
+          decipher.final(),
+        ]).toString();
+      } catch (cause) {
+        throw new Error(
+          'Decryption failed: ENCRYPTION_KEY is not the key that encrypted the value, or the value was altered',
+          { cause },
+        );
+      }
     },
     computeHmac: value => createHmac('sha256', hmacKey).update(value).digest(),
   };
