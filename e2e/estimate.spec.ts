@@ -373,7 +373,7 @@ test.describe('Estimate', () => {
 
     await getButton(page, t('estimate.result.edit')).click();
 
-    await expect(getMileageField(page, t)).toHaveValue('45000');
+    await expect(getMileageField(page, t)).toHaveValue('45,000');
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
   });
 

@@ -11,7 +11,7 @@ const en = {
   link: 'Link Connected Car',
   relink: 'Link again',
   linking: 'Linking your car',
-  linkedToast: 'Your car is linked',
+  linkedToast: 'Your car is linked.',
   linked: 'Linked',
   linkedOn: 'Linked on {{date}}',
   expired: 'Link expired',
@@ -21,7 +21,7 @@ const en = {
   unlinkTitle: 'Unlink this car?',
   unlinkDetail:
     'You will no longer be able to price it by plate. Your estimates and sale requests are kept.',
-  unlinkedToast: 'Your car is unlinked',
+  unlinkedToast: 'Your car is unlinked.',
   unsupportedTitle: 'Linking is not available yet',
   unsupportedDetail: 'You can still get a price by choosing your model.',
 };
@@ -39,7 +39,7 @@ const ko: typeof en = {
   link: '커넥티드 카 연동하기',
   relink: '다시 연동하기',
   linking: '차를 연동하고 있어요',
-  linkedToast: '내 차를 연동했어요',
+  linkedToast: '내 차를 연동했어요.',
   linked: '연동됨',
   linkedOn: '{{date}} 연동',
   expired: '연동 만료',
@@ -50,7 +50,7 @@ const ko: typeof en = {
   unlinkTitle: '연동을 해제할까요?',
   unlinkDetail:
     '번호만으로 시세를 조회할 수 없게 돼요. 조회한 시세와 판매 내역은 남아요.',
-  unlinkedToast: '연동을 해제했어요',
+  unlinkedToast: '연동을 해제했어요.',
   unsupportedTitle: '아직 연동을 지원하지 않아요',
   unsupportedDetail: '모델을 직접 선택해 시세를 볼 수 있어요.',
 };

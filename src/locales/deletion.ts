@@ -1,10 +1,10 @@
 const en = {
   title: 'Request Data Deletion',
-  headline: 'Delete your account\nand your data',
+  headline: 'Delete your account and your data',
   detail:
     'We erase them {{days}} days after you ask. Until then you can change your mind.',
   blocked: {
-    headline: 'We cannot delete\nyour account yet',
+    headline: 'We cannot delete your account yet',
     detail: 'A purchase or sale is still open. Come back when it is settled.',
     title: 'To settle first',
   },
@@ -76,7 +76,7 @@ const ko: typeof en = {
   blockers: {
     order: '진행 중인 주문이 있어요',
     refund: '돌려드릴 계약금이 있어요',
-    payout: '받지 않은 판매 대금이 있어요',
+    payout: '입금 전인 판매 대금이 있어요',
   },
   blockerDetails: {
     order: '차량을 인수하거나 주문을 취소해야 해요.',
@@ -84,23 +84,23 @@ const ko: typeof en = {
     payout: '대금을 보내려면 계좌 정보가 필요해요.',
   },
   effects: {
-    title: '요청하면 바로',
+    title: '요청 즉시 적용돼요',
     visits_one: '예약한 방문 평가가 취소돼요.',
     visits_other: '예약한 방문 평가 {{count}}건이 취소돼요.',
     offers: '매입 제안을 수락할 수 없고, 기한이 지나면 만료돼요.',
-    reservation: '예약한 차량이 다시 판매돼요.',
+    reservation: '차량 구매 예약이 취소돼요.',
     jobs: '맡은 평가는 다른 평가사에게 배정돼요.',
     trading: '새 주문, 판매 신청, 법인 문의를 할 수 없어요.',
   },
   erased: {
-    title: '삭제되는 정보',
+    title: '삭제하는 정보',
     profile: '이름, 전화번호, 이메일',
     cars: '내 차, 시세 조회, 사진, 커넥티드 카 연동',
-    sales: '판매 신청, 주소, 계좌 정보',
+    sales: '판매 내역, 주소, 계좌 정보',
     activity: '찜한 차, 최근 본 차, 법인 문의',
   },
   kept: {
-    title: '누구인지 알 수 없게 남는 정보',
+    title: '익명으로 보관하는 정보',
     transactions: '지난 주문과 완료된 판매의 차량, 금액, 날짜',
     statistics: '시장 트렌드의 집계 수치',
   },

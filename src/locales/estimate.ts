@@ -92,7 +92,7 @@ const en = {
     remove: 'Remove',
     removeTitle: 'Remove this car?',
     removeDetail: '{{name}} leaves this list. Its sale requests are kept.',
-    removed: 'Car removed',
+    removed: 'Your car has been removed.',
   },
 };
 
@@ -190,7 +190,7 @@ const ko: typeof en = {
     remove: '삭제',
     removeTitle: '이 차를 삭제할까요?',
     removeDetail: '{{name}} 차량이 목록에서 사라져요. 판매 내역은 남아요.',
-    removed: '목록에서 삭제했어요',
+    removed: '목록에서 삭제했어요.',
   },
 };
 

@@ -105,7 +105,7 @@ const en = {
       'That is more than {{percent}}%. Check each amount for a slipped digit.',
     retype: 'Type the offer again to confirm',
     mismatch: 'Type exactly {{amount}} to send it.',
-    sent: 'Offer sent to the seller',
+    sent: 'The seller has your offer.',
     deadline: 'The seller’s deadline is {{deadline}}.',
   },
 };
@@ -118,9 +118,9 @@ const ko: typeof en = {
   won: '원',
   tooLong: '{{maximum}}자 이하로 입력해 주세요.',
   discard: {
-    title: '수정한 내용을 삭제할까요?',
+    title: '입력한 내용을 지울까요?',
     detail: '마지막으로 제출한 평가서는 그대로 남아요.',
-    confirm: '삭제',
+    confirm: '지우기',
   },
   status: {
     scheduled: '방문 예정',
@@ -206,7 +206,7 @@ const ko: typeof en = {
     below: '예상 시세보다 {{amount}}({{share}}) 낮아요',
     above: '예상 시세보다 {{amount}}({{share}}) 높아요',
     unsubmittedEdits: '수정 중인 내용은 아직 반영되지 않았어요.',
-    discardEdits: '수정 내용 삭제',
+    discardEdits: '수정 내용 지우기',
     send: '매입가 제안하기',
     confirmTitle: '{{amount}}을 제안할까요?',
     confirmDetail:
@@ -214,7 +214,7 @@ const ko: typeof en = {
     deviation: '차이가 {{percent}}%를 넘어요. 자릿수가 맞는지 확인해 주세요.',
     retype: '매입가를 한 번 더 입력해 주세요',
     mismatch: '{{amount}}을 정확히 입력해 주세요.',
-    sent: '판매자에게 매입가를 제안했어요',
+    sent: '판매자에게 매입가를 제안했어요.',
     deadline: '판매자 응답 기한은 {{deadline}}까지예요.',
   },
 };

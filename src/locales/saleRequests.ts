@@ -150,8 +150,8 @@ const ko: typeof en = {
     },
     offered: {
       label: '제안 도착',
-      title: '매입가가 나왔어요',
-      detail: '예상 시세와 달라진 금액은 모두 이유를 적어 두었어요.',
+      title: '매입 제안이 도착했어요',
+      detail: '예상 시세와 달라진 금액은 항목별로 알려드려요.',
     },
     accepted: {
       label: '제안 수락',
@@ -180,7 +180,7 @@ const ko: typeof en = {
       detail: '판매 대금을 계좌로 보내드렸어요.',
     },
     cancelled: {
-      label: '취소',
+      label: '예약 취소',
       title: '예약이 취소됐어요',
       detail: '언제든 시세를 다시 조회하고 예약할 수 있어요.',
     },

@@ -102,7 +102,7 @@ const ko: typeof en = {
     data: '데이터',
     prices: '시세',
     pricesDetail:
-      '기본 시세 모델은 2025년 11월과 2026년 3월 엔카에 등록된 매물의 판매 희망가로 만들었어요. 자료는 공개 저장소 SamsungLionsV9/P_project, ally260509/hipython, chanho0215/hipython에서 가져왔고, 세대 코드와 영문 트림명은 AI 모델이 붙였어요.',
+      '기본 시세 모델은 2025년 11월과 2026년 3월 엔카에 등록된 매물의 판매 희망가로 만들었어요. 자료는 공개 저장소 SamsungLionsV9/P_project, ally260509/hipython, chanho0215/hipython에서 가져왔고, 세대 코드와 영문 등급명은 AI 모델이 붙였어요.',
     districts: '행정구역',
     districtsDetail:
       '통계청 SGIS가 공공누리 제1유형으로 공개하고 vuski/admdongkor(CC BY 4.0)가 수정한 경계 자료를 가공했어요. 영문 지명은 southkorea/southkorea-maps에서 가져와 AI 모델이 보정했어요.',

@@ -3,8 +3,13 @@ import type { Language } from '../locales';
 const WON_PER_MAN = 10_000;
 const WON_PER_EOK = 100_000_000;
 
+/** Adds thousands separators to the digits that end `text`. */
+export function groupDigits(text: string): string {
+  return text.replace(/(\d)(?=(\d{3})+$)/g, '$1,');
+}
+
 export function formatInteger(value: number): string {
-  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+  return groupDigits(String(Math.round(value)));
 }
 
 /** Every digit: ₩547,595 or 547,595원. For payments and receipts. */

@@ -27,7 +27,7 @@ export function BusinessSummary({
       <Column isFlexible gap="xs">
         <Text variant="subtitle">{registration.company}</Text>
         <Row canWrap>
-          <Text variant="caption" color="textSecondary" hasFigures>
+          <Text variant="caption" color="textSecondary">
             {formatBusinessNumber(registration.businessNo)}
           </Text>
           <RegistrationBadge registration={registration} />

@@ -1,21 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import {
-  MAXIMUM_MILEAGE_KM,
-  parseMileage,
-} from '../../../server/src/input-rules/mileage';
 import { useFormat } from '../../hooks/useFormat';
 import type { ManualEstimateForm } from '../../hooks/useManualEstimateForm';
 import type { Catalog, Trim } from '../../services/api/generated';
-import { formatInteger } from '../../utils/formatNumbers';
-import {
-  Chip,
-  ChipGroup,
-  Column,
-  FormTextField,
-  OptionSheet,
-  SelectField,
-  Text,
-} from '../ui';
+import { Chip, ChipGroup, Column, OptionSheet, SelectField, Text } from '../ui';
+import { MileageField } from '../vehicles/MileageField';
 import { PlateField } from '../vehicles/PlateField';
 
 interface CarDetailFieldsProps {
@@ -46,11 +34,6 @@ export function CarDetailFields({
       detail: `${t(`estimate.manual.fuel.${entry.fuel}`)} · ${entry.generation}`,
     })),
   ];
-  const validateMileage = (text: string) =>
-    parseMileage(text) !== null ||
-    t('estimate.manual.mileageInvalid', {
-      maximum: formatInteger(MAXIMUM_MILEAGE_KM),
-    });
 
   return (
     <>
@@ -68,16 +51,11 @@ export function CarDetailFields({
         onChange={chooseTrim}
         onClose={() => form.setIsTrimSheetOpen(false)}
       />
-      <FormTextField
+      <MileageField
         control={form.control}
         name="mileage"
-        rules={{ validate: validateMileage }}
         label={t('estimate.manual.mileage')}
         hint={t('estimate.manual.mileageHint')}
-        keyboardType="number-pad"
-        returnKeyType="done"
-        autoComplete="off"
-        trailing={<Text color="textSecondary">km</Text>}
       />
       <Column gap="xs">
         <Text variant="label" color="textSecondary">

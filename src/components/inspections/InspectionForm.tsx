@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { MAXIMUM_NOTES_LENGTH } from '../../../server/src/input-rules/inspection';
-import {
-  MAXIMUM_MILEAGE_KM,
-  parseMileage,
-} from '../../../server/src/input-rules/mileage';
 import { useFormat } from '../../hooks/useFormat';
 import {
   useInspectionForm,
   type InspectionFormState,
 } from '../../hooks/useInspectionForm';
 import type { AppraiserJobDetail } from '../../services/api/generated';
-import { formatInteger } from '../../utils/formatNumbers';
 import { PhotoPickerGrid } from '../photos/PhotoPickerGrid';
 import {
   Card,
@@ -24,6 +19,7 @@ import {
   Text,
   ValueRow,
 } from '../ui';
+import { MileageField } from '../vehicles/MileageField';
 import { VehicleSummary } from '../vehicles/VehicleSummary';
 import { OfferLinesEditor } from './OfferLinesEditor';
 
@@ -71,11 +67,6 @@ export function InspectionForm({
   const { formatMileage, formatSignedPrice } = useFormat();
   const form = useInspectionForm(job, onSubmitted);
   const { vehicle, baseKrw } = job.estimate;
-  const validateMileage = (text: string) =>
-    parseMileage(text) !== null ||
-    t('estimate.manual.mileageInvalid', {
-      maximum: formatInteger(MAXIMUM_MILEAGE_KM),
-    });
   const notesRules = {
     validate: (text: string) =>
       text.trim() !== '' || t('inspections.form.notesRequired'),
@@ -98,19 +89,14 @@ export function InspectionForm({
           {t(`inspections.form.${form.hasDraft ? 'draftSaved' : 'autosave'}`)}
         </Text>
       </Column>
-      <FormTextField
+      <MileageField
         control={form.control}
         name="mileage"
-        rules={{ validate: validateMileage }}
         label={t('inspections.measuredMileage')}
         hint={t(`inspections.form.correction.${form.correction.status}`, {
           mileage: formatMileage(vehicle.mileageKm),
           amount: formatSignedPrice(form.correction.amountKrw),
         })}
-        keyboardType="number-pad"
-        returnKeyType="done"
-        autoComplete="off"
-        trailing={<Text color="textSecondary">km</Text>}
       />
       <FormTextField
         control={form.control}

@@ -22,6 +22,7 @@ import {
   ChipGroup,
   Column,
   FieldError,
+  FormNumberField,
   FormTextField,
   Row,
   SegmentedControl,
@@ -152,14 +153,12 @@ export function OfferLineSheet({
         onChange={value => setValue('direction', value, { shouldDirty: true })}
       />
       <Column gap="sm">
-        <FormTextField
+        <FormNumberField
           control={control}
           name="amount"
           rules={{ validate: validateAmount }}
           label={t('inspections.line.amount')}
-          keyboardType="number-pad"
-          autoComplete="off"
-          trailing={<Text color="textSecondary">{t('inspections.won')}</Text>}
+          unit={t('inspections.won')}
         />
         {isLineAmountInRange(amountKrw) && (
           <Row aria-live="polite" justify="space-between" canWrap>

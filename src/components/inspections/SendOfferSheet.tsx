@@ -12,7 +12,7 @@ import {
   useConfirmOfferMutation,
   type ItemizedOffer,
 } from '../../services/api/generated';
-import { ConfirmSheet, FormTextField, Notice, Text } from '../ui';
+import { ConfirmSheet, FormNumberField, Notice } from '../ui';
 import { useDeviationText } from './useDeviationText';
 
 interface SendOfferSheetProps {
@@ -63,14 +63,12 @@ export function SendOfferSheet({ jobId, offer, onClose }: SendOfferSheetProps) {
     >
       {mustRetype && (
         <>
-          <FormTextField
+          <FormNumberField
             control={form.control}
             name="amount"
             rules={{ validate: validateAmount }}
             label={t('inspections.offer.retype')}
-            keyboardType="number-pad"
-            autoComplete="off"
-            trailing={<Text color="textSecondary">{t('inspections.won')}</Text>}
+            unit={t('inspections.won')}
           />
           <Notice
             tone="warning"

@@ -62,7 +62,7 @@ function AccountRow({ request }: { request: SaleRequest }) {
         gap="none"
       >
         <Text variant="bodyStrong">{bank}</Text>
-        <Text variant="caption" color="textSecondary" hasFigures>
+        <Text variant="caption" color="textSecondary">
           {`${maskedNumber}  ${holder}`}
         </Text>
       </Column>

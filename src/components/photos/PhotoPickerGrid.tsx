@@ -55,12 +55,7 @@ export function PhotoPickerGrid({ uploads }: { uploads: PhotoUploads }) {
         ))}
       </View>
       {photos.length > 0 && (
-        <Text
-          aria-live="polite"
-          variant="caption"
-          color="textTertiary"
-          hasFigures
-        >
+        <Text aria-live="polite" variant="caption" color="textTertiary">
           {t('photos.count', {
             photoCount: photos.length,
             maximumCount: MAXIMUM_PHOTO_COUNT,

@@ -30,7 +30,7 @@ export function ContactCard({ party, name, phone }: ContactCardProps) {
             {t(`saleRequests.${party}.role`)}
           </Text>
           <Text variant="subtitle">{name}</Text>
-          <Text variant="caption" color="textSecondary" hasFigures>
+          <Text variant="caption" color="textSecondary">
             {formatPhone(phone)}
           </Text>
         </Column>

@@ -1,6 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
 import { Sheet, type SheetProps } from './Sheet';
 import { Column } from './Stack';
@@ -40,7 +39,7 @@ export function OptionRow({
           </Text>
         )}
       </Column>
-      {isSelected && <Check size={18} strokeWidth={3} color={colors.accent} />}
+      <View style={[styles.radio, isSelected && styles.selectedRadio]} />
     </Touchable>
   );
 }
@@ -92,6 +91,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
+  },
+  radio: {
+    width: 20,
+    height: 20,
+    borderRadius: radii.full,
+    borderWidth: 1.5,
+    borderColor: colors.textTertiary,
+  },
+  selectedRadio: {
+    borderWidth: 6,
+    borderColor: colors.accent,
+    backgroundColor: colors.text,
   },
   selected: { backgroundColor: tones.accent.background },
 });

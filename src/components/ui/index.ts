@@ -12,6 +12,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './ListRow';
 export * from './Notice';
+export * from './NumberField';
 export * from './OptionRow';
 export * from './PickerField';
 export * from './ProgressCard';

@@ -17,6 +17,7 @@ import { useSaleRequestsQuery } from '../../hooks/useSaleRequests';
 import { useVehicleText } from '../../hooks/useVehicleText';
 import type { RootScreenProps } from '../../navigation/types';
 import type { SaleRequestSummary } from '../../services/api/generated';
+import { formatPlate } from '../../utils/formatPlate';
 
 export function SaleRequestsScreen({
   navigation,
@@ -25,6 +26,12 @@ export function SaleRequestsScreen({
   const { formatDate } = useFormat();
   const { formatName } = useVehicleText();
   const query = useSaleRequestsQuery();
+
+  function describeClosedRequest({ updatedAt, estimate }: SaleRequestSummary) {
+    const date = formatDate(updatedAt, 'date');
+    const { plate } = estimate.vehicle;
+    return plate ? `${formatPlate(plate)} · ${date}` : date;
+  }
 
   function renderRequests(requests: SaleRequestSummary[]) {
     if (requests.length === 0) {
@@ -60,7 +67,7 @@ export function SaleRequestsScreen({
               <ListRow
                 key={request.id}
                 title={formatName(request.estimate.vehicle)}
-                detail={formatDate(request.updatedAt, 'date')}
+                detail={describeClosedRequest(request)}
                 trailing={<SaleStatusBadge request={request} />}
                 onPress={() =>
                   navigation.navigate('SaleRequestDetail', {
