@@ -1,7 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { renderApp } from '../../../../test/renderApp';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createI18n } from '../../../locales';
 import { PriceBandReport } from '../PriceBandReport';
+
+const i18n = createI18n('en');
 
 const MARKET_PRICE = {
   points: [0, 1, 2].map(index => {
@@ -23,11 +27,15 @@ const MARKET_PRICE = {
 function Report({ initialMileageKm }) {
   const [mileageKm, setMileageKm] = useState(initialMileageKm);
   return (
-    <PriceBandReport
-      marketPrice={MARKET_PRICE}
-      mileageKm={mileageKm}
-      onChangeMileage={setMileageKm}
-    />
+    <I18nextProvider i18n={i18n}>
+      <GestureHandlerRootView>
+        <PriceBandReport
+          marketPrice={MARKET_PRICE}
+          mileageKm={mileageKm}
+          onChangeMileage={setMileageKm}
+        />
+      </GestureHandlerRootView>
+    </I18nextProvider>
   );
 }
 
@@ -41,8 +49,8 @@ function expectReading(text) {
   expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text });
 }
 
-it("reads the next mileage on a screen reader's increment", async () => {
-  await renderApp({ element: <Report /> });
+it("reads the next mileage on a screen reader's increment", () => {
+  render(<Report />);
 
   adjustChart('increment');
 
@@ -51,24 +59,24 @@ it("reads the next mileage on a screen reader's increment", async () => {
   );
 });
 
-it('stays at 0 km on a decrement', async () => {
-  await renderApp({ element: <Report initialMileageKm={0} /> });
+it('stays at 0 km on a decrement', () => {
+  render(<Report initialMileageKm={0} />);
 
   adjustChart('decrement');
 
   expectReading(/^0 km/);
 });
 
-it('steps down with the button', async () => {
-  await renderApp({ element: <Report /> });
+it('steps down with the button', () => {
+  render(<Report />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Less mileage' }));
 
   expectReading(/^0 km/);
 });
 
-it('reads the last point for a mileage beyond the axis', async () => {
-  await renderApp({ element: <Report initialMileageKm={250_000} /> });
+it('reads the last point for a mileage beyond the axis', () => {
+  render(<Report initialMileageKm={250_000} />);
 
   expectReading(/^10,000 km/);
 });
