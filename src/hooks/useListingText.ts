@@ -4,14 +4,28 @@ import { formatInteger } from '../utils/formatNumbers';
 import { useFormat } from './useFormat';
 import { useVehicleText } from './useVehicleText';
 
+const DISPLACEMENT_ONLY_PATTERN = /^\d\.\d$/;
+
 export function useListingText() {
   const { t } = useTranslation();
   const { localize, formatMileage } = useFormat();
+
+  /** Adds the fuel to a trim such as "2.5", and puts it in place of an unknown trim. */
+  function formatTrim({ trimName, fuelName }: ListingSummary) {
+    if (!trimName) {
+      return localize(fuelName);
+    }
+    const trim = localize(trimName);
+    return DISPLACEMENT_ONLY_PATTERN.test(trim)
+      ? `${localize(fuelName)} ${trim}`
+      : trim;
+  }
+
   return {
     formatName: useVehicleText().formatName,
-    /** "48,200 km · Hybrid Premium", with the fuel in place of an unknown trim. */
-    formatSpecs: ({ mileageKm, trimName, fuelName }: ListingSummary) =>
-      `${formatMileage(mileageKm)} · ${localize(trimName ?? fuelName)}`,
+    /** "48,200 km · Hybrid Premium" */
+    formatSpecs: (listing: ListingSummary) =>
+      `${formatMileage(listing.mileageKm)} · ${formatTrim(listing)}`,
     /** "12 cars", or "1,000+ cars" for a capped count. */
     formatCount: (
       { count, isCapped }: ListingCount,

@@ -14,7 +14,7 @@ const ko: typeof en = {
   comingSoon: '오픈 예정',
   fraudCheck: {
     title: '사기 조회',
-    detail: '입금하기 전에 허위 매물을 가려내요',
+    detail: '입금 전에 가려내는 허위 매물',
   },
 };
 

@@ -27,7 +27,7 @@ const en = {
 
 const ko: typeof en = {
   label: '차량 검색',
-  placeholder: '모델명, #해시태그 검색',
+  placeholder: '모델명, #태그 검색',
   clear: '검색어 지우기',
   voice: {
     title: '음성 검색',
