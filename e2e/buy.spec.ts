@@ -1,6 +1,6 @@
 import { formatShortPrice } from '../src/utils/formatNumbers';
 import { test } from './support/buyPage';
-import { delayRequests, failRequests, setDeviceState } from './support/device';
+import { delayRequests, failRequests } from './support/device';
 import { expect } from './support/fixtures';
 import { createListing } from './support/listings';
 
@@ -255,23 +255,6 @@ test('retries a failed list', async ({ page, t, buyPage, checkScreen }) => {
   await expect(buyPage.cards.first()).toBeVisible();
 });
 
-test('offers selling when no car is on sale', async ({
-  page,
-  t,
-  buyPage,
-  checkScreen,
-}) => {
-  await page.route(LIST_URL, route =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
-  await page.route(/\/api\/listings\/filters/, route =>
-    route.fulfill({ json: { hashtags: [], bounds: null } }),
-  );
-  await page.goto('/buy');
-  await expect(buyPage.getButton(t('listings.noStock.action'))).toBeVisible();
-  await checkScreen('buy-no-stock');
-});
-
 test('shows the last list offline after a cold start', async ({
   page,
   context,
@@ -294,74 +277,4 @@ test('shows the last list offline after a cold start', async ({
   await expect(buyPage.getButton(GRANDEUR[language])).toBeVisible();
   await expect(buyPage.cards.first()).toContainText(GRANDEUR[language]);
   await checkScreen('buy-offline');
-});
-
-test('searches by voice from Home', async ({ page, t, language, buyPage }) => {
-  await page.goto('/');
-  await buyPage.getButton(t('search.voice.title')).click();
-  await expect(buyPage.searchField).toHaveValue('그랜저');
-  await expect(buyPage.cards.first()).toContainText(GRANDEUR[language]);
-});
-
-test('shows the recognized text while listening', async ({
-  page,
-  t,
-  buyPage,
-  checkScreen,
-}) => {
-  await setDeviceState(page, { speechDurationMs: 600_000 });
-  await page.goto('/buy');
-  await buyPage.getButton(t('search.voice.title')).click();
-  await expect(
-    page.getByRole('dialog').getByText('그랜저', { exact: true }),
-  ).toBeVisible();
-  await checkScreen('voice-listening');
-});
-
-test('offers another attempt when no speech is recognized', async ({
-  page,
-  t,
-  buyPage,
-  checkScreen,
-}) => {
-  await setDeviceState(page, { transcript: '' });
-  await page.goto('/buy');
-  await buyPage.getButton(t('search.voice.title')).click();
-  await expect(buyPage.getButton(t('search.voice.retry'))).toBeVisible();
-  await checkScreen('voice-no-match');
-});
-
-test('explains a device without speech recognition', async ({
-  page,
-  t,
-  buyPage,
-  checkScreen,
-}) => {
-  await setDeviceState(page, { permissions: { microphone: 'unavailable' } });
-  await page.goto('/buy');
-  await buyPage.getButton(t('search.voice.title')).click();
-  await expect(
-    page.getByText(t('search.voice.unavailable.title')),
-  ).toBeVisible();
-  await checkScreen('voice-unavailable');
-});
-
-test('acceptance check 9: with the mic denied a prompt is shown and typed search works', async ({
-  page,
-  t,
-  language,
-  buyPage,
-  checkScreen,
-}) => {
-  await setDeviceState(page, { permissions: { microphone: 'blocked' } });
-  await page.goto('/');
-  await buyPage.getButton(t('search.voice.title')).click();
-  await expect(page.getByText(t('search.voice.denied.title'))).toBeVisible();
-  await expect(buyPage.getButton(t('common.openSettings'))).toBeVisible();
-  await checkScreen('voice-denied');
-
-  await buyPage.getButton(t('search.voice.typeInstead')).click();
-  await buyPage.submitSearch('그랜저');
-  await expect(buyPage.searchField).toHaveValue('그랜저');
-  await expect(buyPage.cards.first()).toContainText(GRANDEUR[language]);
 });

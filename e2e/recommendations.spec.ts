@@ -44,7 +44,9 @@ test('retries recommendations that fail to load', async ({
 }) => {
   await failRequests(page, RECOMMENDATIONS_URL);
   await page.goto('/');
-  await buyPage.getButton(t('common.retry')).scrollIntoViewIfNeeded();
+  await buyPage
+    .getButton(t('common.retry'))
+    .evaluate(button => button.scrollIntoView({ block: 'center' }));
   await checkScreen('home-recommendations-error');
 
   await page.unrouteAll();

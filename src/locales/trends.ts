@@ -43,6 +43,7 @@ const en = {
     incomplete: 'Too few days are counted to compare with {{month}}.',
   },
   summary: {
+    title: 'The month in brief',
     subject: { views: '{{month}}', sales: '{{month}}' },
     whole: '{{subject}} had',
     partial: 'So far {{subject}} has',
@@ -78,11 +79,12 @@ const en = {
     detail: 'Nothing was counted with these filters.',
     action: 'Show the latest trends',
     marketTitle: 'The ranking starts soon',
-    marketDetail: 'It fills in as people look at cars and trade them.',
+    marketDetail: 'It fills in as people view and trade cars.',
   },
   teaser: {
-    title: 'Trending now',
+    title: 'Trending models',
     open: 'See the full ranking',
+    openUnranked: 'Open Trends',
     detail: 'The ten most viewed and most traded models, month by month.',
   },
   model: {
@@ -149,6 +151,7 @@ const ko: typeof en = {
     incomplete: '{{month}}과 비교하기에는 집계된 날이 부족해요.',
   },
   summary: {
+    title: '한 줄 요약',
     subject: { views: '{{month}} 조회수는', sales: '{{month}} 거래량은' },
     whole: '{{subject}}',
     partial: '지금까지 {{subject}}',
@@ -183,13 +186,14 @@ const ko: typeof en = {
     title: '{{month}} 통계가 없어요',
     detail: '선택한 조건으로 집계된 모델이 없어요.',
     action: '최신 트렌드 보기',
-    marketTitle: '곧 순위가 시작돼요',
+    marketTitle: '순위를 준비하고 있어요',
     marketDetail: '조회와 거래가 쌓이면 이곳에 보여드릴게요.',
   },
   teaser: {
-    title: '요즘 뜨는 차',
+    title: '월간 모델 순위',
     open: '전체 순위 보기',
-    detail: '많이 보고 많이 거래된 모델 TOP 10을 월별로 확인해요.',
+    openUnranked: '트렌드 보기',
+    detail: '조회수와 거래량 TOP 10을 월별로 확인해 보세요.',
   },
   model: {
     chart: '최근 12개월',

@@ -3,12 +3,13 @@ import type { TrendBrandFilter, TrendMetric } from '../services/api/generated';
 
 export interface TrendSelection {
   /** YYYY-MM. Undefined follows the latest month with data. */
-  month?: string;
+  month: string | undefined;
   metric: TrendMetric;
   brand: TrendBrandFilter;
 }
 
 export const DEFAULT_TREND_SELECTION: TrendSelection = {
+  month: undefined,
   metric: 'views',
   brand: 'all',
 };

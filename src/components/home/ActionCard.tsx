@@ -2,8 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { CarArtwork, type BodyType, type Paint } from '../artwork';
-import { Card, Column, Row, Text } from '../ui';
-import { GradientFill } from '../ui/GradientFill';
+import { Card, Column, GradientFill, Row, Text } from '../ui';
 
 const ACCENT_STOPS = [
   { offset: 0, color: colors.accentDeep },
@@ -20,12 +19,12 @@ interface ActionCardProps {
   detail: string;
   bodyType: BodyType;
   paint: Paint;
-  /** Uses a neutral background, so that one card on the screen leads. */
+  /** Makes the card compact and neutral, so that one card on the screen leads. */
   isSecondary?: boolean;
   onPress(): void;
 }
 
-/** A large card that starts one of Home's main flows. */
+/** A card that starts one of Home's main flows. */
 export function ActionCard({
   title,
   detail,
@@ -34,21 +33,37 @@ export function ActionCard({
   isSecondary,
   onPress,
 }: ActionCardProps) {
-  return (
+  const copy = (
+    <Column isFlexible gap="xs">
+      <Text variant="title">{title}</Text>
+      {isSecondary ? (
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      ) : (
+        <Text>{detail}</Text>
+      )}
+    </Column>
+  );
+  const artwork = <CarArtwork bodyType={bodyType} paint={paint} />;
+  return isSecondary ? (
     <Card isLarge isFlush onPress={onPress}>
-      <GradientFill stops={isSecondary ? NEUTRAL_STOPS : ACCENT_STOPS} />
+      <GradientFill stops={NEUTRAL_STOPS} />
+      <Row gap="xs" style={styles.compactContent}>
+        {copy}
+        <View style={styles.compactArtwork}>{artwork}</View>
+      </Row>
+    </Card>
+  ) : (
+    <Card isLarge isFlush onPress={onPress}>
+      <GradientFill stops={ACCENT_STOPS} />
       <Row align="flex-start" gap="lg" style={styles.heading}>
-        <Column isFlexible gap="xs">
-          <Text variant="title">{title}</Text>
-          <Text>{detail}</Text>
-        </Column>
+        {copy}
         <View aria-hidden style={styles.arrow}>
           <ArrowRight size={20} color={colors.onAccent} />
         </View>
       </Row>
-      <View style={styles.artwork}>
-        <CarArtwork bodyType={bodyType} paint={paint} />
-      </View>
+      <View style={styles.artwork}>{artwork}</View>
     </Card>
   );
 }
@@ -64,4 +79,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   artwork: { padding: spacing.xs },
+  compactContent: { padding: spacing.page, paddingRight: spacing.xs },
+  compactArtwork: { width: '50%' },
 });

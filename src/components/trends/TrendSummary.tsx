@@ -21,37 +21,31 @@ export function TrendSummary({
 }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
-  const { describeSource, describeSummary, getComparisonLabel } =
-    useTrendText();
+  const { describeSource, getComparisonLabel } = useTrendText();
   const { metric, previousMonth, sameMonthLastYear } = trends;
   return (
     <Card isLarge isFlush>
       <AccentGlow />
-      <Column gap="sm" style={styles.body}>
-        <Row justify="space-between">
-          <Column accessible gap="none" style={styles.leader}>
+      <Row justify="space-between" style={styles.body}>
+        <Column accessible gap="xs" align="flex-start" style={styles.leader}>
+          <Column gap="none">
             <Text variant="overline">{t(`trends.${metric}.leader`)}</Text>
-            <Text variant="headline">{localize(leader.name)}</Text>
+            <Text variant="title">{localize(leader.name)}</Text>
           </Column>
-          <View style={styles.artwork}>
-            <CarArtwork
-              bodyType={leader.bodyType}
-              paint={getModelPaint(leader.model)}
-            />
-          </View>
-        </Row>
-        <Text variant="caption">{describeSummary(trends)}</Text>
-        {(trends.isPartial || trends.source !== null) && (
-          <Row canWrap gap="xs">
-            {trends.isPartial && (
-              <PartialBadge dayCount={trends.elapsedDayCount} />
-            )}
-            {trends.source !== null && (
-              <Badge label={describeSource(trends.source)} />
-            )}
-          </Row>
-        )}
-      </Column>
+          {trends.isPartial && (
+            <PartialBadge dayCount={trends.elapsedDayCount} />
+          )}
+          {trends.source !== null && (
+            <Badge label={describeSource(trends.source)} />
+          )}
+        </Column>
+        <View style={styles.artwork}>
+          <CarArtwork
+            bodyType={leader.bodyType}
+            paint={getModelPaint(leader.model)}
+          />
+        </View>
+      </Row>
       <Divider />
       <FigureStrip
         cells={[
@@ -76,7 +70,11 @@ export function TrendSummary({
 }
 
 const styles = StyleSheet.create({
-  body: { padding: spacing.lg, paddingVertical: spacing.md },
+  body: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   leader: { flexShrink: 1 },
-  artwork: { flex: 1, minWidth: 64, maxWidth: 176 },
+  artwork: { flex: 1, minWidth: 96, maxWidth: 184 },
 });

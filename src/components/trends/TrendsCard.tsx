@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useAppDispatch } from '../../hooks/useStore';
 import { useGetTrendsQuery, type Trends } from '../../services/api/generated';
-import type { TrendSelection } from '../../store/trendsSlice';
+import {
+  trendSelectionChanged,
+  type TrendSelection,
+} from '../../store/trendsSlice';
 import { CarArtwork, getModelPaint } from '../artwork';
 import {
   Card,
@@ -27,18 +31,19 @@ interface TrendsCardProps {
   isFeatured?: boolean;
 }
 
-/** The top three of `selection`. It opens Trends, which explains an error or an empty month. */
+/** The top three of `selection`. It opens Trends on the same selection, which explains an error or an empty month. */
 export function TrendsCard({ selection, isFeatured }: TrendsCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { describeItem } = useTrendText();
   const getBrandName = useBrandName();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { currentData: trends, isFetching } = useGetTrendsQuery(selection);
   if (!trends && isFetching) {
     return (
       <LoadingState>
-        <Skeleton height={isFeatured ? 400 : 250} radius="cardLarge" />
+        <Skeleton height={isFeatured ? 300 : 250} radius="cardLarge" />
       </LoadingState>
     );
   }
@@ -52,11 +57,22 @@ export function TrendsCard({ selection, isFeatured }: TrendsCardProps) {
       source,
     ]
       .filter(Boolean)
-      .join(' · ');
+      .join(isFeatured ? '\n' : ' · ');
+  }
+
+  function openTrends() {
+    dispatch(trendSelectionChanged(selection));
+    navigation.navigate('Trends');
   }
 
   const leader = trends?.items[0];
-  const detail = leader ? describeScope(trends) : t('trends.teaser.detail');
+  const isMarketEmpty = trends?.availableMonths.length === 0;
+  const detail = leader
+    ? describeScope(trends)
+    : t(isMarketEmpty ? 'trends.empty.marketTitle' : 'trends.teaser.detail');
+  const actionLabel = t(
+    leader ? 'trends.teaser.open' : 'trends.teaser.openUnranked',
+  );
   const itemSentences = trends?.items
     .slice(0, TOP_MODEL_COUNT)
     .map(item => describeItem(item, trends));
@@ -66,30 +82,32 @@ export function TrendsCard({ selection, isFeatured }: TrendsCardProps) {
       aria-label={[
         `${t('trends.title')}: ${detail}.`,
         ...(itemSentences ?? []),
-        t('trends.teaser.open'),
+        actionLabel,
       ].join(' ')}
-      onPress={() => navigation.navigate('Trends')}
+      onPress={openTrends}
     >
       {isFeatured && <AccentGlow />}
-      <Column gap="none">
-        {isFeatured && <Text variant="title">{t('trends.title')}</Text>}
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
-      </Column>
-      {isFeatured && (
-        <View style={styles.artwork}>
-          <CarArtwork
-            bodyType={leader?.bodyType ?? 'sedan'}
-            paint={leader && getModelPaint(leader.model)}
-          />
-        </View>
-      )}
+      <Row>
+        <Column isFlexible gap="xs">
+          {isFeatured && <Text variant="title">{t('trends.title')}</Text>}
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        </Column>
+        {isFeatured && (
+          <View style={styles.artwork}>
+            <CarArtwork
+              bodyType={leader?.bodyType ?? 'sedan'}
+              paint={leader && getModelPaint(leader.model)}
+            />
+          </View>
+        )}
+      </Row>
       {trends && <TopModels trends={trends} />}
       <Divider />
       <Row justify="space-between">
         <Text variant="label" color="accent">
-          {t('trends.teaser.open')}
+          {actionLabel}
         </Text>
         <ChevronRight size={18} color={colors.accent} />
       </Row>
@@ -98,5 +116,5 @@ export function TrendsCard({ selection, isFeatured }: TrendsCardProps) {
 }
 
 const styles = StyleSheet.create({
-  artwork: { width: '80%', alignSelf: 'center' },
+  artwork: { width: '56%', marginRight: -spacing.md },
 });

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Trends } from '../../services/api/generated';
 import { trendSelectionChanged } from '../../store/trendsSlice';
-import { Chip, Column, EmptyState, Row, Skeleton, Text } from '../ui';
+import { Card, Chip, Column, EmptyState, Row, Skeleton, Text } from '../ui';
 import { TrendRanking } from './TrendRanking';
 import { TrendSummary } from './TrendSummary';
 import { useBrandName } from './useBrandName';
@@ -72,7 +72,8 @@ function EmptyReport({ trends }: { trends: Trends }) {
 export function TrendsReport({ trends }: { trends: Trends }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { describeComparisonBasis, describeSource } = useTrendText();
+  const { describeComparisonBasis, describeSource, describeSummary } =
+    useTrendText();
   const [leader] = trends.items;
   if (!leader) {
     return <EmptyReport trends={trends} />;
@@ -84,16 +85,26 @@ export function TrendsReport({ trends }: { trends: Trends }) {
     trends.source === null && describeSource(null),
   ].filter(Boolean);
   return (
-    <Column>
+    <Column gap="sm">
       <TrendSummary trends={trends} leader={leader} />
       <BrandFilter />
       <TrendRanking
         trends={trends}
         onOpenModel={model => navigation.navigate('ModelTrend', { model })}
       />
-      <Text variant="caption" color="textTertiary">
-        {notes.join('\n')}
-      </Text>
+      <Card>
+        <Column gap="xs">
+          <Text role="heading" variant="overline">
+            {t('trends.summary.title')}
+          </Text>
+          <Text>{describeSummary(trends)}</Text>
+        </Column>
+        {notes.length > 0 && (
+          <Text variant="caption" color="textTertiary">
+            {notes.join('\n')}
+          </Text>
+        )}
+      </Card>
     </Column>
   );
 }
@@ -102,7 +113,7 @@ export function TrendsSkeleton() {
   return (
     <>
       <Skeleton height={36} width="56%" />
-      <Skeleton height={220} radius="cardLarge" />
+      <Skeleton height={156} radius="cardLarge" />
       <Skeleton height={36} width="70%" radius="full" />
       {SKELETON_BAR_WIDTHS.map(width => (
         <Row key={width} gap="md">

@@ -8,7 +8,7 @@ import { TipTeaser } from '../../components/tips/TipTeaser';
 import { TrendsTeaser } from '../../components/trends/TrendsTeaser';
 import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
 import { OpenSaleCard } from '../../components/sale-requests/OpenSaleCard';
-import { PageHeading, Screen } from '../../components/ui';
+import { Column, PageHeading, Screen } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useStore';
 import { addTagTypes, api } from '../../services/api/generated';
 
@@ -29,23 +29,25 @@ export function HomeScreen() {
       <PageHeading overline={t('home.overline')} title={t('home.headline')} />
       <OpenOrderCard />
       <OpenSaleCard />
-      <ActionCard
-        title={t('home.sell.title')}
-        detail={t('home.sell.detail')}
-        bodyType="sedan"
-        paint="white"
-        onPress={() => navigation.navigate('PlateEntry')}
-      />
-      <ActionCard
-        isSecondary
-        title={t('home.buy.title')}
-        detail={t('home.buy.detail')}
-        bodyType="largeSuv"
-        paint="blue"
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'Buy', params: {} })
-        }
-      />
+      <Column>
+        <ActionCard
+          title={t('home.sell.title')}
+          detail={t('home.sell.detail')}
+          bodyType="sedan"
+          paint="white"
+          onPress={() => navigation.navigate('PlateEntry')}
+        />
+        <ActionCard
+          isSecondary
+          title={t('home.buy.title')}
+          detail={t('home.buy.detail')}
+          bodyType="largeSuv"
+          paint="blue"
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Buy', params: {} })
+          }
+        />
+      </Column>
       <RecommendationCarousel />
       <TrendsTeaser />
       <TipTeaser />
