@@ -73,7 +73,7 @@ const ko: typeof en = {
   tabs: {
     Home: '홈',
     Buy: '내 차 사기',
-    Sell: '팔기',
+    Sell: '내 차 팔기',
     Jobs: '평가 일정',
     Insights: '인사이트',
     MyPage: '마이',

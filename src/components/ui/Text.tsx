@@ -16,7 +16,8 @@ import {
 import { useLanguage } from '../../hooks/useFormat';
 
 const HANGUL_PATTERN = /[ㄱ-ㅣ가-힣]/;
-const FIGURE_PATTERN = /(\d(?:[\d,.:]*\d)?)/;
+// Commas and points stay in the text face: at a digit's width they split a number in two.
+const FIGURE_PATTERN = /(\d(?:[\d:]*\d)?)/;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
