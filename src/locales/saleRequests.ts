@@ -136,7 +136,7 @@ const ko: typeof en = {
     requested: {
       label: '예약 접수',
       title: '평가사를 배정하고 있어요',
-      detail: '예약은 접수됐어요. 배정이 끝나면 이름과 연락처를 알려드릴게요.',
+      detail: '배정이 끝나면 이름과 연락처를 알려드릴게요.',
     },
     scheduled: {
       label: '방문 예정',

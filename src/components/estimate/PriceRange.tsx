@@ -62,11 +62,9 @@ const styles = StyleSheet.create({
   },
   marker: {
     position: 'absolute',
-    width: 16,
+    width: 3,
     height: 16,
     borderRadius: radii.full,
-    borderWidth: 3,
-    borderColor: colors.accent,
     backgroundColor: colors.text,
   },
 });
