@@ -18,8 +18,6 @@ import { useLanguage } from '../../hooks/useFormat';
 const HANGUL_PATTERN = /[ㄱ-ㅣ가-힣]/;
 // Commas and points stay in the text face: at a digit's width they split a number in two.
 const FIGURE_PATTERN = /(\d(?:[\d:]*\d)?)/;
-// A monospaced comma or point leaves a visible gap in large text.
-const LARGE_FIGURE_PATTERN = /(\d+)/;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -35,17 +33,12 @@ export function useFontFamily(weight: FontWeight, text: string): string {
   return fontFamilies[isHangul ? 'hangul' : 'latin'][weight];
 }
 
-function renderFigures(children: ReactNode, variant: TextVariant): ReactNode {
-  const { weight, fontSize } = textVariants[variant];
-  const pattern =
-    fontSize >= textVariants.title.fontSize
-      ? LARGE_FIGURE_PATTERN
-      : FIGURE_PATTERN;
+function renderFigures(children: ReactNode, weight: FontWeight): ReactNode {
   const figureStyle = { fontFamily: fontFamilies.figures[weight] };
   return Children.map(children, child =>
     typeof child === 'string' || typeof child === 'number'
       ? String(child)
-          .split(pattern)
+          .split(FIGURE_PATTERN)
           .map((part, index) =>
             index % 2 === 0 ? (
               part
@@ -94,7 +87,7 @@ export function Text({
         style,
       ]}
     >
-      {hasFigures ? renderFigures(children, variant) : children}
+      {hasFigures ? renderFigures(children, weight) : children}
     </NativeText>
   );
 }
