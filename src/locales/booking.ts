@@ -78,7 +78,7 @@ const ko: typeof en = {
       detail: '오늘 시세를 다시 확인한 뒤 예약해 주세요.',
     },
     visitLimit: {
-      title: '예약 가능한 건수를 모두 채웠어요',
+      title: '예약 한도에 도달했어요',
       detail: '예약해 둔 평가가 끝나거나 취소되면 이 차도 예약할 수 있어요.',
     },
     deletionRequested: {

@@ -68,7 +68,13 @@ export function EstimateDetails({ estimate }: { estimate: Estimate }) {
         />
       )}
       {estimate.vehicle.trimId === null && (
-        <Notice message={t('estimate.result.unknownTrim')} />
+        <Notice
+          message={t('estimate.result.unknownTrim')}
+          action={{
+            ...editAction,
+            label: t('estimate.manual.trimPlaceholder'),
+          }}
+        />
       )}
       <Section
         title={t('estimate.result.breakdown')}

@@ -7,8 +7,9 @@ const { display } = textVariants;
 
 /** An upper estimate of the width of `text`, in multiples of the font size. */
 function estimateWidthEm(text: string): number {
-  const wideCharacterCount = text.match(/[가-힣₩M]/g)?.length ?? 0;
-  return text.length * 0.57 + wideCharacterCount * 0.35;
+  const wideCount = text.match(/[가-힣₩M]/g)?.length ?? 0;
+  const narrowCount = text.match(/[ ,.]/g)?.length ?? 0;
+  return text.length * 0.6 + wideCount * 0.35 - narrowCount * 0.28;
 }
 
 /** A screen's main amount, as large as fits on one line of a card. It ignores the system text size. */

@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     padding: 0,
     textAlign: 'center',
     fontFamily: fontFamilies.hangul.extraBold,
-    fontSize: 36,
+    fontSize: 32,
     color: colors.background,
   },
   bolt: {
