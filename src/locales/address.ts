@@ -57,7 +57,7 @@ const ko: typeof en = {
     promptTitle: '어느 지역인가요?',
     promptDetail: '시·군·구 이름을 입력해 주세요. 초성으로도 찾을 수 있어요.',
     emptyTitle: '검색 결과가 없어요',
-    emptyDetail: '동이나 도로명 대신 시·군·구 이름으로 검색해 보세요.',
+    emptyDetail: '시·군·구 이름으로 검색해 보세요.',
   },
   errors: {
     district: '지역을 선택해 주세요.',

@@ -183,8 +183,8 @@ const ko: typeof en = {
   myCars: {
     title: '내 차',
     emptyTitle: '아직 조회한 차가 없어요',
-    emptyDetail: '시세를 조회한 차는 최근 시세와 함께 여기에 모아 드려요.',
-    add: '시세 조회하기',
+    emptyDetail: '시세를 조회한 차를 여기에 모아 드려요.',
+    add: '내 차 시세 보기',
     addAnother: '다른 차 조회하기',
     reprice: '시세 다시 조회',
     remove: '삭제',

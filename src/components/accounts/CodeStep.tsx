@@ -1,13 +1,12 @@
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { parseOneTimeCode } from '../../../server/src/input-rules/account';
 import { spacing } from '../../constants/theme';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useIsOffline } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
-import { applyFieldErrors } from '../../services/api/applyFieldErrors';
 import type { CodeSubmission } from '../../services/api/generated';
 import { formatCountdown } from '../../utils/formatDates';
 import { formatPhone } from '../../utils/formatPhone';
@@ -48,29 +47,24 @@ export function CodeStep({ sentCode, codeRequest, onSubmit }: CodeStepProps) {
     },
   });
   const { isSubmitting } = form.formState;
-  const [submitError, setSubmitError] = useState<unknown>(null);
 
-  const submitCode = form.handleSubmit(async ({ code }) => {
-    setSubmitError(null);
-    try {
+  const { submitForm, submitError, clearSubmitError } = useFormSubmit(
+    form,
+    async ({ code }) => {
       await onSubmit({ contact, code });
-    } catch (error) {
-      if (!applyFieldErrors(form, error)) {
-        setSubmitError(error);
-      }
-    }
-  });
+    },
+  );
 
   function changeCode(code: string) {
     form.setValue('code', code);
     form.clearErrors();
     if (parseOneTimeCode(code) !== null && !isSubmitting && !isOffline) {
-      submitCode();
+      submitForm();
     }
   }
 
   async function resendCode() {
-    setSubmitError(null);
+    clearSubmitError();
     if (await codeRequest.requestCode(contact)) {
       form.reset();
       showToast(t('accounts.code.resent'));
@@ -83,12 +77,12 @@ export function CodeStep({ sentCode, codeRequest, onSubmit }: CodeStepProps) {
         <>
           <FailureNotice
             error={submitError ?? codeRequest.error}
-            onRetry={submitError ? submitCode : resendCode}
+            onRetry={submitError ? submitForm : resendCode}
           />
           <SubmitButton
             label={t('accounts.code.submit')}
             isBusy={isSubmitting}
-            onPress={() => submitCode()}
+            onPress={() => submitForm()}
           />
         </>
       }

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
-import { applyFieldErrors } from '../../services/api/applyFieldErrors';
 import {
   useUpdateProfileMutation,
   type User,
@@ -28,7 +27,6 @@ export function ProfileForm({ user }: { user: User }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const [updateProfile] = useUpdateProfileMutation();
-  const [submitError, setSubmitError] = useState<unknown>(null);
   // Verifying a number changes `user` while this form is open; edited fields keep their text.
   const form = useForm({
     values: getFormValues(user),
@@ -37,32 +35,28 @@ export function ProfileForm({ user }: { user: User }) {
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
   const isPhoneOnlySignInMethod = user.email === null;
 
-  const saveProfile = form.handleSubmit(async ({ name, phone }) => {
-    setSubmitError(null);
-    try {
+  const { submitForm, submitError } = useFormSubmit(
+    form,
+    async ({ name, phone }) => {
       const savedUser = await updateProfile({
         profileChanges: { name, phone: dirtyFields.phone ? phone : undefined },
       }).unwrap();
       form.reset(getFormValues(savedUser), { keepDirtyValues: false });
       showToast(t('accounts.profile.saved'));
-    } catch (error) {
-      if (!applyFieldErrors(form, error)) {
-        setSubmitError(error);
-      }
-    }
-  });
+    },
+  );
 
   return (
     <Screen
       title={t('accounts.profile.title')}
       footer={
         <>
-          <FailureNotice error={submitError} onRetry={saveProfile} />
+          <FailureNotice error={submitError} onRetry={submitForm} />
           <SubmitButton
             label={t('common.save')}
             disabled={!isDirty}
             isBusy={isSubmitting}
-            onPress={() => saveProfile()}
+            onPress={() => submitForm()}
           />
         </>
       }

@@ -11,6 +11,7 @@ import { formatPhone } from '../../utils/formatPhone';
 import { CarArtwork } from '../artwork';
 import { VerificationBadge } from '../corporate/VerificationBadge';
 import {
+  AccentGlow,
   Badge,
   Button,
   Card,
@@ -25,10 +26,6 @@ import {
 
 const AVATAR_SIZE = 60;
 const LONG_NAME_LENGTH = 12;
-const GLOW_STOPS = [
-  { offset: 0, color: colors.accentDeep, opacity: 0.42 },
-  { offset: 0.75, color: colors.accentDeep, opacity: 0 },
-];
 const AVATAR_STOPS = [
   { offset: 0, color: colors.accent },
   { offset: 1, color: colors.accentDeep },
@@ -39,7 +36,7 @@ function GuestCard() {
   const requireSignIn = useRequireSignIn();
   return (
     <Card isLarge style={styles.card}>
-      <GradientFill stops={GLOW_STOPS} direction="diagonal" />
+      <AccentGlow direction="diagonal" />
       <CarArtwork bodyType="fastback" paint="silver" />
       <Column gap="sm">
         <Text variant="title">{t('accounts.myPage.guestTitle')}</Text>
@@ -63,7 +60,7 @@ function MemberCard({ user }: { user: User }) {
       onPress={() => navigation.navigate('EditProfile')}
       style={styles.card}
     >
-      <GradientFill stops={GLOW_STOPS} direction="diagonal" />
+      <AccentGlow direction="diagonal" />
       <Row gap="lg">
         <View aria-hidden style={styles.avatar}>
           <GradientFill stops={AVATAR_STOPS} direction="diagonal" />

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { applyFieldErrors } from '../../services/api/applyFieldErrors';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { Contact, SignUpRequest } from '../../services/api/generated';
 import { getRefusalCode } from '../../services/api/requestFailure';
 import { formatPhone } from '../../utils/formatPhone';
@@ -36,7 +35,6 @@ export function SignUpStep({
   onRestart,
 }: SignUpStepProps) {
   const { t } = useTranslation();
-  const [submitError, setSubmitError] = useState<unknown>(null);
   const { field: accountType } = useController({
     control: form.control,
     name: 'accountType',
@@ -44,15 +42,8 @@ export function SignUpStep({
   const verifiedPhone =
     verifiedContact.channel === 'sms' ? verifiedContact.recipient : null;
 
-  const submitForm = form.handleSubmit(async values => {
-    setSubmitError(null);
-    try {
-      await onSubmit({ ...values, phone: verifiedPhone ?? values.phone });
-    } catch (error) {
-      if (!applyFieldErrors(form, error)) {
-        setSubmitError(error);
-      }
-    }
+  const { submitForm, submitError } = useFormSubmit(form, async values => {
+    await onSubmit({ ...values, phone: verifiedPhone ?? values.phone });
   });
 
   return (

@@ -12,21 +12,9 @@ import { useEstimateRequest } from '../../hooks/useEstimateRequest';
 import { useIsOffline } from '../../hooks/useStore';
 import { useVehicleText } from '../../hooks/useVehicleText';
 import type { ConnectedCarLink } from '../../services/api/generated';
-import {
-  Column,
-  FailureNotice,
-  GradientFill,
-  Row,
-  Text,
-  Touchable,
-} from '../ui';
+import { AccentGlow, Column, FailureNotice, Row, Text, Touchable } from '../ui';
 import { ModelArtwork } from '../vehicles/ModelArtwork';
 import { PlateBadge } from '../vehicles/PlateBadge';
-
-const GLOW_STOPS = [
-  { offset: 0, color: colors.accentDeep, opacity: 0.5 },
-  { offset: 1, color: colors.accentDeep, opacity: 0.06 },
-];
 
 /** Prices the linked car in one tap. */
 export function LinkedCarCard({ link }: { link: ConnectedCarLink }) {
@@ -43,7 +31,7 @@ export function LinkedCarCard({ link }: { link: ConnectedCarLink }) {
         onPress={() => pricePlate(link.plate)}
         style={[styles.card, isLoading && styles.busy]}
       >
-        <GradientFill stops={GLOW_STOPS} direction="diagonal" />
+        <AccentGlow direction="diagonal" />
         <Row gap="md">
           <Column isFlexible gap="xs">
             <Text variant="overline">{t('estimate.plate.linkedCar')}</Text>

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
-import { applyFieldErrors } from '../../services/api/applyFieldErrors';
 import { useSubmitBusinessMutation } from '../../services/api/generated';
 import {
   FailureNotice,
@@ -26,20 +25,12 @@ export function BusinessSheet({
   const { t } = useTranslation();
   const showToast = useToast();
   const [submitBusiness] = useSubmitBusinessMutation();
-  const [submitError, setSubmitError] = useState<unknown>(null);
   const form = useForm({ values: getBusinessValues(registration) });
 
-  const submitForm = form.handleSubmit(async body => {
-    setSubmitError(null);
-    try {
-      await submitBusiness({ body }).unwrap();
-      onClose();
-      showToast(t('corporate.registration.submitted'));
-    } catch (error) {
-      if (!applyFieldErrors(form, error)) {
-        setSubmitError(error);
-      }
-    }
+  const { submitForm, submitError } = useFormSubmit(form, async body => {
+    await submitBusiness({ body }).unwrap();
+    onClose();
+    showToast(t('corporate.registration.submitted'));
   });
 
   return (

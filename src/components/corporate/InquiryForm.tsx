@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   MAXIMUM_VEHICLE_COUNT,
   parseVehicleCount,
 } from '../../../server/src/input-rules/corporate';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
-import { applyFieldErrors } from '../../services/api/applyFieldErrors';
 import {
   useCreateInquiryMutation,
   type InquiryDirection,
@@ -43,7 +42,6 @@ export function InquiryForm({ registration, phone, onSent }: InquiryFormProps) {
   const { t } = useTranslation();
   const idempotencyKey = useIdempotencyKey();
   const [createInquiry] = useCreateInquiryMutation();
-  const [submitError, setSubmitError] = useState<unknown>(null);
   const form = useForm({
     defaultValues: {
       direction: 'buy' as InquiryDirection,
@@ -56,19 +54,12 @@ export function InquiryForm({ registration, phone, onSent }: InquiryFormProps) {
   const { isDirty, isSubmitting } = form.formState;
   const { field: direction } = useController({ control, name: 'direction' });
 
-  const sendInquiry = form.handleSubmit(async values => {
-    setSubmitError(null);
+  const { submitForm, submitError } = useFormSubmit(form, async values => {
     const vehicleCount = parseVehicleCount(values.vehicleCount) ?? 0;
-    try {
-      await createInquiry({
-        body: { ...values, vehicleCount, idempotencyKey },
-      }).unwrap();
-      onSent();
-    } catch (error) {
-      if (!applyFieldErrors(form, error)) {
-        setSubmitError(error);
-      }
-    }
+    await createInquiry({
+      body: { ...values, vehicleCount, idempotencyKey },
+    }).unwrap();
+    onSent();
   });
 
   return (
@@ -76,11 +67,11 @@ export function InquiryForm({ registration, phone, onSent }: InquiryFormProps) {
       title={t('corporate.form.title')}
       footer={
         <>
-          <FailureNotice error={submitError} onRetry={sendInquiry} />
+          <FailureNotice error={submitError} onRetry={submitForm} />
           <SubmitButton
             label={t('corporate.form.submit')}
             isBusy={isSubmitting}
-            onPress={() => sendInquiry()}
+            onPress={() => submitForm()}
           />
         </>
       }

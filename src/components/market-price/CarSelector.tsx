@@ -9,8 +9,15 @@ import {
   type CatalogModel,
   type Trim,
 } from '../../services/api/generated';
-import { AccentGlow } from '../trends/AccentGlow';
-import { Card, Column, FailureNotice, PickerField, Row, Text } from '../ui';
+import {
+  AccentGlow,
+  Card,
+  Column,
+  FailureNotice,
+  PickerField,
+  Row,
+  Text,
+} from '../ui';
 import { ModelArtwork } from '../vehicles/ModelArtwork';
 
 const ALL_TRIMS = 'all';

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { ItemizedOffer, SaleRequest } from '../../services/api/generated';
 import { OfferBreakdown } from '../inspections/OfferBreakdown';
-import { AccentGlow } from '../trends/AccentGlow';
-import { Card, Column, Divider, HeroFigure, Text } from '../ui';
+import { AccentGlow, Card, Column, Divider, HeroFigure, Text } from '../ui';
 import { VehicleSummary } from '../vehicles/VehicleSummary';
 import { OfferCountdown } from './OfferCountdown';
 

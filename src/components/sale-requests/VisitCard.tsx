@@ -5,12 +5,7 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { SaleRequest } from '../../services/api/generated';
-import { Card, Column, Divider, GradientFill, Row, Text } from '../ui';
-
-const GRADIENT_STOPS = [
-  { offset: 0, color: colors.accentDeep, opacity: 0.5 },
-  { offset: 0.8, color: colors.accentDeep, opacity: 0.04 },
-];
+import { AccentGlow, Card, Column, Divider, Row, Text } from '../ui';
 
 interface VisitCardProps {
   request: Pick<SaleRequest, 'slotStart' | 'address'>;
@@ -28,9 +23,7 @@ export function VisitCard({
   const { formatDate, localize } = useFormat();
   return (
     <Card isLarge>
-      {isHighlighted && (
-        <GradientFill direction="diagonal" stops={GRADIENT_STOPS} />
-      )}
+      {isHighlighted && <AccentGlow direction="diagonal" />}
       <Column accessible gap="xs">
         <Text variant="overline" color="textSecondary">
           {t('saleRequests.visit')}

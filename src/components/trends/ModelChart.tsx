@@ -7,8 +7,7 @@ import {
   getSeriesColor,
   type ChartColumn,
 } from '../charts/ColumnChart';
-import { Card, Column, Row, Text } from '../ui';
-import { AccentGlow } from './AccentGlow';
+import { AccentGlow, Card, Column, Row, Text } from '../ui';
 import { MonthReadout } from './MonthReadout';
 import { MonthStepButtons } from './MonthStepButtons';
 import { useTrendText } from './useTrendText';

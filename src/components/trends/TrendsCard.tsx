@@ -12,6 +12,7 @@ import {
 } from '../../store/trendsSlice';
 import { CarArtwork, getModelPaint } from '../artwork';
 import {
+  AccentGlow,
   Card,
   Column,
   Divider,
@@ -20,7 +21,6 @@ import {
   Skeleton,
   Text,
 } from '../ui';
-import { AccentGlow } from './AccentGlow';
 import { TOP_MODEL_COUNT, TopModels } from './TopModels';
 import { useBrandName } from './useBrandName';
 import { useTrendText } from './useTrendText';
