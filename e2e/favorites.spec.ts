@@ -107,7 +107,7 @@ test('offers the Buy tab after the last favourite is removed', async ({
   await buyPage
     .getHeart('remove', buyPage.getListingName(2022, GRANDEUR))
     .click();
-  const browseButton = buyPage.getButton(t('listings.favorites.empty.action'));
+  const browseButton = buyPage.getButton(t('listings.browse'));
   await expect(browseButton).toBeVisible();
   await checkScreen('favorites-empty');
 

@@ -15,14 +15,13 @@ import {
   type DepositChannel,
   type PaymentMethod,
 } from '../services/api/generated';
-import { formatInteger } from '../utils/formatNumbers';
 import { formatPhone } from '../utils/formatPhone';
 import { useIdempotencyKey } from './useIdempotencyKey';
 
 const DEFAULT_TERM_MONTHS = 36;
 
 export interface CheckoutValues {
-  /** As typed. */
+  /** As typed, without thousands separators. */
   depositKrw: string;
   address: AddressValue;
   contactPhone: string;
@@ -40,7 +39,7 @@ export function useCheckoutForm(checkout: Checkout, phone: string) {
   const form = useForm<CheckoutValues>({
     mode: 'onTouched',
     defaultValues: {
-      depositKrw: formatInteger(checkout.depositRange.minimumKrw),
+      depositKrw: String(checkout.depositRange.minimumKrw),
       address: EMPTY_ADDRESS,
       contactPhone: formatPhone(phone),
     },

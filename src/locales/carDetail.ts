@@ -13,7 +13,6 @@ const en = {
   withdrawn: {
     title: 'This car is no longer listed',
     detail: 'It has been taken off sale. Other certified cars are waiting.',
-    action: 'Browse cars',
   },
   price: {
     title: 'Price',
@@ -106,7 +105,6 @@ const ko: typeof en = {
   withdrawn: {
     title: '판매가 중단된 차량이에요',
     detail: '다른 인증 중고차를 둘러보세요.',
-    action: '차량 둘러보기',
   },
   price: {
     title: '판매가',

@@ -29,7 +29,8 @@ const en = {
   },
   deposit: {
     title: 'Deposit',
-    amount: 'Deposit in won',
+    amount: 'Deposit amount',
+    unit: 'won',
     hint: 'At least 10% of the price.',
     invalid: 'Enter a deposit from {{minimum}} to {{maximum}}.',
     channel: 'Pay the deposit by',
@@ -65,7 +66,6 @@ const en = {
     available: 'The car is back on sale. You can reserve it again.',
     unavailable: 'The car is no longer available, but there are more to see.',
     reserveAgain: 'Reserve again',
-    browse: 'Browse cars',
   },
 };
 
@@ -91,16 +91,17 @@ const ko: typeof en = {
     title: '어떻게 결제할까요?',
     instalment: '할부',
     card: '제휴 카드',
-    cash: '현금 이체',
+    cash: '현금',
   },
   methodDetail: {
     instalment: '지금 계약금을 내고, 매달 같은 금액을 납부해요.',
     card: '지금 계약금을 카드로 결제하고, 잔금은 계약할 때 내요.',
-    cash: '지금 계약금을 이체하고, 잔금은 계약할 때 내요.',
+    cash: '지금 계약금을 계좌이체로 보내고, 잔금은 계약할 때 내요.',
   },
   deposit: {
     title: '계약금',
-    amount: '계약금 (원)',
+    amount: '금액',
+    unit: '원',
     hint: '차량 가격의 10% 이상이어야 해요.',
     invalid: '계약금은 {{minimum}}부터 {{maximum}}까지 입력할 수 있어요.',
     channel: '계약금 결제 수단',
@@ -136,7 +137,6 @@ const ko: typeof en = {
     available: '차량이 다시 판매 중이에요. 다시 예약할 수 있어요.',
     unavailable: '지금은 이 차량을 구매할 수 없어요. 다른 차량을 둘러보세요.',
     reserveAgain: '다시 예약하기',
-    browse: '차량 둘러보기',
   },
 };
 

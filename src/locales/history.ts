@@ -103,7 +103,7 @@ const ko: typeof en = {
   },
   lookup: {
     title: '통합 이력 조회',
-    tileDetail: '번호 하나로 압류·사고·정비를 확인해요',
+    tileDetail: '차량 번호로 보는\n압류·사고·정비',
     headline: '차량 번호 하나로\n이력을 확인하세요',
     guestHint: '회원 전용 서비스예요. 로그인하면 바로 조회돼요.',
     contents: '리포트에 담기는 내용',

@@ -14,7 +14,7 @@ const ko: typeof en = {
   comingSoon: '오픈 예정',
   fraudCheck: {
     title: '사기 조회',
-    detail: '입금 전에 가려내는 허위 매물',
+    detail: '입금 전에\n허위 매물 확인',
   },
 };
 

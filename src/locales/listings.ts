@@ -58,9 +58,9 @@ const en = {
     empty: {
       title: 'No favourites yet',
       detail: 'Tap the heart on a car to keep it here, even offline.',
-      action: 'Browse cars',
     },
   },
+  browse: 'Browse cars',
   seeModel: 'See {{model}} cars for sale',
 };
 
@@ -124,9 +124,9 @@ const ko: typeof en = {
     empty: {
       title: '아직 찜한 차가 없어요',
       detail: '하트를 눌러 두면 오프라인에서도 볼 수 있어요.',
-      action: '차량 둘러보기',
     },
   },
+  browse: '차량 둘러보기',
   seeModel: '판매 중인 {{model}} 보기',
 };
 

@@ -38,7 +38,7 @@ const en = {
 
 const ko: typeof en = {
   title: '중고차 시세',
-  tileDetail: '연식·주행거리별 시세를 한눈에',
+  tileDetail: '연식·주행거리별\n시세를 한눈에',
   changeModel: '모델 변경',
   chooseModel: '모델 선택',
   year: '연식',

@@ -21,7 +21,7 @@ const en = {
 
 const ko: typeof en = {
   title: '거래 팁',
-  tileDetail: '첫 거래 전에 읽는 짧은 가이드',
+  tileDetail: '첫 거래 전에 읽는\n짧은 가이드',
   headline: '중고차가 처음이라면\n여기서 시작하세요',
   teaserTitle: '알아 두면 좋아요',
   seeAll: '전체 보기',

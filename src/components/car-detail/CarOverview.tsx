@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useListingText } from '../../hooks/useListingText';
+import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import type { ListingDetail } from '../../services/api/generated';
 import { ListingStateBadge } from '../listings/ListingStateBadge';
 import { Badge, Column, Notice, Row, Text } from '../ui';
 
 function AvailabilityNotice({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openBuyTab = useOpenBuyTab();
   const { formatDate } = useFormat();
   const { state, isReservedByViewer, reservedUntil, model } = listing;
   const time = reservedUntil && formatDate(reservedUntil, 'time');
@@ -31,12 +31,7 @@ function AvailabilityNotice({ listing }: { listing: ListingDetail }) {
       message={t(`carDetail.state.${time ? 'reservedUntil' : state}`, { time })}
       action={{
         label: t('carDetail.state.seeSimilar'),
-        onPress: () =>
-          navigation.navigate(
-            'Tabs',
-            { screen: 'Buy', params: { model } },
-            { pop: true },
-          ),
+        onPress: () => openBuyTab({ model }),
       }}
     />
   );

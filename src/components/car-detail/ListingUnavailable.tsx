@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useTranslation } from 'react-i18next';
+import { useBrowseCarsAction } from '../../hooks/useOpenBuyTab';
 import { getRequestFailure } from '../../services/api/requestFailure';
 import { EmptyState, Screen } from '../ui';
 
@@ -12,18 +12,14 @@ export function isListingUnavailable(error: unknown): boolean {
 
 export function ListingUnavailable() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const browseCarsAction = useBrowseCarsAction();
   return (
     <Screen>
       <EmptyState
         icon={CarFront}
         title={t('carDetail.withdrawn.title')}
         detail={t('carDetail.withdrawn.detail')}
-        action={{
-          label: t('carDetail.withdrawn.action'),
-          onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Buy' }, { pop: true }),
-        }}
+        action={browseCarsAction}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { HistoryReport } from '../../services/api/generated';
-import { FigureStrip } from '../trends/FigureStrip';
+import { FigureStrip } from '../charts/FigureStrip';
 import { Card, Column, Divider, Notice } from '../ui';
 import { OwnershipCard } from './OwnershipCard';
 import { RecordTimeline } from './RecordTimeline';

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
+import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import { SearchField } from '../search/SearchField';
 
 /** Passes a search to the Buy tab and empties itself. It is opaque, because content scrolls beneath it. */
 export function HomeSearch() {
-  const navigation = useNavigation();
+  const openBuyTab = useOpenBuyTab();
   const [searchCount, setSearchCount] = useState(0);
 
   function openResults(query: string) {
     setSearchCount(searchCount + 1);
-    navigation.navigate('Tabs', { screen: 'Buy', params: { query } });
+    openBuyTab({ query });
   }
 
   return (

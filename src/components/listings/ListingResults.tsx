@@ -47,6 +47,7 @@ export function ListingResults({
   const filtersQuery = useGetListingFiltersQuery();
   const isFiltered = hasAnyFilter(criteria);
   const hasNoStock = !isFiltered && query.currentData && listings.length === 0;
+  const hasFailed = query.isError && listings.length === 0;
 
   const listRef = useRef<FlatList<ListingSummary>>(null);
   useScrollToTop(listRef);
@@ -70,15 +71,17 @@ export function ListingResults({
           onChange={hashtags => onChange({ hashtags })}
         />
       </ChipRow>
-      <Row justify="space-between" canWrap style={styles.summary}>
-        <Text role="status" aria-live="polite" variant="title" hasFigures>
-          {countQuery.currentData && formatCount(countQuery.currentData)}
-        </Text>
-        <SortButton
-          value={sort}
-          onChange={value => onChange({ sort: value })}
-        />
-      </Row>
+      {!hasFailed && (
+        <Row justify="space-between" canWrap style={styles.summary}>
+          <Text role="status" aria-live="polite" variant="title" hasFigures>
+            {countQuery.currentData && formatCount(countQuery.currentData)}
+          </Text>
+          <SortButton
+            value={sort}
+            onChange={value => onChange({ sort: value })}
+          />
+        </Row>
+      )}
     </View>
   );
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { colors } from '../../constants/theme';
-import { Card, Column, GradientFill, Text } from '../ui';
+import { Card, Column, GradientFill, HeroFigure, Text } from '../ui';
 
 const GRADIENT_STOPS = [
   { offset: 0, color: colors.accentDeep, opacity: 0.5 },
@@ -22,9 +22,7 @@ export function AmountCard({
       <GradientFill direction="diagonal" stops={GRADIENT_STOPS} />
       <Column accessible gap="xs">
         <Text variant="label">{label}</Text>
-        <Text variant="headline" hasFigures>
-          {amount}
-        </Text>
+        <HeroFigure>{amount}</HeroFigure>
       </Column>
       {children}
     </Card>

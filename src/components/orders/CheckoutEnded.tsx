@@ -1,8 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useBrowseCarsAction } from '../../hooks/useOpenBuyTab';
 import { useReserveListing } from '../../hooks/useReserveListing';
 import type { Checkout } from '../../services/api/generated';
-import { Badge, Column, PageHeading, Screen, SubmitButton } from '../ui';
-import { BrowseCarsButton } from './BrowseCarsButton';
+import {
+  Badge,
+  Button,
+  Column,
+  PageHeading,
+  Screen,
+  SubmitButton,
+} from '../ui';
 import { OrderedCarHero } from './OrderedCar';
 import { ReservationFailure } from './ReservationFailure';
 
@@ -14,6 +21,7 @@ export function CheckoutEnded({
   onReserved(): void;
 }) {
   const { t } = useTranslation();
+  const browseCarsAction = useBrowseCarsAction();
   const reservation = useReserveListing(listing.id, onReserved);
   const isAvailable = listing.state === 'available';
   const isExpired = status === 'expired';
@@ -27,7 +35,10 @@ export function CheckoutEnded({
           onPress={reservation.reserveListing}
         />
       )}
-      <BrowseCarsButton variant={isAvailable ? 'secondary' : 'primary'} />
+      <Button
+        {...browseCarsAction}
+        variant={isAvailable ? 'secondary' : 'primary'}
+      />
     </>
   );
   return (

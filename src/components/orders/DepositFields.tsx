@@ -3,8 +3,7 @@ import { parseDeposit } from '../../../server/src/input-rules/deposit';
 import type { CheckoutFormState } from '../../hooks/useCheckoutForm';
 import { useFormat } from '../../hooks/useFormat';
 import type { Checkout } from '../../services/api/generated';
-import { formatInteger } from '../../utils/formatNumbers';
-import { Chip, ChipGroup, Column, FormTextField, Section } from '../ui';
+import { Chip, ChipGroup, Column, FormNumberField, Section } from '../ui';
 import { DepositChannelControl } from './DepositChannelControl';
 
 export function DepositFields({
@@ -27,11 +26,11 @@ export function DepositFields({
       detail={t('checkout.deposit.hint')}
     >
       <Column gap="xs">
-        <FormTextField
+        <FormNumberField
           control={state.form.control}
           name="depositKrw"
           label={t('checkout.deposit.amount')}
-          keyboardType="number-pad"
+          unit={t('checkout.deposit.unit')}
           selectTextOnFocus
           rules={{
             validate: () =>
@@ -46,7 +45,7 @@ export function DepositFields({
               label={`${percent}%`}
               isSelected={amountKrw === state.depositKrw}
               onPress={() =>
-                state.form.setValue('depositKrw', formatInteger(amountKrw), {
+                state.form.setValue('depositKrw', String(amountKrw), {
                   shouldValidate: true,
                 })
               }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import {
   useGetRecommendationsQuery,
   type RecommendationReason,
@@ -23,6 +24,7 @@ function getReasonSubject(reason: RecommendationReason) {
 /** Renders nothing when no car is on sale. */
 export function RecommendationCarousel() {
   const { t } = useTranslation();
+  const openBuyTab = useOpenBuyTab();
   const navigation = useNavigation();
   const { localize } = useFormat();
   const { currentData, error, isFetching, refetch } =
@@ -89,8 +91,7 @@ export function RecommendationCarousel() {
       )}
       action={{
         label: t('common.seeAll'),
-        onPress: () =>
-          navigation.navigate('Tabs', { screen: 'Buy', params: {} }),
+        onPress: () => openBuyTab(),
       }}
     >
       {renderContent()}

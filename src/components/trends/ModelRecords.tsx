@@ -3,7 +3,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { ModelTrend } from '../../services/api/generated';
 import { formatInteger } from '../../utils/formatNumbers';
 import { Card } from '../ui';
-import { FigureStrip } from './FigureStrip';
+import { FigureStrip } from '../charts/FigureStrip';
 import { MISSING_FIGURE } from './trendText';
 
 /** A model's records over the whole months of the period. */

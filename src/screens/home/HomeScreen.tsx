@@ -9,11 +9,13 @@ import { TrendsTeaser } from '../../components/trends/TrendsTeaser';
 import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
 import { OpenSaleCard } from '../../components/sale-requests/OpenSaleCard';
 import { Column, PageHeading, Screen } from '../../components/ui';
+import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import { useAppDispatch } from '../../hooks/useStore';
 import { addTagTypes, api } from '../../services/api/generated';
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const openBuyTab = useOpenBuyTab();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
@@ -43,9 +45,7 @@ export function HomeScreen() {
           detail={t('home.buy.detail')}
           bodyType="largeSuv"
           paint="blue"
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Buy', params: {} })
-          }
+          onPress={() => openBuyTab()}
         />
       </Column>
       <RecommendationCarousel />

@@ -7,11 +7,12 @@ import { EmptyState, QueryView, Screen, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useFavoritesQuery } from '../../hooks/useFavorites';
 import { useListingText } from '../../hooks/useListingText';
-import type { RootScreenProps } from '../../navigation/types';
+import { useBrowseCarsAction } from '../../hooks/useOpenBuyTab';
 
-export function FavoritesScreen({ navigation }: RootScreenProps<'Favorites'>) {
+export function FavoritesScreen() {
   const { t } = useTranslation();
   const { formatCount } = useListingText();
+  const browseCarsAction = useBrowseCarsAction();
   const query = useFavoritesQuery();
   const favorites = query.currentData?.items ?? [];
 
@@ -27,10 +28,7 @@ export function FavoritesScreen({ navigation }: RootScreenProps<'Favorites'>) {
           icon={Heart}
           title={t('listings.favorites.empty.title')}
           detail={t('listings.favorites.empty.detail')}
-          action={{
-            label: t('listings.favorites.empty.action'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Buy' }),
-          }}
+          action={browseCarsAction}
         />
       )}
     </QueryView>

@@ -2,11 +2,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { StaleContent } from '../../components/charts/StaleContent';
 import { ModelGrid } from '../../components/estimate/ModelPicker';
 import { CarSelector } from '../../components/market-price/CarSelector';
 import { PriceBandReport } from '../../components/market-price/PriceBandReport';
-import { keepPreviousData } from '../../components/trends/keepPreviousData';
-import { StaleContent } from '../../components/trends/StaleContent';
 import {
   Button,
   Column,
@@ -18,6 +17,7 @@ import {
   Skeleton,
 } from '../../components/ui';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import type {
   MarketPriceParams,
   RootScreenProps,
@@ -26,6 +26,7 @@ import {
   useGetCatalogQuery,
   useGetMarketPriceQuery,
 } from '../../services/api/generated';
+import { keepPreviousData } from '../../services/api/keepPreviousData';
 import { getRefusalCode } from '../../services/api/requestFailure';
 
 export function MarketPriceScreen({
@@ -33,6 +34,7 @@ export function MarketPriceScreen({
   route: { params = {} },
 }: RootScreenProps<'MarketPrice'>) {
   const { t } = useTranslation();
+  const openBuyTab = useOpenBuyTab();
   const getFailureMessage = useFailureMessage();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [mileageKm, setMileageKm] = useState<number>();
@@ -60,12 +62,7 @@ export function MarketPriceScreen({
       <Button
         variant="secondary"
         label={t('marketPrice.seeCars')}
-        onPress={() =>
-          navigation.popTo('Tabs', {
-            screen: 'Buy',
-            params: { model: car.model, year },
-          })
-        }
+        onPress={() => openBuyTab({ model: car.model, year })}
         style={styles.button}
       />
       <Button

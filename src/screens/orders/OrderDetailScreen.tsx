@@ -2,7 +2,6 @@ import Headset from 'lucide-react-native/icons/headset';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { BrowseCarsButton } from '../../components/orders/BrowseCarsButton';
 import { CancelOrderSheet } from '../../components/orders/CancelOrderSheet';
 import { CardPaymentSheet } from '../../components/orders/CardPaymentSheet';
 import { DepositDue } from '../../components/orders/DepositDue';
@@ -19,6 +18,7 @@ import {
   SubmitButton,
 } from '../../components/ui';
 import { useCustomerCenter } from '../../hooks/useCustomerCenter';
+import { useBrowseCarsAction } from '../../hooks/useOpenBuyTab';
 import { getCardPaymentState, useOrderQuery } from '../../hooks/useOrders';
 import type { RootScreenProps } from '../../navigation/types';
 import type { DepositChannel, Order } from '../../services/api/generated';
@@ -29,6 +29,7 @@ export function OrderDetailScreen({
   route,
 }: RootScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
+  const browseCarsAction = useBrowseCarsAction();
   const { query, deadlineMs } = useOrderQuery(route.params.orderId);
   const { callCustomerCenter } = useCustomerCenter();
   const [chosenChannel, setChosenChannel] = useState<DepositChannel>();
@@ -60,7 +61,7 @@ export function OrderDetailScreen({
           }
         />
       ) : (
-        <BrowseCarsButton />
+        <Button {...browseCarsAction} />
       );
     }
     const cardState = getCardPaymentState(order);

@@ -1,6 +1,5 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { useBrowseCarsAction } from '../../components/orders/BrowseCarsButton';
 import { ClosedOrderCard } from '../../components/orders/ClosedOrderCard';
 import { OrderProgressCard } from '../../components/orders/OrderProgressCard';
 import {
@@ -11,6 +10,7 @@ import {
   Skeleton,
   Text,
 } from '../../components/ui';
+import { useBrowseCarsAction } from '../../hooks/useOpenBuyTab';
 import { useOrdersQuery } from '../../hooks/useOrders';
 import type { OrderSummary } from '../../services/api/generated';
 

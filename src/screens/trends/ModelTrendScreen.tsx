@@ -5,12 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StaleContent } from '../../components/charts/StaleContent';
 import { CompareSheet } from '../../components/trends/CompareSheet';
-import { keepPreviousData } from '../../components/trends/keepPreviousData';
 import { MetricSwitch } from '../../components/trends/MetricSwitch';
 import { ModelChart } from '../../components/trends/ModelChart';
 import { ModelRecords } from '../../components/trends/ModelRecords';
-import { StaleContent } from '../../components/trends/StaleContent';
 import {
   Button,
   Column,
@@ -22,9 +21,11 @@ import {
   Skeleton,
 } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetModelTrendQuery } from '../../services/api/generated';
+import { keepPreviousData } from '../../services/api/keepPreviousData';
 
 export function ModelTrendScreen({
   navigation,
@@ -32,6 +33,7 @@ export function ModelTrendScreen({
 }: RootScreenProps<'ModelTrend'>) {
   const { model } = route.params;
   const { t } = useTranslation();
+  const openBuyTab = useOpenBuyTab();
   const { localize } = useFormat();
   const { month, metric } = useAppSelector(state => state.trends);
   const [comparedModel, setComparedModel] = useState<string | null>(null);
@@ -122,12 +124,7 @@ export function ModelTrendScreen({
                   title={t('listings.seeModel', {
                     model: localize(trend.name),
                   })}
-                  onPress={() =>
-                    navigation.popTo('Tabs', {
-                      screen: 'Buy',
-                      params: { model: trend.model },
-                    })
-                  }
+                  onPress={() => openBuyTab({ model: trend.model })}
                 />
               </ListGroup>
             </StaleContent>

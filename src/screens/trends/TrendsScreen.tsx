@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { keepPreviousData } from '../../components/trends/keepPreviousData';
+import { StaleContent } from '../../components/charts/StaleContent';
 import { MetricSwitch } from '../../components/trends/MetricSwitch';
 import { MonthSelector } from '../../components/trends/MonthSelector';
-import { StaleContent } from '../../components/trends/StaleContent';
 import {
   BrandFilter,
   TrendsReport,
@@ -15,6 +14,7 @@ import { useBottomPadding } from '../../hooks/useContentPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useGetTrendsQuery } from '../../services/api/generated';
+import { keepPreviousData } from '../../services/api/keepPreviousData';
 import {
   DEFAULT_TREND_SELECTION,
   trendSelectionChanged,

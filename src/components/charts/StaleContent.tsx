@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { spacing } from '../../constants/theme';
-import { useAnimatedNumber } from '../charts/motion';
+import { useAnimatedNumber } from './motion';
 
 const STALE_OPACITY = 0.45;
 
