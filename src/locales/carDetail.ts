@@ -98,8 +98,8 @@ const ko: typeof en = {
     reserved: '다른 고객이 예약한 차량이에요.',
     reservedUntil:
       '다른 고객이 주문 중이에요. {{time}}까지 결제되지 않으면 다시 판매돼요.',
-    yours: '고객님께 예약된 차량이에요.',
-    yoursUntil: '{{time}}까지 고객님께 예약된 차량이에요.',
+    yours: '고객님이 예약한 차량이에요.',
+    yoursUntil: '고객님이 예약한 차량이에요. {{time}}까지 유지돼요.',
     seeSimilar: '비슷한 차량 보기',
   },
   withdrawn: {

@@ -86,7 +86,7 @@ const ko: typeof en = {
     confirm: '이 차량 예약하기',
   },
   timeLeft: '{{time}} 남음',
-  reservedUntil: '{{time}}까지 고객님께 예약됐어요',
+  reservedUntil: '{{time}}까지 예약이 유지돼요',
   method: {
     title: '어떻게 결제할까요?',
     instalment: '할부',
@@ -134,7 +134,7 @@ const ko: typeof en = {
   ended: {
     expired: '예약 시간 30분이 지났어요',
     released: '예약이 종료됐어요',
-    available: '차량이 다시 판매 중이에요. 다시 예약할 수 있어요.',
+    available: '아직 판매 중인 차량이라 다시 예약할 수 있어요.',
     unavailable: '지금은 이 차량을 구매할 수 없어요. 다른 차량을 둘러보세요.',
     reserveAgain: '다시 예약하기',
   },

@@ -140,7 +140,7 @@ const ko: typeof en = {
       detail: '남은 시간 안에 계약금이 확인되면 차량이 확정돼요.',
     },
     deposit_paid: {
-      label: '계약금 완료',
+      label: '계약금 결제 완료',
       title: '차량이 확정됐어요',
       detail: '계약과 배송 일정은 전화로 안내해 드릴게요.',
     },
@@ -160,7 +160,7 @@ const ko: typeof en = {
       detail: '결제한 계약금이 있다면 전액 환불해 드려요.',
     },
     expired: {
-      label: '시간 만료',
+      label: '예약 만료',
       title: '예약 시간이 지났어요',
       detail:
         '30분 안에 계약금이 확인되지 않았어요. 이미 보내셨다면 전액 환불해 드려요.',

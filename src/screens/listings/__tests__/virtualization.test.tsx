@@ -2,10 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, View } from 'react-native';
 import { createListingSummary } from '../../../../test/listings';
 import { renderApp } from '../../../../test/renderApp';
-import { ListingResults } from '../ListingResults';
 
 // Virtualization does not depend on a row's content, and rendering 1,000 real rows takes minutes.
-jest.mock('../ListingRow', () => {
+jest.mock('../../../components/listings/ListingRow', () => {
   const { Text } = require('react-native');
   return {
     ListingRow: ({ listing }) => <Text testID="row">{listing.id}</Text>,
@@ -59,7 +58,7 @@ async function scrollToRow(rowIndex) {
 
 it('keeps at most 60 rows mounted while 1,000 cars scroll past', async () => {
   await renderApp({
-    element: <ListingResults criteria={{}} />,
+    route: { name: 'Tabs', state: { routes: [{ name: 'Buy' }] } },
     responses: { 'GET /listings': getListingPage },
   });
   await act(() => jest.advanceTimersByTimeAsync(100));
