@@ -131,7 +131,7 @@ const ko: typeof en = {
   jobs: {
     today_one: '오늘 방문 {{count}}건',
     today_other: '오늘 방문 {{count}}건',
-    noneToday: '오늘은 방문이 없어요',
+    noneToday: '오늘은 일정이 없어요',
     progress: '{{jobCount}}건 중 {{offeredCount}}건을 마쳤어요',
     map: '방문 장소 지도',
     unfinished: '마무리할 평가',
@@ -210,7 +210,7 @@ const ko: typeof en = {
     send: '매입가 제안하기',
     confirmTitle: '{{amount}}을 제안할까요?',
     confirmDetail:
-      '판매자는 72시간 안에 답할 수 있어요. 보낸 뒤에는 수정할 수 없어요.',
+      '판매자는 72시간 안에 결정할 수 있어요.\n보낸 뒤에는 수정할 수 없어요.',
     deviation: '차이가 {{percent}}%를 넘어요. 자릿수가 맞는지 확인해 주세요.',
     retype: '매입가를 한 번 더 입력해 주세요',
     mismatch: '{{amount}}을 정확히 입력해 주세요.',

@@ -16,7 +16,7 @@ import {
   Card,
   DiscardGuard,
   FailureNotice,
-  FormTextField,
+  FormNumberField,
   Screen,
   Section,
   SegmentedControl,
@@ -86,11 +86,11 @@ export function InquiryForm({ registration, phone, onSent }: InquiryFormProps) {
           value={direction.value}
           onChange={direction.onChange}
         />
-        <FormTextField
+        <FormNumberField
           control={control}
           name="vehicleCount"
           label={t('corporate.form.vehicleCount')}
-          keyboardType="number-pad"
+          unit={t('corporate.form.vehicleUnit')}
           rules={{
             validate: value =>
               parseVehicleCount(value) !== null ||
