@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import {
   parseEmail,
   parseMobilePhone,
@@ -43,6 +43,8 @@ export function RecipientStep({
     const isValid = await recipientForm.trigger(channel, { shouldFocus: true });
     const recipient = PARSERS[channel](recipientForm.getValues(channel));
     if (isValid && recipient && !isSending && !isOffline) {
+      // The code step avoids the keyboard only if it opens after that step has mounted.
+      Keyboard.dismiss();
       requestCode({ channel, recipient });
     }
   }

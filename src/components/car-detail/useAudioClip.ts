@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useDeviceAdapters } from '../../hooks/useServices';
 import type { AudioClip } from '../../services/device/types';
 
@@ -58,7 +59,15 @@ export function useAudioClip(url: string) {
         setPositionSeconds(seconds);
       }
     }, PROGRESS_INTERVAL_MS);
+    // In the background, Android keeps playing and iOS pauses without a callback.
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'background') {
+        clip.pause();
+        setStatus('stopped');
+      }
+    });
     return () => {
+      subscription.remove();
       isCurrent = false;
       clearInterval(timer);
     };

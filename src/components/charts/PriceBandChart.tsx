@@ -103,7 +103,8 @@ export function PriceBandChart({
           <View
             accessible
             collapsable={false}
-            role="slider"
+            // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuemin={0}
             aria-valuemax={lastIndex}

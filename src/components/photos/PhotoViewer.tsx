@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -26,10 +27,12 @@ export function PhotoViewer({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
+  const isScreenFocused = useIsFocused();
   const photo = photos[index];
   const label = t('photos.photo', { number: index + 1 });
   return (
     <Modal
+      visible={isScreenFocused}
       aria-label={label}
       statusBarTranslucent
       navigationBarTranslucent
@@ -37,6 +40,7 @@ export function PhotoViewer({
     >
       {/* On Android, a Modal is outside the app's gesture root. */}
       <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
         style={[
           styles.viewer,
           { paddingTop: insets.top, paddingBottom: insets.bottom },

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
   colors,
-  fontFamilies,
   MAXIMUM_FONT_SCALE,
   radii,
   spacing,
@@ -91,5 +90,5 @@ const styles = StyleSheet.create({
     paddingRight: 3,
     borderRadius: radii.full,
   },
-  input: { marginLeft: spacing.sm, fontFamily: fontFamilies.hangul.medium },
+  input: { marginLeft: spacing.sm },
 });

@@ -19,7 +19,13 @@ export function GradientFill({ stops, direction = 'down' }: GradientFillProps) {
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.fill]}>
-      <Svg width="100%" height="100%">
+      {/* A percentage size on the Rect would stay at its first measurement when the parent resizes on a phone. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
         <Defs>
           <LinearGradient
             id={gradientId}
@@ -37,7 +43,7 @@ export function GradientFill({ stops, direction = 'down' }: GradientFillProps) {
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

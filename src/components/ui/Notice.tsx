@@ -10,6 +10,7 @@ import {
   tones,
   type Tone,
 } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import {
   getRefusalCode,
@@ -42,6 +43,7 @@ export function Notice({
 }: NoticeProps) {
   const NoticeIcon = ICONS[tone];
   const { background, color } = tones[tone];
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <Row
       role={tone === 'negative' ? 'alert' : undefined}

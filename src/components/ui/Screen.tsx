@@ -48,20 +48,21 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const ownScrollRef = useRef<ScrollView>(null);
   const activeScrollRef = scrollRef ?? ownScrollRef;
-  const trackScroll = useRevealFocusedInput(activeScrollRef);
+  const revealProps = useRevealFocusedInput(activeScrollRef);
   return (
     // Android does not resize an edge-to-edge window for the keyboard, so both platforms use padding.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home indicator, so it may also cover the footer's inset.
+      keyboardVerticalOffset={footer ? spacing.md - bottomInset : 0}
       style={[styles.screen, { paddingTop: top }]}
     >
       <OfflineBanner />
       {header ?? (!isTabScreen && <ScreenHeader {...headerProps} />)}
       {isScrollable ? (
         <ScrollView
+          {...revealProps}
           ref={activeScrollRef}
-          onScroll={trackScroll}
-          scrollEventThrottle={100}
           stickyHeaderIndices={
             stickyChildIndex === undefined ? undefined : [stickyChildIndex]
           }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -10,12 +10,16 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useContentPadding';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+
+// Animates a transform. SlideInDown ends at the position measured on mount, which loaded content or the keyboard changes.
+const ENTERING_ANIMATION = FadeInDown.duration(220);
 
 export interface SheetProps {
   isVisible: boolean;
@@ -34,6 +38,8 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const scrollRef = useRef<ScrollView>(null);
+  const revealProps = useRevealFocusedInput(scrollRef);
   // A Modal covers every screen, including the Sign in that a 401 opens.
   const isFocused = useIsFocused();
   return (
@@ -45,7 +51,11 @@ export function Sheet({
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - bottomInset}
+        style={styles.backdrop}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -53,7 +63,8 @@ export function Sheet({
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
-          entering={SlideInDown.duration(220)}
+          entering={ENTERING_ANIMATION}
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: bottomInset }]}
         >
           <Row style={styles.header}>
@@ -68,6 +79,10 @@ export function Sheet({
             />
           </Row>
           <ScrollView
+            {...revealProps}
+            ref={scrollRef}
+            alwaysBounceVertical={false}
+            indicatorStyle="white"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -4,16 +4,19 @@ import {
   type FieldValues,
   type UseControllerProps,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import {
   colors,
+  fontFamilies,
   MAXIMUM_FONT_SCALE,
   radii,
   sizes,
   spacing,
 } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column } from './Stack';
-import { Text, useFontFamily } from './Text';
+import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -27,6 +30,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   return message ? (
     <Text role="alert" aria-live="polite" variant="caption" color="negative">
       {message}
@@ -46,8 +50,8 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps) {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
-  const fontFamily = useFontFamily('medium', props.value ?? '');
   return (
     <Column gap="sm">
       {!isLabelHidden && (
@@ -68,6 +72,8 @@ export function TextField({
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
+          // iOS number pads have no return key; this adds a button above them.
+          inputAccessoryViewButtonLabel={t('common.done')}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           {...props}
           onFocus={event => {
@@ -80,7 +86,6 @@ export function TextField({
           }}
           style={[
             fieldStyles.input,
-            { fontFamily },
             props.multiline && fieldStyles.multiline,
             style,
           ]}
@@ -137,6 +142,8 @@ export const fieldStyles = StyleSheet.create({
     minWidth: 0,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
+    // One typeface in both languages: a font change while typing interrupts Hangul composition.
+    fontFamily: fontFamilies.hangul.medium,
     fontSize: 16,
     color: colors.text,
   },

@@ -6,7 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GradientFill, Text, Touchable } from '../../components/ui';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useContentPadding';
@@ -43,7 +43,8 @@ function TabButton({
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for a tab, and would announce it as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}

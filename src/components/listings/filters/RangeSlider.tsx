@@ -75,7 +75,8 @@ export function RangeSlider({
         <View
           key={thumb}
           accessible
-          role="slider"
+          // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={thumbLabels[thumb]}
           aria-valuemin={0}
           aria-valuemax={lastIndex}

@@ -40,13 +40,13 @@ function Report({ initialMileageKm }) {
 }
 
 function adjustChart(actionName) {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 }
 
 function expectReading(text) {
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text });
 }
 
 it("reads the next mileage on a screen reader's increment", () => {

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Makes VoiceOver read `message` when it appears or changes. `aria-live` has no effect on iOS. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
+    }
+  }, [message]);
+}
