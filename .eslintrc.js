@@ -72,5 +72,9 @@ module.exports = {
       rules: { 'react-hooks/rules-of-hooks': 'off' },
     },
     { files: ['test/**'], env: { jest: true } },
+    {
+      files: ['test/hermesGlobals.ts'],
+      rules: { '@react-native/no-deep-imports': 'off' },
+    },
   ],
 };

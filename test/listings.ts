@@ -1,5 +1,7 @@
+import type { ListingSummary } from '../src/services/api/generated';
+
 /** The listing at `index` has the mileage `index + 1`, which identifies it on screen. */
-export function createListingSummary(index) {
+export function createListingSummary(index: number): ListingSummary {
   return {
     id: `listing-${index}`,
     brand: 'main',

@@ -13,6 +13,7 @@ export async function renderApp({
   element,
   responses,
   isSignedIn = false,
+  hasTabsBeneath = true,
   adapters,
 } = {}) {
   const requests = stubApi(responses);
@@ -25,7 +26,7 @@ export async function renderApp({
     );
   }
   const routes =
-    route?.name === 'Tabs'
+    route?.name === 'Tabs' || !hasTabsBeneath
       ? [route]
       : [{ name: 'Tabs' }, ...(route ? [route] : [])];
   render(
@@ -41,4 +42,11 @@ export async function renderApp({
   );
   await act(() => jest.advanceTimersByTimeAsync(100));
   return { requests, deviceAdapters };
+}
+
+/** Answers pending requests, and those that rendering their responses starts. */
+export async function settleRequests() {
+  for (let round = 0; round < 3; round++) {
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
 }

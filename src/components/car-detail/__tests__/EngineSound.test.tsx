@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AppState } from 'react-native';
 import { renderApp } from '../../../../test/renderApp';
 import { Button } from '../../ui';
 import { EngineSound } from '../EngineSound';
@@ -87,4 +88,12 @@ it('reports a failure when loading times out', async () => {
   await startPlayback();
   await act(() => jest.advanceTimersByTimeAsync(15_000));
   expect(screen.getByText(/did not load/)).toBeOnTheScreen();
+});
+
+it('pauses when the app moves to the background', async () => {
+  const { clip, finishLoading } = await startPlayback();
+  await finishLoading();
+  const [, notifyAppState] = AppState.addEventListener.mock.lastCall;
+  act(() => notifyAppState('background'));
+  expect(clip.pause).toHaveBeenCalledTimes(1);
 });
