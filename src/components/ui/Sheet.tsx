@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -8,9 +8,15 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
+  type ViewProps,
 } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useContentPadding';
 import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
@@ -18,8 +24,18 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-// Animates a transform. SlideInDown ends at the position measured on mount, which loaded content or the keyboard changes.
-const ENTERING_ANIMATION = FadeInDown.duration(220);
+/** SlideInDown would end at the position measured on mount, which loaded content or the keyboard changes. */
+function SlidingPanel({ style, ...props }: ViewProps) {
+  const offset = useSharedValue(useWindowDimensions().height);
+  useEffect(() => {
+    offset.value = withTiming(0, { duration: 220 });
+  }, [offset]);
+  const slideStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateY: offset.value }] }),
+    [offset],
+  );
+  return <Animated.View {...props} style={[style, slideStyle]} />;
+}
 
 export interface SheetProps {
   isVisible: boolean;
@@ -62,8 +78,7 @@ export function Sheet({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
-          entering={ENTERING_ANIMATION}
+        <SlidingPanel
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: bottomInset }]}
         >
@@ -89,7 +104,7 @@ export function Sheet({
             {children}
           </ScrollView>
           {!!footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
+        </SlidingPanel>
       </KeyboardAvoidingView>
     </Modal>
   );
