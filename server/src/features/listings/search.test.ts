@@ -94,6 +94,18 @@ describe('GET /listings', () => {
     );
   });
 
+  test('finds as accident-free only a car whose report lists no accident', async () => {
+    const server = await startTestServer();
+    const accident = { date: '2024-05-01', costKrw: 840_000, parts: [] };
+    await createListings(server, [
+      { model: 'Kona', history: { accidents: [] } },
+      { model: 'Sonata', history: { accidents: [accident] } },
+      { model: 'Tucson', history: null },
+    ]);
+
+    expect(await searchModels(server, { query: '무사고' })).toEqual(['Kona']);
+  });
+
   test.each([
     { sort: 'newest' },
     { sort: 'price_asc' },

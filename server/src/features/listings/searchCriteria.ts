@@ -10,6 +10,7 @@ export interface SearchCriteria extends Omit<SearchFilter, 'query'> {
   colors?: string[];
   options?: string[];
   plates?: string[];
+  isAccidentFree?: true;
 }
 
 /** Returns the distinct defined values, or undefined without any. */
@@ -85,7 +86,7 @@ export function resolveCriteria(
   if (parsedText === null) {
     return null;
   }
-  const { terms, years } = parsedText;
+  const { terms } = parsedText;
   const trimIds = intersectLists(terms.map(term => term.trimIds));
   const models = resolveModels(priceModel, filter, terms, trimIds);
   if (models?.length === 0) {
@@ -105,8 +106,11 @@ export function resolveCriteria(
       ...terms.map(term => term.hashtag),
     ]),
     plates: collectValues(parsedText.plates),
-    minYear: getLargestBound(filter.minYear, getSmallestBound(...years)),
-    maxYear: getSmallestBound(filter.maxYear, getLargestBound(...years)),
+    isAccidentFree: terms.find(term => term.isAccidentFree)?.isAccidentFree,
+    minYear: getLargestBound(filter.minYear, parsedText.minYear),
+    maxYear: getSmallestBound(filter.maxYear, parsedText.maxYear),
+    minPriceKrw: getLargestBound(filter.minPriceKrw, parsedText.minPriceKrw),
+    minMileageKm: getLargestBound(filter.minMileageKm, parsedText.minMileageKm),
     maxPriceKrw: getSmallestBound(filter.maxPriceKrw, parsedText.maxPriceKrw),
     maxMileageKm: getSmallestBound(
       filter.maxMileageKm,

@@ -13,6 +13,7 @@ export interface SortPosition {
 const IS_ON_SALE = `state IN ('available', 'reserved')`;
 
 // These statements are not named: planning with the values removes each unused condition.
+// history_reports is read directly, because its condition must apply before the LIMIT.
 const MATCHES_CRITERIA = `${IS_ON_SALE}
   AND ($1::text[] IS NULL OR model = requested_model)
   AND ($2::text IS NULL OR brand = $2)
@@ -24,7 +25,8 @@ const MATCHES_CRITERIA = `${IS_ON_SALE}
   AND ($8::text[] IS NULL OR plate = ANY ($8))
   AND ($9::integer IS NULL OR year >= $9) AND ($10::integer IS NULL OR year <= $10)
   AND ($11::bigint IS NULL OR price_krw >= $11) AND ($12::bigint IS NULL OR price_krw <= $12)
-  AND ($13::integer IS NULL OR mileage_km >= $13) AND ($14::integer IS NULL OR mileage_km <= $14)`;
+  AND ($13::integer IS NULL OR mileage_km >= $13) AND ($14::integer IS NULL OR mileage_km <= $14)
+  AND ($15::boolean IS NULL OR plate IN (SELECT plate FROM history_reports WHERE accidents = '[]'))`;
 
 // One row per model, or a single row for any model. Each model is then read in order from its own index range;
 // with `model = ANY`, the cheapest cars of an expensive model lie behind most of the price index.
@@ -46,6 +48,7 @@ function toParameters(criteria: SearchCriteria): unknown[] {
     criteria.maxPriceKrw,
     criteria.minMileageKm,
     criteria.maxMileageKm,
+    criteria.isAccidentFree,
   ];
 }
 
@@ -75,12 +78,12 @@ export async function selectMatches(
        SELECT ${STATUS_COLUMNS}, ${column} AS "sortValue", sequence_number AS "sequenceNumber"
        FROM listings
        WHERE ${MATCHES_CRITERIA}
-         AND ($15::bigint IS NULL OR (${column}, sequence_number) ${direction === 'ASC' ? '>' : '<'} ($15, $16::bigint))
+         AND ($16::bigint IS NULL OR (${column}, sequence_number) ${direction === 'ASC' ? '>' : '<'} ($16, $17::bigint))
        ORDER BY ${column} ${direction}, sequence_number ${direction}
-       LIMIT $17
+       LIMIT $18
      ) AS matches
      ORDER BY "sortValue" ${direction}, "sequenceNumber" ${direction}
-     LIMIT $17`,
+     LIMIT $18`,
     [...toParameters(criteria), after?.sortValue, after?.sequenceNumber, limit],
   );
   return rows;
@@ -93,8 +96,8 @@ export async function countMatches(
 ): Promise<number> {
   const result = await database.query<{ count: number }>(
     `SELECT count(*) FROM (
-       SELECT FROM ${REQUESTED_MODELS}, LATERAL (SELECT FROM listings WHERE ${MATCHES_CRITERIA} LIMIT $15) AS matches
-       LIMIT $15
+       SELECT FROM ${REQUESTED_MODELS}, LATERAL (SELECT FROM listings WHERE ${MATCHES_CRITERIA} LIMIT $16) AS matches
+       LIMIT $16
      ) AS capped_matches`,
     [...toParameters(criteria), limit],
   );

@@ -23,6 +23,8 @@ export interface SearchTerm {
   color?: Color;
   hashtag?: Hashtag;
   option?: string;
+  /** The car has a history report, and it lists no accident. */
+  isAccidentFree?: true;
 }
 
 /** Keyed by normalized spelling. */
@@ -34,14 +36,19 @@ const SYNONYMS: [SearchTerm, spellings: string][] = [
   [{ bodyTypes: ['compactSuv'] }, 'compact-suv small-suv 소형suv 준중형suv'],
   [{ bodyTypes: ['largeSuv'] }, 'large-suv big-suv 중형suv 대형suv'],
   [{ bodyTypes: ['sedan', 'fastback'] }, 'sedan sedans saloon saloons 세단 승용차'],
-  [{ bodyTypes: ['cityCar'] }, 'city-car 경차'],
+  [{ bodyTypes: ['cityCar'] }, 'city-car small-car 경차 소형차'],
   [{ bodyTypes: ['van'] }, 'van minivan mpv 밴 미니밴 승합차'],
+  [{ models: ['Avante'] }, '준중형 준중형세단 compact-sedan'],
+  [{ models: ['Sonata', 'G70', 'Ioniq 6'] }, '중형세단 midsize-sedan'],
+  [{ models: ['Grandeur', 'G80', 'G90'] }, '준대형 준대형세단 대형세단 large-sedan'],
   [{ brand: 'main' }, '현대자동차'],
+  [{ brand: 'premium' }, 'luxury 고급'],
+  [{ isAccidentFree: true }, '무사고 사고없는 accident-free no-accident no-accidents'],
   [{ fuel: 'gasoline' }, 'gasoline gas 휘발유'],
   [{ fuel: 'diesel' }, '경유'],
-  [{ fuel: 'hybrid' }, 'hev 하브'],
+  [{ fuel: 'hybrid' }, 'hev hybrids 하브'],
   [{ fuel: 'lpg' }, 'lpi 엘피지 가스'],
-  [{ fuel: 'electric' }, 'ev 일렉트릭'],
+  [{ fuel: 'electric' }, 'ev evs 일렉트릭'],
   [{ fuel: 'hydrogen' }, 'fuel-cell 수소전기'],
   [{ color: 'white' }, '흰 하얀 하얀색 화이트'],
   [{ color: 'silver' }, '실버'],
@@ -53,12 +60,34 @@ const SYNONYMS: [SearchTerm, spellings: string][] = [
   [{ color: 'beige' }, '베이지색'],
   [{ hashtag: 'family' }, '패밀리 가족'],
   [{ hashtag: 'camping' }, '차박 캠핑'],
-  [{ hashtag: 'fuel_saver' }, '연비'],
+  [{ hashtag: 'fuel_saver' }, '연비 fuel-efficient economical'],
+  [{ hashtag: 'first_car' }, '초보 초보운전 사회초년생 beginner'],
+  [{ hashtag: 'low_mileage' }, '주행거리짧은 주행거리적은 low-km'],
+  [{ hashtag: 'one_owner' }, '1인신조 single-owner'],
+  [{ hashtag: 'fully_loaded' }, '풀옵 full-option'],
+  [{ option: 'ventilated_seats' }, '통풍'],
+  [{ option: 'heated_seats' }, '열선'],
+  [{ option: 'leather_seats' }, '가죽 leather'],
   [{ option: 'sunroof' }, '썬루프'],
   [{ option: 'navigation' }, '내비 네비 네비게이션'],
   [{}, 'a an the i im me my please find show search for looking want need buy with and or in any some used certified car cars'],
+  [{}, 'vehicle vehicles model on sale second-hand pre-owned'],
+  // Marketing names and judgments that no column holds.
+  [{}, 'new all-new cheap cheapest affordable good best 뉴 더뉴 올뉴 디올뉴 신형 싼차 저렴한 가성비 좋은 인기'],
   [{}, '찾아 찾아줘 찾아줘요 찾아봐 보여 보여줘 검색 검색해 검색해줘 추천 추천해 추천해줘 알려 알려줘 줘 해줘 주세요 해주세요'],
-  [{}, '있어 있어요 있나요 있는 사고 싶어 싶어요 좀 차 차량 자동차 중고 중고차 인증 매물 색상 모델 용 을 를 이 가 은 는 로 으로 만 랑 이랑 나 이나 또는'],
+  [{}, '있어 있어요 있나요 있는 사고 싶어 싶어요 좀 차 차량 자동차 중고 중고차 인증 매물 색상 모델 용 을 를 이 가 은 는 로 으로 만 랑 이랑 나 이나 또는 에 의 짜리 정도'],
+];
+
+/** Each spelling stands for every trim that has one of the words. */
+// prettier-ignore
+const TRIM_SYNONYMS: [trimWords: string, spellings: string][] = [
+  ['awd e-awd 4wd', 'awd 4wd 4x4 all-wheel-drive four-wheel-drive htrac 4륜 사륜 4륜구동 사륜구동'],
+  ['7-seat', '7-seater 7-seats seven-seater'],
+  ['9-seat', '9-seater 9-seats nine-seater'],
+  ['11-seat', '11-seater 11-seats'],
+  ['facelift', '페이스리프트 페리'],
+  ['coupe', '쿠페'],
+  ['calligraphy', '캘리 켈리그라피 캘리그라피'],
 ];
 
 // Speech recognizers write the letters and digits of a model name as they sound.
@@ -137,7 +166,14 @@ function buildDictionary(priceModel: PriceModel): TermDictionary {
   for (const [term, spellings] of SYNONYMS) {
     addTerm(term, spellings.split(' '));
   }
-  for (const [word, trimIds] of indexTrimWords(priceModel)) {
+  const trimIdsByWord = indexTrimWords(priceModel);
+  for (const [trimWords, spellings] of TRIM_SYNONYMS) {
+    const trimIds = trimWords
+      .split(' ')
+      .flatMap(word => trimIdsByWord.get(normalizeName(word)) ?? []);
+    addTerm({ trimIds }, spellings.split(' '));
+  }
+  for (const [word, trimIds] of trimIdsByWord) {
     addTerm({ trimIds }, [word]);
   }
   return dictionary;

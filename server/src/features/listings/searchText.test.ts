@@ -32,6 +32,10 @@ test.each([
   ['그랜ㅈ', 'Grandeur'],
   ['pali', 'Palisade'],
   ['santa f', 'Santa Fe'],
+  ['더 뉴 그랜저', 'Grandeur'],
+  ['디 올 뉴 싼타페', 'Santa Fe'],
+  ['준중형 세단', 'Avante'],
+  ['cheap kona for sale', 'Kona'],
 ])('reads "%s" as the model %s', (query, model) => {
   expect(resolveQuery(query)).toEqual({ models: [model] });
 });
@@ -66,9 +70,51 @@ test.each([
     '2021 kona under 50,000 km',
     { models: ['Kona'], minYear: 2021, maxYear: 2021, maxMileageKm: 50_000 },
   ],
+  ['2천만원대', { minPriceKrw: 20_000_000, maxPriceKrw: 29_999_999 }],
+  ['2500만원대', { minPriceKrw: 25_000_000, maxPriceKrw: 25_999_999 }],
+  ['2000~3000만원', { minPriceKrw: 20_000_000, maxPriceKrw: 30_000_000 }],
+  ['2~3천만원', { minPriceKrw: 20_000_000, maxPriceKrw: 30_000_000 }],
+  ['2천에서 3천 사이', { minPriceKrw: 20_000_000, maxPriceKrw: 30_000_000 }],
+  [
+    'between 20 and 30 million won',
+    { minPriceKrw: 20_000_000, maxPriceKrw: 30_000_000 },
+  ],
+  ['삼천만 원 이하', { maxPriceKrw: 30_000_000 }],
+  ['3000만원', { maxPriceKrw: 30_000_000 }],
+  ['예산 3000', { maxPriceKrw: 30_000_000 }],
+  ['under ₩30,000,000', { maxPriceKrw: 30_000_000 }],
+  ['3천5백만원 이하', { maxPriceKrw: 35_000_000 }],
+  ['1억 2천 이하', { maxPriceKrw: 120_000_000 }],
+  ['over 50 million', { minPriceKrw: 50_000_000 }],
+  ['주행거리 5만 이하', { maxMileageKm: 50_000 }],
+  ['5만 이하', { maxMileageKm: 50_000 }],
+  ['1만~5만km', { minMileageKm: 10_000, maxMileageKm: 50_000 }],
+  ['그랜저만 3천 이하', { models: ['Grandeur'], maxPriceKrw: 30_000_000 }],
+  ['아이오닉 5 4천만원 이하', { models: ['Ioniq 5'], maxPriceKrw: 40_000_000 }],
+  ['gv80을 2022', { models: ['GV80'], minYear: 2022, maxYear: 2022 }],
+  ['2020년 이후', { minYear: 2020 }],
+  ['2020 or newer', { minYear: 2020 }],
+  ['before 2020', { maxYear: 2019 }],
+  ['20~22년식', { minYear: 2020, maxYear: 2022 }],
+  ['2020-2022', { minYear: 2020, maxYear: 2022 }],
+  ['2020년부터 2022년까지', { minYear: 2020, maxYear: 2022 }],
+  ['from 2020 to 2022', { minYear: 2020, maxYear: 2022 }],
+  ['주행거리 짧은 차', { hashtags: ['low_mileage'] }],
+  [
+    'low mileage under 30m',
+    { hashtags: ['low_mileage'], maxPriceKrw: 30_000_000 },
+  ],
   ['  ', {}],
 ])('reads "%s" as %j', (query, expectedCriteria) => {
   expect(resolveQuery(query)).toEqual(expectedCriteria);
+});
+
+test.each([
+  ['사륜', 'awd'],
+  ['4wd', 'awd'],
+  ['7 seater', '7인승'],
+])('reads "%s" as the trims of "%s"', (synonym, word) => {
+  expect(resolveQuery(synonym).trimIds).toEqual(resolveQuery(word).trimIds);
 });
 
 test.each(['%', '_', "'; --", 'porsche', '그랜저 qwerty', '그랜저 suv'])(
@@ -90,16 +136,15 @@ test('keeps the stricter of two price limits', () => {
 
 test('gives only bounds that fit an integer column', () => {
   const fragment = fc.constantFrom(
-    ...'9 99999 , . 0 억 만 km 이하 under 년 g'.split(' '),
+    ...'9 99999 , . 0 억 만 천 대 ~ km 이하 under 년 g'.split(' '),
     ' ',
   );
 
   fc.assert(
     fc.property(fc.string({ unit: fragment, maxLength: 20 }), query => {
-      const { maxPriceKrw = 0, maxMileageKm = 0 } = resolveQuery(query) ?? {};
-      return [maxPriceKrw, maxMileageKm].every(
-        bound => Number.isInteger(bound) && bound < 2 ** 31,
-      );
+      return Object.values(resolveQuery(query) ?? {})
+        .filter(value => typeof value === 'number')
+        .every(bound => Number.isInteger(bound) && bound < 2 ** 31);
     }),
     { seed: 1, numRuns: 1000 },
   );

@@ -1,63 +1,19 @@
 import { normalizeName } from '../pricing/service.js';
+import {
+  extractAmountRanges,
+  extractYearRange,
+  type TextRanges,
+} from './searchRanges.js';
 import type { SearchTerm, TermDictionary } from './searchTerms.js';
 
 const MAXIMUM_PHRASE_WORD_COUNT = 3;
 
-const PLATE_PATTERN = /(?<!\d)\d{2,3} ?(?!만|년)[가-힣] ?\d{4}(?!\d)/g;
-const YEAR_PATTERN =
-  /(?<![\d.])(?:20(\d\d)(?!\d) ?(?:년[식형]?)?|(\d\d) ?년[식형]?)/g;
-/** "3000만원 이하", "3천만 원 미만", "5만km 이하", "under 30 million won", "under 50,000 km". */
-const UPPER_BOUND_PATTERN =
-  /(?<prefix>(?:under|below|less than|up to) )?(?<![\w.])(?<amount>\d[\d,]{0,12}(?:\.\d+)?) ?(?<unit>억|천 ?만|천|만|million|m\b|k\b)? ?(?<measure>km|킬로미터|킬로|키로|원|won)? ?(?<suffix>이하|미만|이내|까지|아래)?/g;
-const UNIT_FACTORS: Record<string, number> = {
-  억: 1e8,
-  천만: 1e7,
-  만: 1e4,
-  천: 1e3,
-  million: 1e6,
-  m: 1e6,
-  k: 1e3,
-};
-const MAXIMUM_BOUND = 2_000_000_000;
+const PLATE_PATTERN =
+  /(?<![\da-z])\d{2,3} ?(?![만년천백억])[가-힣] ?\d{4}(?!\d)/g;
 
-export interface ParsedText {
+export interface ParsedText extends TextRanges {
   terms: SearchTerm[];
   plates: string[];
-  years: number[];
-  maxPriceKrw?: number;
-  maxMileageKm?: number;
-}
-
-/** Records each upper bound of price or mileage in `parsedText`, and returns `text` without them. */
-function extractUpperBounds(text: string, parsedText: ParsedText): string {
-  let remainder = text;
-  for (const match of text.matchAll(UPPER_BOUND_PATTERN)) {
-    const {
-      prefix,
-      amount = '',
-      unit = '',
-      measure,
-      suffix,
-    } = match.groups ?? {};
-    const isMileage =
-      measure !== undefined && measure !== '원' && measure !== 'won';
-    const value =
-      Number(amount.replaceAll(',', '')) *
-      (UNIT_FACTORS[unit.replace(' ', '')] ?? 1);
-    if (prefix || suffix) {
-      // Car prices are spoken in units of 10,000 won: "3천 이하" is 30,000,000.
-      const bound =
-        !isMileage && !measure && suffix && value < 10_000
-          ? value * 10_000
-          : value;
-      parsedText[isMileage ? 'maxMileageKm' : 'maxPriceKrw'] = Math.min(
-        Math.round(bound),
-        MAXIMUM_BOUND,
-      );
-      remainder = remainder.replace(match[0], ' ');
-    }
-  }
-  return remainder;
 }
 
 /** Splits a word written without spaces, such as 그랜저하이브리드를, preferring the longest first term. */
@@ -135,17 +91,17 @@ export function parseSearchText(
   dictionary: TermDictionary,
   input: string,
 ): ParsedText | null {
-  const parsedText: ParsedText = { terms: [], plates: [], years: [] };
   const text = input.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
-  const remainder = extractUpperBounds(text, parsedText)
-    .replace(PLATE_PATTERN, plate => {
-      parsedText.plates.push(plate.replaceAll(' ', ''));
-      return ' ';
-    })
-    .replace(YEAR_PATTERN, (_match, fullYearDigits, shortYearDigits) => {
-      parsedText.years.push(2000 + Number(fullYearDigits ?? shortYearDigits));
-      return ' ';
-    });
+  const years = extractYearRange(text.replace(PLATE_PATTERN, ' '));
+  const { ranges, remainder } = extractAmountRanges(years.remainder);
+  const parsedText: ParsedText = {
+    ...years.ranges,
+    ...ranges,
+    terms: [],
+    plates: [...text.matchAll(PLATE_PATTERN)].map(([plate]) =>
+      plate.replaceAll(' ', ''),
+    ),
+  };
   // A word of punctuation only is kept as typed, so that it matches nothing.
   let words = remainder
     .split(/[ #,?!]+/)
