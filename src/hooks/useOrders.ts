@@ -7,23 +7,20 @@ import {
   type Order,
 } from '../services/api/generated';
 import { usePollingOptions } from './usePollingOptions';
-import { useAppDispatch, useIsSignedIn } from './useStore';
+import { useAppDispatch, useAppSelector, useIsSignedIn } from './useStore';
 
 const DEPOSIT_POLLING_INTERVAL_MS = 5000;
 
 /**
- * Returns the reservation's deadline on the phone's clock: the time of the response plus the server's
- * remaining duration, so a wrong clock does not matter. At the deadline, orders and listings reload.
+ * Returns `expiresAt` on the phone's clock, which may be wrong, or 0 without it.
+ * At the deadline, orders and listings reload.
  */
-function useReservationDeadline(
-  remainingMs: number | undefined,
-  receivedAtMs: number | undefined,
-): number {
+function useReservationDeadline(expiresAt: string | undefined): number {
   const dispatch = useAppDispatch();
-  const deadlineMs =
-    remainingMs && receivedAtMs ? receivedAtMs + remainingMs : 0;
+  const offsetMs = useAppSelector(state => state.serverClock.offsetMs);
+  const deadlineMs = expiresAt ? Date.parse(expiresAt) - offsetMs : 0;
   useEffect(() => {
-    if (deadlineMs > 0) {
+    if (deadlineMs > Date.now()) {
       const timer = setTimeout(
         () => dispatch(api.util.invalidateTags(['Orders', 'Listings'])),
         deadlineMs - Date.now(),
@@ -41,8 +38,7 @@ export function useCheckoutQuery(listingId: string) {
   const isActive = currentData?.status === 'active';
   const query = useGetCheckoutQuery({ listingId }, usePollingOptions(isActive));
   const deadlineMs = useReservationDeadline(
-    isActive ? query.currentData?.remainingMs : undefined,
-    query.fulfilledTimeStamp,
+    isActive ? query.currentData?.expiresAt : undefined,
   );
   return { query, deadlineMs };
 }
@@ -75,8 +71,7 @@ export function useOrderQuery(id: string) {
     ),
   );
   const deadlineMs = useReservationDeadline(
-    isPending ? query.currentData?.remainingMs : undefined,
-    query.fulfilledTimeStamp,
+    isPending ? query.currentData?.expiresAt : undefined,
   );
   return { query, deadlineMs };
 }

@@ -1959,7 +1959,7 @@ export type Checkout = {
   listing: ListingSummary;
   status: 'active' | 'expired' | 'released' | 'completed';
   expiresAt: string;
-  remainingMs: number;
+  serverTime: string;
   durationMs: number;
   orderId: string | null;
   priceKrw: number;
@@ -2006,7 +2006,7 @@ export type Order = {
   listing: ListingSummary;
   priceKrw: number;
   createdAt: string;
-  remainingMs: number;
+  serverTime: string;
   durationMs: number;
   method: PaymentMethod;
   depositChannel: DepositChannel;

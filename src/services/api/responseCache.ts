@@ -15,6 +15,7 @@ const CACHE_GROUPS = [
   },
   { name: 'insights', pathPattern: /^\/insights\//, isPrivate: false },
   { name: 'estimates', pathPattern: /^\/estimates\//, isPrivate: true },
+  { name: 'orders', pathPattern: /^\/orders/, isPrivate: true },
   { name: 'tips', pathPattern: /^\/tips/, isPrivate: false },
   {
     name: 'account',

@@ -152,7 +152,7 @@ export async function getCheckout(
   const getListing = await loadListings(context, [reservation]);
   return {
     ...reservation,
-    ...getCountdown(context, reservation.expiresAt),
+    ...getCountdown(context),
     listing: getListing(reservation.listingId),
     status: reservation.state,
     depositRange: getDepositRange(reservation.priceKrw),

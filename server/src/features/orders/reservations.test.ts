@@ -27,7 +27,8 @@ it('reserves a car for 30 minutes', async () => {
   expect(checkout).toMatchObject({
     status: 'active',
     expiresAt: '2027-03-10T03:30:00.000Z',
-    remainingMs: 30 * MINUTE_MS,
+    serverTime: '2027-03-10T03:00:00.000Z',
+    expiresAt: '2027-03-10T03:30:00.000Z',
     listing: { state: 'reserved' },
   });
 });

@@ -51,8 +51,8 @@ export const checkoutSchema = z
     listing: listingSummarySchema,
     status: z.enum(['active', 'expired', 'released', 'completed']),
     expiresAt: z.date(),
-    /** The app counts down from this duration, because the phone's clock may be wrong. */
-    remainingMs: z.int(),
+    /** The app counts down from this instant to `expiresAt`, because the phone's clock may be wrong. */
+    serverTime: z.date(),
     durationMs: z.int(),
     /** The order placed under this reservation, unless it is cancelled. */
     orderId: z.uuid().nullable(),
@@ -123,7 +123,7 @@ export type OrderSummary = z.infer<typeof orderSummarySchema>;
 export const orderSchema = z
   .object({
     ...orderSummarySchema.shape,
-    remainingMs: z.int(),
+    serverTime: z.date(),
     durationMs: z.int(),
     method: paymentMethodSchema,
     depositChannel: depositChannelSchema,

@@ -20,11 +20,8 @@ export function listCards({ paymentGateway, settings }: AppContext) {
   return paymentGateway === null ? [] : settings.checkout.cards;
 }
 
-export function getCountdown({ clock }: Context, expiresAt: Date) {
-  return {
-    remainingMs: Math.max(0, expiresAt.getTime() - clock.now().getTime()),
-    durationMs: RESERVATION_DURATION_MS,
-  };
+export function getCountdown({ clock }: Context) {
+  return { serverTime: clock.now(), durationMs: RESERVATION_DURATION_MS };
 }
 
 /** Loads the listings of `rows` and returns a function that looks one up by ID. */
@@ -74,7 +71,7 @@ export async function getOrder(
   const { transferAccount } = context.settings.checkout;
   return {
     ...order,
-    ...getCountdown(context, order.expiresAt),
+    ...getCountdown(context),
     isOpen: isOpenState(order.state),
     listing: getListing(order.listingId),
     balanceKrw: order.priceKrw - order.depositKrw,

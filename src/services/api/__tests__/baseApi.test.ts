@@ -31,6 +31,14 @@ it('serves the stored response after a restart without a connection', async () =
   expect(data).toEqual({ hasSms: true });
 });
 
+it('serves the stored orders without a connection', async () => {
+  const listOrders = responses =>
+    startStore(responses).store.dispatch(api.endpoints.listOrders.initiate());
+  await listOrders({ 'GET /orders': [{ id: 'order-id' }] });
+  await jest.advanceTimersByTimeAsync(10);
+  expect((await listOrders({})).data).toEqual([{ id: 'order-id' }]);
+});
+
 it('reports a network failure when nothing is stored', async () => {
   const { error } = await startStore({}).getCapabilities();
   expect(error).toEqual({ kind: 'network' });
