@@ -156,3 +156,14 @@ export async function updateBusiness(
     [userId, role, businessNo],
   );
 }
+
+export async function selectActiveAppraisers(
+  database: Database,
+): Promise<User[]> {
+  const { rows } = await database.query<User>({
+    name: 'select-active-appraisers',
+    text: `SELECT ${USER_COLUMNS} FROM users
+           WHERE role = 'appraiser' AND deletion_requested_at IS NULL ORDER BY created_at, id`,
+  });
+  return rows;
+}

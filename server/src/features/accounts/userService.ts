@@ -3,6 +3,7 @@ import type { Contact } from './schemas.js';
 import type { NewUser, Role, User } from './user.js';
 import {
   insertUser,
+  selectActiveAppraisers,
   selectUserByEmail,
   selectUserById,
   selectUserByVerifiedPhone,
@@ -44,6 +45,11 @@ export function findUserByContact(
   return channel === 'sms'
     ? findUserByPhone(database, recipient)
     : findUserByEmail(database, recipient);
+}
+
+/** An appraiser is active while the account has the role and is not due for deletion. */
+export function listActiveAppraisers(database: Database): Promise<User[]> {
+  return selectActiveAppraisers(database);
 }
 
 /** `newUser` needs an `email` or a verified `phone`: the database rejects an account that cannot sign in. */

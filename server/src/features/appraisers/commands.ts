@@ -1,16 +1,13 @@
 import type { RegisterCommands } from '../../cli/commandContext.js';
 import { parseInput } from '../../http/validation.js';
 import { contactSchema } from '../accounts/schemas.js';
+import { listActiveAppraisers } from '../accounts/userService.js';
 import {
   assignAppraisers,
   countUnassignableRequests,
 } from '../sale-requests/assignmentService.js';
 import { newAppraiserSchema } from './schemas.js';
-import {
-  addAppraiser,
-  deactivateAppraiser,
-  listActiveAppraisers,
-} from './service.js';
+import { addAppraiser, deactivateAppraiser } from './service.js';
 
 export const registerAppraiserCommands: RegisterCommands = (
   program,

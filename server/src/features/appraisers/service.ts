@@ -7,17 +7,10 @@ import {
   findUserByContact,
   findUserByEmail,
   findUserByPhone,
+  listActiveAppraisers,
   setUserRole,
 } from '../accounts/userService.js';
-import { selectActiveAppraisers, type AppraiserRow } from './queries.js';
 import type { NewAppraiser } from './schemas.js';
-
-/** An appraiser is active while the account has the role and is not due for deletion. */
-export function listActiveAppraisers(
-  database: Database,
-): Promise<AppraiserRow[]> {
-  return selectActiveAppraisers(database);
-}
 
 export async function listActiveAppraiserIds(
   database: Database,

@@ -8,7 +8,10 @@ const CANDIDATES_PER_PRICE_BAND = 4;
 const CANDIDATES_PER_HASHTAG = 10;
 const MAXIMUM_SIGNAL_COUNT = 20;
 
-/** Among each model's newest available cars, the most popular of each price band and hashtag, in order of popularity. */
+/**
+ * Among each model's newest available cars, the most popular of each price band and hashtag, in order of popularity.
+ * Reads the tables of listings directly: through their service, every recent car would leave the database to be ranked.
+ */
 export async function selectCandidates(
   database: Database,
   models: string[],
@@ -46,7 +49,7 @@ export async function selectCandidates(
 
 const CAR_OBJECT = `json_build_object('id', id, 'model', model, 'priceKrw', price_krw)`;
 
-/** Reads the tables of favorites and vehicles directly, so that all signals take one round trip. */
+/** Reads the tables of favorites, vehicles and listings directly, so that all signals take one round trip. */
 export async function selectSignals(
   database: Database,
   userId: string,
