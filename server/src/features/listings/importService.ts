@@ -1,5 +1,6 @@
-import { readFile, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
+import { readInputFile } from '../../cli/readInputFile.js';
 import type { Context } from '../../context.js';
 import {
   acquireTransactionLock,
@@ -41,7 +42,7 @@ async function readLimitedFile(
   if ((await stat(filePath)).size > maximumMegabytes * 1024 * 1024) {
     throw new Error(`The file is larger than ${maximumMegabytes} MB`);
   }
-  return readFile(filePath);
+  return readInputFile(filePath);
 }
 
 async function readPhoto(filePath: string): Promise<[MediaFile, MediaFile]> {
@@ -105,7 +106,7 @@ export async function importListing(
   { canRelist }: { canRelist: boolean },
 ) {
   const now = context.clock.now();
-  const manifest = parseManifest(await readFile(manifestPath));
+  const manifest = parseManifest(await readInputFile(manifestPath));
   const description = resolveDescription(
     await getPriceModel(context),
     manifest,

@@ -58,6 +58,10 @@ export const registerPricingCommands: RegisterCommands = (
     )
     .action(async (file: string, { output }: { output?: string }) => {
       const observations = await readObservations(resolvePath(file));
+      if (!output) {
+        // Reports an unreachable database before the training time is spent.
+        await getContext();
+      }
       const { priceModel, accuracy } = trainPriceModel(observations);
       printLine(
         `Trained ${priceModel.models.length} car models on ${observations.length} rows.`,

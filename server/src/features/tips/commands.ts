@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { InvalidArgumentError, Option } from 'commander';
 import type { RegisterCommands } from '../../cli/commandContext.js';
+import { readInputFile } from '../../cli/readInputFile.js';
 import { parseArticle } from './article.js';
 import {
   tipActionSchema,
@@ -33,7 +33,7 @@ export const registerTipCommands: RegisterCommands = (
   { getContext, printLine, resolvePath },
 ) => {
   const readArticle = async (file: string) =>
-    parseArticle(await readFile(resolvePath(file)), file);
+    parseArticle(await readInputFile(resolvePath(file)), file);
 
   program
     .command('publish-tip')
