@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { fetchListing } from '../../../test/factories/listings.js';
 import {
   createPaidOrder,
@@ -128,14 +128,20 @@ it('keeps a charge processing while the gateway reports it as pending', async ()
 it('pays the order when the server crashes between the charge and its record', async () => {
   const { server, purchase, gateway } = await startWithPendingOrder();
   const { charge } = gateway;
-  // The request never resumes after the charge, as if its process had ended.
-  vi.spyOn(gateway, 'charge').mockImplementation((...chargeArguments) =>
-    charge(...chargeArguments).then(() => new Promise(() => undefined)),
-  );
-  const request = payByCard(purchase);
-  request.end(() => undefined);
-  await vi.waitUntil(() => gateway.charges.length > 0, { timeout: 10_000 });
-  request.abort();
+  // The request stalls after the charge, as if its process had ended.
+  let resumeRequest;
+  vi.spyOn(gateway, 'charge').mockImplementation(async (...chargeArguments) => {
+    const result = await charge(...chargeArguments);
+    await new Promise(resolve => (resumeRequest = resolve));
+    return result;
+  });
+  const response = payByCard(purchase).then(result => result);
+  await vi.waitUntil(() => resumeRequest !== undefined, { timeout: 10_000 });
+  // Otherwise the gateway timeout resumes the request after the pool has ended.
+  onTestFinished(async () => {
+    resumeRequest();
+    await response;
+  });
 
   await reconcileAfter(server);
   expect(await fetchOrder(purchase)).toMatchObject(paidOrder);
