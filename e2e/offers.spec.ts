@@ -26,6 +26,7 @@ import {
   DAY_MS,
   fillBookingForm,
   listSaleRequests,
+  pollUntilVisible,
   replaceAppraisers,
   submitBookingForm,
 } from './support/saleRequests';
@@ -33,7 +34,6 @@ import { LINKED_PLATE, linkConnectedCar } from './support/vehicles';
 
 const HOUR_MS = DAY_MS / 24;
 const VALIDITY_MS = 72 * HOUR_MS;
-const POLLING_INTERVAL_MS = 20_000;
 const SELLER = { name: ACCOUNT.holder };
 
 function openSale(page, { saleRequest }, subpath = '') {
@@ -76,8 +76,9 @@ test('a sale goes from plate to paid with the appraiser on a second device', asy
   });
 
   await test.step('the seller accepts', async () => {
-    await page.clock.fastForward(POLLING_INTERVAL_MS);
-    await getExactButton(page, t('offers.accepted.action')).click();
+    const acceptButton = getExactButton(page, t('offers.accepted.action'));
+    await pollUntilVisible(page, acceptButton);
+    await acceptButton.click();
     await checkScreen('offer-accept-sheet');
     await getExactButton(page, t('offers.accepted.confirm')).click();
   });
@@ -98,8 +99,7 @@ test('a sale goes from plate to paid with the appraiser on a second device', asy
   await test.step('the operator confirms the payout', async () => {
     const [{ id }] = await listSaleRequests(backend, seller);
     await confirmPayout(backend, id);
-    await page.clock.fastForward(POLLING_INTERVAL_MS);
-    await expect(getStatusHeading(page, t, 'paid')).toBeVisible();
+    await pollUntilVisible(page, getStatusHeading(page, t, 'paid'));
     await checkScreen('sale-paid');
   });
 

@@ -12,6 +12,7 @@ import {
   getSlot,
   getSlotStart,
   listSaleRequests,
+  pollUntilVisible,
 } from './support/saleRequests';
 
 async function submitNewSlot(page, t, time) {
@@ -62,9 +63,8 @@ test.describe('Request Detail', () => {
     await expect(getStatusHeading(page, t, 'requested')).toBeVisible();
 
     await backend.runJob('assignAppraisers');
-    await page.clock.fastForward(20_000);
 
-    await expect(getStatusHeading(page, t, 'scheduled')).toBeVisible();
+    await pollUntilVisible(page, getStatusHeading(page, t, 'scheduled'));
   });
 
   test('cancels after a confirmation', async ({

@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import { createEstimate } from './vehicles';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
+const POLLING_INTERVAL_MS = 20_000;
 const KOREA_OFFSET_MS = 9 * 60 * 60 * 1000;
 
 /** Returns the ISO instant of `hour` in Korea, `daysAhead` days from today. */
@@ -139,4 +141,12 @@ export async function submitBookingForm(page, t) {
   await page
     .getByRole('heading', { name: t('booking.confirmation.title') })
     .waitFor();
+}
+
+/** Skips polling intervals on the installed clock until `locator` is visible. One skip can precede the app's timer. */
+export function pollUntilVisible(page, locator) {
+  return expect(async () => {
+    await page.clock.fastForward(POLLING_INTERVAL_MS);
+    await expect(locator).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
 }

@@ -115,7 +115,8 @@ const ko: typeof en = {
       '계좌번호를 숫자 {{minimum}}~{{maximum}}자리로 입력해 주세요.',
     holder: '예금주',
     holderHint: '은행에 등록된 이름 그대로 입력해 주세요.',
-    invalidHolder: '예금주를 한글이나 영문 {{maximum}}자 이하로 입력해 주세요.',
+    invalidHolder:
+      '예금주를 한글이나 영문으로 입력해 주세요. (최대 {{maximum}}자)',
     privacy: '암호화해 보관하고 이번 입금에만 사용해요.',
     submit: '계좌 저장',
     saved: '계좌를 저장했어요.',

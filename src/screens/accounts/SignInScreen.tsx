@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { CodeStep } from '../../components/accounts/CodeStep';
 import { RecipientStep } from '../../components/accounts/RecipientStep';
 import {
@@ -37,11 +38,14 @@ import {
 import { startSession } from '../../store/sessionThunks';
 
 const CHANNELS: Channel[] = ['sms', 'email'];
+// On a shorter screen the footer would cut the artwork in half.
+const MINIMUM_HEIGHT_FOR_ARTWORK = 700;
 
 /** Recipient, code and sign-up are steps of one route, so closing it returns to the interrupted screen. */
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { height } = useWindowDimensions();
   const showToast = useToast();
   const isSignedIn = useIsSignedIn();
   const isExpired = useAppSelector(state => state.session.isExpired);
@@ -141,7 +145,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
       channel={hasSms ? chosenChannel : 'email'}
       codeRequest={codeRequest}
       heading={heading}
-      artwork={<CarArtwork bodyType="sedan" paint="blue" />}
+      artwork={
+        height >= MINIMUM_HEIGHT_FOR_ARTWORK && (
+          <CarArtwork bodyType="sedan" paint="blue" />
+        )
+      }
       channelPicker={
         hasSms && (
           <SegmentedControl
