@@ -74,9 +74,9 @@ async function killDuringWrites() {
   const contenders = await createContenders(server);
   const instance = await startInstance(server);
   const statuses = await sendWithFault(contenders, instance, () =>
-    instance.stop('SIGKILL'),
+    instance.stopProcess('SIGKILL'),
   );
-  return { contenders, statuses, recover: () => startInstance(server) };
+  return { contenders, statuses, restoreService: () => startInstance(server) };
 }
 
 async function disconnectDuringWrites() {
@@ -86,11 +86,11 @@ async function disconnectDuringWrites() {
   const statuses = await sendWithFault(contenders, instance, () =>
     terminateInstanceConnections(server),
   );
-  async function recover() {
+  async function restoreService() {
     await waitUntil(async () => (await instance.guest.get('/ready')).ok);
     return instance;
   }
-  return { contenders, statuses, recover };
+  return { contenders, statuses, restoreService };
 }
 
 describe.each([
@@ -108,8 +108,8 @@ describe.each([
   });
 
   it('gives each slot and car once when every request is retried', async () => {
-    const { contenders, recover } = await interruptWrites();
-    const instance = await recover();
+    const { contenders, restoreService } = await interruptWrites();
+    const instance = await restoreService();
 
     for (const contender of contenders) {
       await contender.send(instance);

@@ -26,11 +26,11 @@ export async function startServerProcess(nodeArguments: string[], environment) {
   exitCode.then(() => (hasExited = true));
 
   /** Resolves to the exit code. */
-  function stop(signal: NodeJS.Signals) {
+  function stopProcess(signal: NodeJS.Signals) {
     child.kill(signal);
     return exitCode;
   }
-  onTestFinished(() => stop('SIGKILL'));
+  onTestFinished(() => stopProcess('SIGKILL'));
 
   await waitUntil(() => hasExited || output.includes('Server listening'));
   if (hasExited) {
@@ -47,7 +47,7 @@ export async function startServerProcess(nodeArguments: string[], environment) {
     port,
     guest: createClient(),
     createClient,
-    stop,
+    stopProcess,
     getOutput: () => output,
   };
 }

@@ -159,7 +159,7 @@ describe('SIGTERM', () => {
       .then(result => result);
     await waitUntil(() => smtp.mails.length > 0);
 
-    const exitCode = instance.stop('SIGTERM');
+    const exitCode = instance.stopProcess('SIGTERM');
     await waitUntil(() => instance.getOutput().includes('Server stopping'));
     resumeReplies();
 
@@ -178,6 +178,6 @@ describe('SIGTERM', () => {
     keepAliveSocket.write('GET /health HTTP/1.1\r\nHost: localhost\r\n\r\n');
     await once(keepAliveSocket, 'data');
 
-    expect(await instance.stop('SIGTERM')).toBe(0);
+    expect(await instance.stopProcess('SIGTERM')).toBe(0);
   });
 });

@@ -11,7 +11,8 @@ export const historyRoutes = [
     operationId: 'lookUpHistory',
     method: 'post',
     path: '/history/lookup',
-    summary: "Get a plate's history report, which is absent when there is no record",
+    summary:
+      "Get a plate's history report, which is absent when there is no record",
     tags: [],
     access: 'member',
     body: z.object({ plate: plateSchema }),
