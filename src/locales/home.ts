@@ -1,14 +1,14 @@
 const en = {
   wordmark: 'Carchi',
   overline: 'Certified Hyundai and Genesis',
-  headline: 'Know what your car\nis really worth.',
+  headline: 'Know what your\ncar is worth.',
   sell: {
     title: 'Sell my car',
     detail: 'Priced in seconds,\ninspected at your door.',
   },
   buy: {
     title: 'Buy a car',
-    detail: 'Certified on 272 items or more.',
+    detail: 'Certified cars with\na full diagnosis.',
   },
 };
 

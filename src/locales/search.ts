@@ -1,6 +1,6 @@
 const en = {
   label: 'Search cars',
-  placeholder: 'Model or #hashtag',
+  placeholder: 'Model or #tag',
   clear: 'Clear the search',
   voice: {
     title: 'Voice search',

@@ -116,5 +116,5 @@ export function TrendsCard({ selection, isFeatured }: TrendsCardProps) {
 }
 
 const styles = StyleSheet.create({
-  artwork: { width: '56%', marginRight: -spacing.md },
+  artwork: { width: '50%', marginRight: -spacing.md },
 });

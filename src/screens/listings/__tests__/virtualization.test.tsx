@@ -1,20 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { FlatList, View } from 'react-native';
 import { createListingSummary } from '../../../../test/listings';
 import { renderApp } from '../../../../test/renderApp';
 
 // Virtualization does not depend on a row's content, and rendering 1,000 real rows takes minutes.
-jest.mock('../../../components/listings/ListingRow', () => {
-  const { Text } = require('react-native');
-  return {
-    ListingRow: ({ listing }) => <Text testID="row">{listing.id}</Text>,
-  };
-});
+jest.mock('../../../components/listings/ListingRow', () => ({
+  ListingRow: () => null,
+}));
 
 const LISTING_COUNT = 1000;
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 100;
+const ROWS_PER_SCROLL = 25;
 const ROW_HEIGHT = 150;
 const VIEWPORT = { width: 390, height: 700 };
+
+const advanceTime = () => act(() => jest.advanceTimersByTimeAsync(100));
 
 function getListingPage({ params }) {
   const start = Number(params.cursor ?? 0);
@@ -26,34 +26,38 @@ function getListingPage({ params }) {
   return { data: { items, nextCursor } };
 }
 
-/** Jest computes no layout, so this reports each mounted cell's position and then the scroll offset. */
-async function scrollToRow(rowIndex) {
-  const list = screen.UNSAFE_getByType(FlatList);
-  const cells = list.findAll(node => node.props.cellKey && node.props.item);
-  const scrollView = list.findByType('RCTScrollView');
+function findMountedCells(list) {
+  return list.findAll(node => node.props.cellKey && node.props.item, {
+    deep: false,
+  });
+}
+
+/** Jest computes no layout, so this reports the position of each of `cells` and then the scroll offset. */
+async function scrollToRow(list, cells, rowIndex) {
+  const { onLayout, onContentSizeChange, onScroll } =
+    list.findByType('RCTScrollView').props;
+  const { width } = VIEWPORT;
   const height = list.props.data.length * ROW_HEIGHT;
-  await act(async () => {
+  const offset = Math.min(rowIndex * ROW_HEIGHT, height - VIEWPORT.height);
+  act(() => {
     for (const cell of cells) {
       const y = cell.props.index * ROW_HEIGHT;
-      fireEvent(cell.findByType(View), 'layout', {
-        nativeEvent: { layout: { x: 0, y, width: 390, height: ROW_HEIGHT } },
+      cell.findByType(View).props.onLayout({
+        nativeEvent: { layout: { x: 0, y, width, height: ROW_HEIGHT } },
       });
     }
-    fireEvent(scrollView, 'layout', { nativeEvent: { layout: VIEWPORT } });
-    fireEvent(scrollView, 'contentSizeChange', VIEWPORT.width, height);
-    fireEvent.scroll(scrollView, {
+    onLayout({ nativeEvent: { layout: VIEWPORT } });
+    onContentSizeChange(width, height);
+    onScroll({
       nativeEvent: {
-        contentOffset: {
-          x: 0,
-          y: Math.min(rowIndex * ROW_HEIGHT, height - VIEWPORT.height),
-        },
-        contentSize: { width: VIEWPORT.width, height },
+        contentOffset: { x: 0, y: offset },
+        contentSize: { width, height },
         layoutMeasurement: VIEWPORT,
       },
     });
   });
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime();
+  await advanceTime();
 }
 
 it('keeps at most 60 rows mounted while 1,000 cars scroll past', async () => {
@@ -61,12 +65,15 @@ it('keeps at most 60 rows mounted while 1,000 cars scroll past', async () => {
     route: { name: 'Tabs', state: { routes: [{ name: 'Buy' }] } },
     responses: { 'GET /listings': getListingPage },
   });
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime();
+  const list = screen.UNSAFE_getByType(FlatList);
 
   const mountedRowCounts = [];
-  while (!screen.queryByText(`listing-${LISTING_COUNT - 1}`)) {
-    await scrollToRow(mountedRowCounts.length * PAGE_SIZE);
-    mountedRowCounts.push(screen.getAllByTestId('row').length);
+  let cells = findMountedCells(list);
+  while (!cells.some(cell => cell.props.index === LISTING_COUNT - 1)) {
+    await scrollToRow(list, cells, mountedRowCounts.length * ROWS_PER_SCROLL);
+    cells = findMountedCells(list);
+    mountedRowCounts.push(cells.length);
     expect(mountedRowCounts.length).toBeLessThan(150);
   }
 
