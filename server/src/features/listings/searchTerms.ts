@@ -44,7 +44,7 @@ const SYNONYMS: [SearchTerm, spellings: string][] = [
   [{ brand: 'main' }, '현대자동차'],
   [{ brand: 'premium' }, 'luxury 고급'],
   [{ isAccidentFree: true }, '무사고 사고없는 accident-free no-accident no-accidents'],
-  [{ fuel: 'gasoline' }, 'gasoline gas 휘발유'],
+  [{ fuel: 'gasoline' }, 'petrol gas 휘발유'],
   [{ fuel: 'diesel' }, '경유'],
   [{ fuel: 'hybrid' }, 'hev hybrids 하브'],
   [{ fuel: 'lpg' }, 'lpi 엘피지 가스'],

@@ -35,7 +35,7 @@ export type Color = keyof typeof COLOR_NAMES;
 export const COLORS = Object.keys(COLOR_NAMES) as Color[];
 
 export const FUEL_NAMES: Record<Fuel, LocalizedText> = {
-  gasoline: { en: 'Petrol', ko: '가솔린' },
+  gasoline: { en: 'Gasoline', ko: '가솔린' },
   diesel: { en: 'Diesel', ko: '디젤' },
   hybrid: { en: 'Hybrid', ko: '하이브리드' },
   lpg: { en: 'LPG', ko: 'LPG' },
