@@ -1,6 +1,7 @@
 import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
+import { getExactButton } from './support/locators';
 
 const MINUTE_MS = 60_000;
 const DETAIL_REQUEST = /\/api\/listings\/[\da-f-]{36}$/;
@@ -34,10 +35,6 @@ const WELL_DOCUMENTED_CAR = {
     inspections: [{ date: '2026-01-20', result: 'pass' }],
   },
 };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openCar(page, backend, overrides = {}) {
   const listing = await createListing(backend, overrides);
@@ -115,7 +112,10 @@ test('opens the viewer at the chosen photo', async ({
   });
   await thumbnail.click();
   await expect(thumbnail).toBeChecked();
-  await getButton(page, t('carDetail.gallery.zoom', { number: 2 })).click();
+  await getExactButton(
+    page,
+    t('carDetail.gallery.zoom', { number: 2 }),
+  ).click();
 
   await expect(page.getByRole('dialog').getByText('2 / 4')).toBeVisible();
   await checkScreen('car-detail-viewer');
@@ -129,7 +129,7 @@ test('lists repaired and replaced items first in the checklist', async ({
 }) => {
   await openCar(page, backend, WELL_DOCUMENTED_CAR);
 
-  await getButton(page, t('carDetail.diagnosis.open')).click();
+  await getExactButton(page, t('carDetail.diagnosis.open')).click();
 
   await expect(page.getByRole('heading').nth(1)).toHaveText(
     t('carDetail.diagnosis.findings'),
@@ -168,15 +168,14 @@ test('plays the engine recording', async ({
   await openCar(page, backend);
   const releaseAudio = await delayRequests(page, AUDIO_REQUEST);
 
-  await getButton(page, t('carDetail.sound.play')).click();
-  await expect(getButton(page, t('carDetail.sound.pause'))).toHaveAttribute(
-    'aria-busy',
-    'true',
-  );
+  await getExactButton(page, t('carDetail.sound.play')).click();
+  await expect(
+    getExactButton(page, t('carDetail.sound.pause')),
+  ).toHaveAttribute('aria-busy', 'true');
   releaseAudio();
 
   await expect(page.getByText('0:01', { exact: true })).toBeVisible();
-  await getButton(page, t('carDetail.sound.pause')).click();
+  await getExactButton(page, t('carDetail.sound.pause')).click();
   await checkScreen('car-detail-audio');
 });
 
@@ -188,12 +187,12 @@ test('plays the recording on a retry after it failed to load', async ({
 }) => {
   await openCar(page, backend);
   await failRequests(page, AUDIO_REQUEST);
-  await getButton(page, t('carDetail.sound.play')).click();
+  await getExactButton(page, t('carDetail.sound.play')).click();
   await expect(page.getByText(t('carDetail.sound.failed'))).toBeVisible();
   await checkScreen('car-detail-audio-error');
 
   await page.unroute(AUDIO_REQUEST);
-  await getButton(page, t('common.retry')).click();
+  await getExactButton(page, t('common.retry')).click();
 
   await expect(page.getByText('0:01', { exact: true })).toBeVisible();
 });
@@ -239,7 +238,7 @@ test('opens the history report from the summary', async ({
   await signIn();
   await openCar(page, backend, { history: { ownershipStatus: 'mortgaged' } });
 
-  await getButton(page, t('history.summary.open')).click();
+  await getExactButton(page, t('history.summary.open')).click();
 
   await expect(
     page.getByRole('heading', { name: t('history.status.mortgaged.name') }),
@@ -250,7 +249,7 @@ test('hides Buy on a sold car', async ({ page, t, backend, checkScreen }) => {
   await openCar(page, backend, { state: 'sold' });
 
   await expect(page.getByText(t('carDetail.state.sold'))).toBeVisible();
-  await expect(getButton(page, t('checkout.buyBar.buy'))).toBeHidden();
+  await expect(getExactButton(page, t('checkout.buyBar.buy'))).toBeHidden();
   await checkScreen('car-detail-sold');
 });
 
@@ -267,14 +266,16 @@ test("shows Buy only after another buyer's reservation ends", async ({
     reservedBy: user.id,
     reservedUntil: new Date(Date.now() + 30 * MINUTE_MS),
   });
-  await expect(getButton(page, t('carDetail.state.seeSimilar'))).toBeVisible();
-  await expect(getButton(page, t('checkout.buyBar.buy'))).toBeHidden();
+  await expect(
+    getExactButton(page, t('carDetail.state.seeSimilar')),
+  ).toBeVisible();
+  await expect(getExactButton(page, t('checkout.buyBar.buy'))).toBeHidden();
   await checkScreen('car-detail-reserved');
 
   await backend.advanceClock(31 * MINUTE_MS);
   await page.clock.fastForward(MINUTE_MS);
 
-  await expect(getButton(page, t('checkout.buyBar.buy'))).toBeVisible();
+  await expect(getExactButton(page, t('checkout.buyBar.buy'))).toBeVisible();
 });
 
 test('offers the holder of the reservation to continue', async ({
@@ -294,7 +295,9 @@ test('offers the holder of the reservation to continue', async ({
     reservedUntil: new Date(Date.now() + 30 * MINUTE_MS),
   });
 
-  await expect(getButton(page, t('checkout.buyBar.continue'))).toBeVisible();
+  await expect(
+    getExactButton(page, t('checkout.buyBar.continue')),
+  ).toBeVisible();
   await checkScreen('car-detail-held');
 });
 
@@ -321,7 +324,7 @@ test('disables Buy offline', async ({
 
   await context.setOffline(true);
 
-  await expect(getButton(page, t('checkout.buyBar.buy'))).toBeDisabled();
+  await expect(getExactButton(page, t('checkout.buyBar.buy'))).toBeDisabled();
   await checkScreen('car-detail-offline');
 });
 
@@ -344,11 +347,11 @@ for (const [screenName, pathSuffix, requestPattern] of [
     ).toBeVisible();
     await checkScreen(`${screenName}-loading`);
     releaseRequests();
-    await expect(getButton(page, t('common.retry'))).toBeVisible();
+    await expect(getExactButton(page, t('common.retry'))).toBeVisible();
     await checkScreen(`${screenName}-error`);
 
     await page.unroute(requestPattern);
-    await getButton(page, t('common.retry')).click();
+    await getExactButton(page, t('common.retry')).click();
 
     await expect(page.getByText('/272').first()).toBeVisible();
   });

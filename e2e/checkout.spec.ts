@@ -5,11 +5,11 @@ import { createListing } from './support/listings';
 import {
   createOrder,
   createReservation,
-  getButton,
   getStatusHeading,
   RESERVATION_DURATION_MS,
   submitCheckout,
 } from './support/orders';
+import { getExactButton } from './support/locators';
 
 async function openCheckout(page, backend, account, listingOverrides = {}) {
   const { listing } = await createReservation(
@@ -36,7 +36,7 @@ test('acceptance check 7: the monthly payment is 547,595 won', async ({
   await signIn();
   const listing = await createListing(backend, { priceKrw: 20_000_000 });
   await page.goto(`/cars/${listing.id}`);
-  await getButton(page, t('checkout.buyBar.buy')).click();
+  await getExactButton(page, t('checkout.buyBar.buy')).click();
   await getDepositField(page, t).fill('2000000');
   await page
     .getByRole('combobox', { name: t('checkout.quote.term') })
@@ -62,7 +62,9 @@ test('acceptance check 8: the car is available again after 30 minutes without pa
   await expect(
     otherPage.getByText(t('checkout.buyBar.reserved')).last(),
   ).toBeVisible();
-  await expect(getButton(otherPage, t('checkout.buyBar.buy'))).toBeHidden();
+  await expect(
+    getExactButton(otherPage, t('checkout.buyBar.buy')),
+  ).toBeHidden();
 
   await backend.advanceClock(RESERVATION_DURATION_MS);
   await page.clock.fastForward(RESERVATION_DURATION_MS);
@@ -70,7 +72,9 @@ test('acceptance check 8: the car is available again after 30 minutes without pa
   await checkScreen('checkout-expired');
 
   await otherPage.reload();
-  await expect(getButton(otherPage, t('checkout.buyBar.buy'))).toBeEnabled();
+  await expect(
+    getExactButton(otherPage, t('checkout.buyBar.buy')),
+  ).toBeEnabled();
 });
 
 test('recomputes the monthly payment for another term and deposit', async ({
@@ -106,7 +110,7 @@ test('keeps the typed address when the buyer reserves again', async ({
   await openCheckout(page, backend, await signIn());
   await backend.advanceClock(RESERVATION_DURATION_MS);
   await submitCheckout(page, t);
-  await getButton(page, t('checkout.ended.reserveAgain')).click();
+  await getExactButton(page, t('checkout.ended.reserveAgain')).click();
   await expect(
     page.getByRole('textbox', { name: t('address.detail') }),
   ).toHaveValue('테헤란로 152');
@@ -121,7 +125,7 @@ test('a guest signs in and continues to checkout', async ({
   const { user } = await backend.createUser();
   const listing = await createListing(backend);
   await page.goto(`/cars/${listing.id}`);
-  await getButton(page, t('checkout.buyBar.buy')).click();
+  await getExactButton(page, t('checkout.buyBar.buy')).click();
   await signInWithCode(page, t, backend, user.email);
   await expect(page.getByRole('timer')).toBeVisible();
 });
@@ -138,9 +142,9 @@ test('the holder continues checkout from the car', async ({
     priceKrw: 128_500_000,
   });
   await page.goto(`/cars/${listing.id}`);
-  await getButton(page, t('checkout.buyBar.continue')).waitFor();
+  await getExactButton(page, t('checkout.buyBar.continue')).waitFor();
   await checkScreen('checkout-continue');
-  await getButton(page, t('checkout.buyBar.continue')).click();
+  await getExactButton(page, t('checkout.buyBar.continue')).click();
   await expect(page.getByRole('timer')).toBeVisible();
   await page.getByRole('radio', { name: t('checkout.method.cash') }).click();
   await page.getByText(t('checkout.quote.price'), { exact: true }).waitFor();
@@ -157,14 +161,14 @@ test('explains that another buyer was first', async ({
   await signIn();
   const listing = await createListing(backend);
   await page.goto(`/cars/${listing.id}`);
-  await getButton(page, t('checkout.buyBar.buy')).waitFor();
+  await getExactButton(page, t('checkout.buyBar.buy')).waitFor();
   await backend.sendRequest('POST', '/checkouts', {
     token: (await backend.createUser()).token,
     body: { listingId: listing.id },
   });
-  await getButton(page, t('checkout.buyBar.buy')).click();
+  await getExactButton(page, t('checkout.buyBar.buy')).click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await expect(getButton(page, t('checkout.buyBar.buy'))).toBeHidden();
+  await expect(getExactButton(page, t('checkout.buyBar.buy'))).toBeHidden();
   await checkScreen('checkout-taken');
 });
 
@@ -177,10 +181,10 @@ test('asks before replacing the reservation of another car', async ({
 }) => {
   await createReservation(backend, await signIn());
   await page.goto(`/cars/${(await createListing(backend)).id}`);
-  await getButton(page, t('checkout.buyBar.buy')).click();
-  await getButton(page, t('checkout.replace.confirm')).waitFor();
+  await getExactButton(page, t('checkout.buyBar.buy')).click();
+  await getExactButton(page, t('checkout.replace.confirm')).waitFor();
   await checkScreen('checkout-replace');
-  await getButton(page, t('checkout.replace.confirm')).click();
+  await getExactButton(page, t('checkout.replace.confirm')).click();
   await expect(page.getByRole('timer')).toBeVisible();
 });
 
@@ -203,9 +207,9 @@ test('the buyer releases the car', async ({
   checkScreen,
 }) => {
   await openCheckout(page, backend, await signIn());
-  await getButton(page, t('checkout.release.action')).click();
+  await getExactButton(page, t('checkout.release.action')).click();
   await checkScreen('checkout-release');
-  await getButton(page, t('checkout.release.confirm')).click();
+  await getExactButton(page, t('checkout.release.confirm')).click();
   await expect(page.getByText(t('checkout.ended.available'))).toBeVisible();
   await checkScreen('checkout-released');
 });
@@ -220,7 +224,7 @@ test('shows the errors of a low deposit and a missing address', async ({
   await openCheckout(page, backend, await signIn());
   await page.getByText(t('address.status.suggested')).waitFor();
   await getDepositField(page, t).fill('1,999,999');
-  await getButton(page, t('checkout.submit')).click();
+  await getExactButton(page, t('checkout.submit')).click();
   await expect(page.getByRole('alert')).toHaveText([
     /2,000,000.*18,000,000/,
     t('address.errors.detail'),
@@ -244,7 +248,7 @@ test('offers only a transfer without card payment', async ({
     page.getByRole('radio', { name: t('checkout.deposit.card') }),
   ).toHaveCount(0);
   await submitCheckout(page, t);
-  await expect(getButton(page, t('orders.transfer.share'))).toBeVisible();
+  await expect(getExactButton(page, t('orders.transfer.share'))).toBeVisible();
 });
 
 test('disables ordering offline', async ({
@@ -258,7 +262,7 @@ test('disables ordering offline', async ({
   await openCheckout(page, backend, await signIn());
   await page.getByText(/547,595/).waitFor();
   await context.setOffline(true);
-  await expect(getButton(page, t('checkout.submit'))).toBeDisabled();
+  await expect(getExactButton(page, t('checkout.submit'))).toBeDisabled();
   await checkScreen('checkout-offline');
 });
 
@@ -276,9 +280,9 @@ test('shows a skeleton, then an error with a retry', async ({
   await page.getByRole('progressbar').waitFor();
   await checkScreen('checkout-loading');
   releaseRequests();
-  await getButton(page, t('common.retry')).waitFor();
+  await getExactButton(page, t('common.retry')).waitFor();
   await checkScreen('checkout-error');
   await page.unrouteAll();
-  await getButton(page, t('common.retry')).click();
+  await getExactButton(page, t('common.retry')).click();
   await expect(page.getByRole('timer')).toBeVisible();
 });

@@ -3,12 +3,12 @@ import { expect, test } from './support/fixtures';
 import {
   createOrder,
   createReservation,
-  getButton,
   getStatusHeading,
   refocusApp,
   RESERVATION_DURATION_MS,
   submitCheckout,
 } from './support/orders';
+import { getExactButton } from './support/locators';
 
 const MINUTE_MS = 60 * 1000;
 
@@ -19,7 +19,7 @@ function getPayButton(page) {
 async function openCardSheet(page, t, backend, account) {
   const order = await createOrder(backend, account, { method: 'card' });
   await page.goto(`/orders/${order.id}`);
-  await getButton(page, t('orders.card.open')).click();
+  await getExactButton(page, t('orders.card.open')).click();
 }
 
 function setNextChargeOutcome(backend, outcome) {
@@ -62,11 +62,11 @@ test('a declined buyer retries and pays', async ({
     t('orders.payment.declined.title'),
   );
   await checkScreen('orders-declined-sheet');
-  await getButton(page, t('common.close')).click();
-  await getButton(page, t('orders.card.retry')).waitFor();
+  await getExactButton(page, t('common.close')).click();
+  await getExactButton(page, t('orders.card.retry')).waitFor();
   await checkScreen('orders-declined');
 
-  await getButton(page, t('orders.card.retry')).click();
+  await getExactButton(page, t('orders.card.retry')).click();
   await getPayButton(page).click();
   await expect(getStatusHeading(page, t, 'deposit_paid')).toBeVisible();
 });
@@ -96,7 +96,7 @@ test('a charge that timed out is shown as paid once it is reconciled', async ({
   await setNextChargeOutcome(backend, 'timeout');
   await getPayButton(page).click();
   await expect(
-    getButton(page, t('orders.payment.processing.title')),
+    getExactButton(page, t('orders.payment.processing.title')),
   ).toBeDisabled();
   await checkScreen('orders-processing');
 
@@ -145,9 +145,9 @@ test('the buyer cancels a pending order', async ({
 }) => {
   const order = await createOrder(backend, await signIn());
   await page.goto(`/orders/${order.id}`);
-  await getButton(page, t('orders.cancel.action')).click();
+  await getExactButton(page, t('orders.cancel.action')).click();
   await checkScreen('orders-cancel-sheet');
-  await getButton(page, t('orders.cancel.confirm')).click();
+  await getExactButton(page, t('orders.cancel.confirm')).click();
   await expect(getStatusHeading(page, t, 'cancelled')).toBeInViewport();
   await checkScreen('orders-cancelled');
 });
@@ -200,7 +200,7 @@ test('Home shows the latest open order and leads to the list', async ({
   await page.goto('/');
   await expect(page.getByText(t('orders.status.pending.title'))).toBeVisible();
   await checkScreen('orders-home');
-  await getButton(page, t('orders.seeAllOpen', { total: 2 })).click();
+  await getExactButton(page, t('orders.seeAllOpen', { total: 2 })).click();
   await expect(
     page.getByText(t('orders.status.cancelled.label')),
   ).toBeVisible();
@@ -216,7 +216,7 @@ test('My Page leads to an empty list', async ({
   await signIn();
   await page.goto('/');
   await page.getByRole('tab', { name: t('common.tabs.MyPage') }).click();
-  await getButton(page, t('orders.title')).click();
+  await getExactButton(page, t('orders.title')).click();
   await expect(page.getByText(t('orders.empty.title'))).toBeVisible();
   await checkScreen('orders-empty');
 });
@@ -234,9 +234,9 @@ test('the list shows a skeleton, then an error with a retry', async ({
   await page.getByRole('progressbar').waitFor();
   await checkScreen('orders-loading');
   releaseRequests();
-  await getButton(page, t('common.retry')).waitFor();
+  await getExactButton(page, t('common.retry')).waitFor();
   await checkScreen('orders-error');
   await page.unrouteAll();
-  await getButton(page, t('common.retry')).click();
+  await getExactButton(page, t('common.retry')).click();
   await expect(page.getByText(t('orders.empty.title'))).toBeVisible();
 });

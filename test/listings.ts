@@ -11,7 +11,7 @@ export function createListingSummary(index: number): ListingSummary {
     bodyType: 'sedan',
     year: 2022,
     fuel: 'gasoline',
-    fuelName: { en: 'Petrol', ko: '가솔린' },
+    fuelName: { en: 'Gasoline', ko: '가솔린' },
     color: 'white',
     mileageKm: index + 1,
     priceKrw: 28_800_000,

@@ -66,3 +66,9 @@ export async function submitAccountNumber(page, t, number) {
   await getField(page, t('offers.payout.number')).fill(number);
   await getExactButton(page, t('offers.payout.submit')).click();
 }
+
+export const SELLER = { name: ACCOUNT.holder };
+
+export function openSale(page, { saleRequest }, subpath = '') {
+  return page.goto(`/sales/${saleRequest.id}${subpath}`);
+}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createListing } from './listings';
+import { getExactButton } from './locators';
 
 export const RESERVATION_DURATION_MS = 30 * 60 * 1000;
 
@@ -41,10 +42,6 @@ export async function createOrder(
   });
 }
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function getStatusHeading(page, t, status) {
   return page.getByRole('heading', {
     name: t(`orders.status.${status}.title`),
@@ -57,7 +54,7 @@ export async function submitCheckout(page, t) {
   await page
     .getByRole('textbox', { name: t('address.detail') })
     .fill('테헤란로 152');
-  await getButton(page, t('checkout.submit')).click();
+  await getExactButton(page, t('checkout.submit')).click();
 }
 
 /** Reloads the visible data, as returning to the app does. */
