@@ -27,7 +27,7 @@ export const baseConfig = {
   globalSetup: require.resolve('./buildPreview'),
   reporter: 'list',
   forbidOnly: true,
-  workers: '50%',
+  workers: '100%',
   timeout: 150_000,
   expect: { timeout: 20_000 },
   use: {
