@@ -5,13 +5,31 @@ export interface Toast {
   tone: 'positive' | 'negative';
 }
 
+interface ToastState {
+  current: Toast | null;
+  openModalCount: number;
+}
+
+const initialState: ToastState = { current: null, openModalCount: 0 };
+
 export const toastSlice = createSlice({
   name: 'toast',
-  initialState: null as Toast | null,
+  initialState,
   reducers: {
-    toastShown: (_state, action: PayloadAction<Toast>) => action.payload,
-    toastDismissed: () => null,
+    toastShown(state, { payload }: PayloadAction<Toast>) {
+      state.current = payload;
+    },
+    toastDismissed(state) {
+      state.current = null;
+    },
+    modalOpened(state) {
+      state.openModalCount += 1;
+    },
+    modalClosed(state) {
+      state.openModalCount -= 1;
+    },
   },
 });
 
-export const { toastShown, toastDismissed } = toastSlice.actions;
+export const { toastShown, toastDismissed, modalOpened, modalClosed } =
+  toastSlice.actions;

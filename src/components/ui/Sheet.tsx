@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -20,6 +18,7 @@ import Animated, {
 import { colors, radii, spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useContentPadding';
 import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
+import { AppModal } from './AppModal';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -56,17 +55,8 @@ export function Sheet({
   const bottomInset = useBottomInset();
   const scrollRef = useRef<ScrollView>(null);
   const revealProps = useRevealFocusedInput(scrollRef);
-  // A Modal covers every screen, including the Sign in that a 401 opens.
-  const isFocused = useIsFocused();
   return (
-    <Modal
-      visible={isVisible && isFocused}
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <AppModal isVisible={isVisible} label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={spacing.md - bottomInset}
@@ -106,7 +96,7 @@ export function Sheet({
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </SlidingPanel>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

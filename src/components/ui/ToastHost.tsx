@@ -1,20 +1,17 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, spacing } from '../../constants/theme';
+import { AccessibilityInfo } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { toastDismissed } from '../../store/toastSlice';
-import { Row } from './Stack';
-import { Text } from './Text';
+import { ToastBanner } from './ToastBanner';
 
 const TOAST_DURATION_MS = 3500;
 
+/** Announces and dismisses the toast, and displays it unless an AppModal does. */
 export function ToastHost() {
   const dispatch = useAppDispatch();
-  const toast = useAppSelector(state => state.toast);
-  const { top } = useSafeAreaInsets();
+  const { current: toast, openModalCount } = useAppSelector(
+    state => state.toast,
+  );
 
   useEffect(() => {
     if (toast) {
@@ -27,36 +24,5 @@ export function ToastHost() {
     }
   }, [toast, dispatch]);
 
-  if (!toast) {
-    return null;
-  }
-  const ToastIcon = toast.tone === 'positive' ? CircleCheck : CircleAlert;
-  return (
-    <Row
-      role="status"
-      gap="md"
-      style={[styles.toast, { top: top + spacing.xs }]}
-    >
-      <ToastIcon size={20} color={colors[toast.tone]} />
-      <Text variant="label" style={styles.message}>
-        {toast.message}
-      </Text>
-    </Row>
-  );
+  return openModalCount === 0 ? <ToastBanner /> : null;
 }
-
-const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: shadows.floating,
-    pointerEvents: 'none',
-  },
-  message: { flex: 1 },
-});

@@ -1,4 +1,5 @@
 export * from './AccentGlow';
+export * from './AppModal';
 export * from './Badge';
 export * from './Button';
 export * from './Card';
