@@ -1,18 +1,12 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import type { ListingDetail } from '../../services/api/generated';
-import { useMeasuredLength } from '../charts/useMeasuredLength';
 import { ListingPicture } from '../listings/ListingPicture';
 import { PhotoViewer } from '../photos/PhotoViewer';
+import { usePhotoPager } from '../photos/usePhotoPager';
 import { Column, Row, Text, Touchable } from '../ui';
 
 export const GALLERY_ASPECT_RATIO = 4 / 3;
@@ -20,40 +14,22 @@ export const GALLERY_ASPECT_RATIO = 4 / 3;
 export function CarGallery({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
   const { photos } = listing;
-  const pagerRef = useRef<ScrollView>(null);
-  const [width, measureLayout] = useMeasuredLength(
-    'width',
-    useWindowDimensions().width,
-  );
-  const [activeIndex, setActiveIndex] = useState(0);
+  const pager = usePhotoPager(photos.length);
+  const { activeIndex, pageWidth: width } = pager;
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-
-  function trackPage({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const index = Math.round(nativeEvent.contentOffset.x / width);
-    setActiveIndex(Math.min(Math.max(index, 0), photos.length - 1));
-  }
-
   return (
-    <Column onLayout={measureLayout} style={styles.gallery}>
+    <Column style={styles.gallery}>
       <Column>
-        <ScrollView
-          ref={pagerRef}
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={16}
-          onScroll={trackPage}
-        >
+        <ScrollView {...pager.pagerProps}>
           {photos.map(({ url, thumbnailUrl }, index) => (
             <Touchable
               key={index}
               aria-label={t('carDetail.gallery.zoom', { number: index + 1 })}
               onPress={() => setViewerIndex(index)}
             >
-              {/* Only the visible photo and its neighbors load at full size. */}
               <ListingPicture
                 listing={listing}
-                url={Math.abs(index - activeIndex) <= 1 ? url : thumbnailUrl}
+                url={pager.isNearViewport(index) ? url : thumbnailUrl}
                 style={{ width, height: width / GALLERY_ASPECT_RATIO }}
               />
             </Touchable>
@@ -78,7 +54,7 @@ export function CarGallery({ listing }: { listing: ListingDetail }) {
               role="radio"
               aria-label={t('photos.photo', { number: index + 1 })}
               aria-checked={index === activeIndex}
-              onPress={() => pagerRef.current?.scrollTo({ x: index * width })}
+              onPress={() => pager.scrollToPage(index)}
               style={[styles.frame, index === activeIndex && styles.active]}
             >
               <ListingPicture

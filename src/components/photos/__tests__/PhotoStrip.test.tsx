@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { renderApp } from '../../../../test/renderApp';
 import { PhotoStrip } from '../PhotoStrip';
 
@@ -27,16 +28,18 @@ it('requests thumbnails with the session token', async () => {
   });
 });
 
-it('moves to the next photo in the viewer', async () => {
-  const getImageProps = await renderStrip();
+it('moves to the next photo on a swipe in the viewer', async () => {
+  await renderStrip();
   fireEvent.press(screen.getByRole('button', { name: 'Photo 1' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Next photo' }));
-  expect(getImageProps().uri).toBe('https://api.example.com/photos/b');
+  fireEvent.scroll(screen.UNSAFE_getByProps({ pagingEnabled: true }), {
+    nativeEvent: { contentOffset: { x: Dimensions.get('window').width } },
+  });
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen();
 });
 
 it('offers a retry when the full photo fails to load', async () => {
   const getImageProps = await renderStrip();
-  fireEvent.press(screen.getByRole('button', { name: 'Photo 1' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Photo 2' }));
   act(() => getImageProps().onError());
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
