@@ -1,3 +1,4 @@
+import { dragWithTouch } from './support/device';
 import { expect } from './support/fixtures';
 import { test } from './support/trendsPage';
 
@@ -16,6 +17,20 @@ test("reads a month of a model's chart", async ({
   ).toBeVisible();
   await expect(page.getByText('2,000', { exact: true }).last()).toBeVisible();
   await checkScreen('model-trend-sparse');
+});
+
+test('selects a month by dragging across the chart', async ({
+  page,
+  trendsPage,
+}) => {
+  await trendsPage.openImportedMonth('2019-03');
+  await trendsPage.getBar(2, 'Santa Fe').click();
+  const getColumn = month =>
+    trendsPage.getRadio(trendsPage.getMonthLabel(month));
+
+  await dragWithTouch(page, getColumn('2019-03'), getColumn('2018-10'));
+
+  await expect(getColumn('2018-10')).toBeChecked();
 });
 
 test('compares two models by either metric', async ({

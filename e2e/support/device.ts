@@ -40,3 +40,25 @@ export async function delayRequests(page, urlPattern) {
   await page.route(urlPattern, route => release.then(() => route.fallback()));
   return releaseRequests;
 }
+
+/** Drags one finger from the centre of `source` to the centre of `target`. */
+export async function dragWithTouch(page, source, target) {
+  const STEP_COUNT = 12;
+  await source.hover();
+  const [start, end] = await Promise.all(
+    [source, target].map(async locator => {
+      const { x, y, width, height } = await locator.boundingBox();
+      return { x: x + width / 2, y: y + height / 2 };
+    }),
+  );
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [start]);
+  for (let step = 1; step <= STEP_COUNT; step++) {
+    const x = start.x + ((end.x - start.x) * step) / STEP_COUNT;
+    const y = start.y + ((end.y - start.y) * step) / STEP_COUNT;
+    await sendTouch('touchMove', [{ x, y }]);
+  }
+  await sendTouch('touchEnd', []);
+}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
@@ -7,6 +8,7 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatInteger } from '../../utils/formatNumbers';
 import { Column, Row, Text, Touchable } from '../ui';
+import { createScrubGesture } from './createScrubGesture';
 import { useAnimatedNumber } from './motion';
 import { getAxisTicks, getBarLength } from './scale';
 import { useMeasuredLength } from './useMeasuredLength';
@@ -80,7 +82,7 @@ interface ColumnChartProps {
   onSelect(index: number): void;
 }
 
-/** Vertical bars from a zero baseline, with up to two series. One column is selected. */
+/** Vertical bars from a zero baseline, with up to two series. A tap or a drag across the plot selects a column. */
 export function ColumnChart({
   label,
   columns,
@@ -98,6 +100,11 @@ export function ColumnChart({
     () => ({ transform: [{ translateX: cursorPosition.value * columnWidth }] }),
     [cursorPosition, columnWidth],
   );
+
+  const scrubGesture = createScrubGesture(({ x }) => {
+    const index = Math.floor(x / columnWidth);
+    onSelect(Math.min(Math.max(index, 0), columns.length - 1));
+  });
 
   function renderBars({ values, isPartial }: ChartColumn, index: number) {
     const groupWidth = columnWidth * (values.length > 1 ? 0.8 : 0.62);
@@ -137,55 +144,62 @@ export function ColumnChart({
           </Text>
         ))}
       </Column>
-      <View onLayout={measurePlot} style={styles.plot}>
-        <Animated.View
-          style={[styles.cursor, { width: columnWidth }, cursorStyle]}
-        />
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg width={plotWidth} height={BASELINE_Y}>
-            {ticks.map((tick, index) => {
-              const y = TOP_PADDING + (index * PLOT_HEIGHT) / INTERVAL_COUNT;
-              return (
-                <Line
-                  key={index}
-                  x2={plotWidth}
-                  y1={y}
-                  y2={y}
-                  stroke={tick === 0 ? colors.textTertiary : colors.border}
-                />
-              );
-            })}
-            {plotWidth > 0 && columns.flatMap(renderBars)}
-          </Svg>
+      <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+        <View
+          testID="drag-surface"
+          collapsable={false}
+          onLayout={measurePlot}
+          style={styles.plot}
+        >
+          <Animated.View
+            style={[styles.cursor, { width: columnWidth }, cursorStyle]}
+          />
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <Svg width={plotWidth} height={BASELINE_Y}>
+              {ticks.map((tick, index) => {
+                const y = TOP_PADDING + (index * PLOT_HEIGHT) / INTERVAL_COUNT;
+                return (
+                  <Line
+                    key={index}
+                    x2={plotWidth}
+                    y1={y}
+                    y2={y}
+                    stroke={tick === 0 ? colors.textTertiary : colors.border}
+                  />
+                );
+              })}
+              {plotWidth > 0 && columns.flatMap(renderBars)}
+            </Svg>
+          </View>
+          <Row role="radiogroup" aria-label={label} gap="none" align="stretch">
+            {columns.map((column, index) => (
+              <Touchable
+                key={index}
+                role="radio"
+                aria-label={column.description}
+                aria-checked={index === selectedIndex}
+                onPress={() => onSelect(index)}
+                style={styles.column}
+              >
+                <Text
+                  variant="micro"
+                  color={index === selectedIndex ? 'text' : 'textTertiary'}
+                  maxFontSizeMultiplier={LABEL_FONT_SCALE}
+                >
+                  {column.label}
+                </Text>
+                <Text
+                  variant="micro"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={1}
+                >
+                  {column.groupLabel}
+                </Text>
+              </Touchable>
+            ))}
+          </Row>
         </View>
-        <Row role="radiogroup" aria-label={label} gap="none" align="stretch">
-          {columns.map((column, index) => (
-            <Touchable
-              key={index}
-              role="radio"
-              aria-label={column.description}
-              aria-checked={index === selectedIndex}
-              onPress={() => onSelect(index)}
-              style={styles.column}
-            >
-              <Text
-                variant="micro"
-                color={index === selectedIndex ? 'text' : 'textTertiary'}
-                maxFontSizeMultiplier={LABEL_FONT_SCALE}
-              >
-                {column.label}
-              </Text>
-              <Text
-                variant="micro"
-                color="textSecondary"
-                maxFontSizeMultiplier={1}
-              >
-                {column.groupLabel}
-              </Text>
-            </Touchable>
-          ))}
-        </Row>
-      </View>
+      </GestureDetector>
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { useLanguage } from '../../hooks/useFormat';
 import type { PricePoint } from '../../services/api/generated';
 import { formatAxisMileage, formatAxisPrice } from '../../utils/formatNumbers';
 import { Column, Row, Text } from '../ui';
+import { createScrubGesture, DRAG_THRESHOLD } from './createScrubGesture';
 import { getRangeTicks } from './scale';
 import { useMeasuredLength } from './useMeasuredLength';
 
@@ -13,7 +14,6 @@ const PLOT_HEIGHT = 176;
 /** Keeps the marker and the outer axis labels inside the drawing. */
 const PLOT_INSET = 8;
 const CHART_HEIGHT = PLOT_HEIGHT + 2 * PLOT_INSET;
-const DRAG_THRESHOLD = 6;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export const BAND_OPACITIES = { market: 0.16, estimate: 0.42 };
@@ -68,14 +68,8 @@ export function PriceBandChart({
 
   const selectPosition = ({ x }: { x: number }) =>
     onSelect(Math.round((x - PLOT_INSET) / stepWidth));
-  // A vertical drag is left to the page's scroll view.
   const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
-      .onStart(selectPosition)
-      .onUpdate(selectPosition),
+    createScrubGesture(selectPosition),
     Gesture.Tap()
       .runOnJS(true)
       .maxDistance(2 * DRAG_THRESHOLD)
