@@ -1,5 +1,7 @@
 import path from 'node:path';
+import { expect } from '@playwright/test';
 import { PROJECT_DIRECTORY } from './baseConfig';
+import { findLayoutFaults } from './layoutFaults';
 
 const DEVICES = [
   { name: '320', width: 320, height: 568, insets: { top: 20, bottom: 0 } },
@@ -44,7 +46,7 @@ function scaleText(scale) {
   );
 }
 
-/** Saves `<name>.<language>.<width>.png` for each device, `.large.png` at 130% text, and `.full.png` with all of a scrolling screen. */
+/** Saves `<name>.<language>.<width>.png` for each device, `.large.png` at 130% text, and `.full.png` with all of a scrolling screen. A layout fault in any of them fails the test. */
 export async function captureScreenshots(page, name, language) {
   const session = await page.context().newCDPSession(page);
 
@@ -52,13 +54,13 @@ export async function captureScreenshots(page, name, language) {
     await page.setViewportSize({ width, height });
     await page.evaluate(() => document.fonts.ready);
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    const fileName = `${name}.${language}.${suffix}.png`;
     await page.screenshot({
-      path: path.join(
-        PROJECT_DIRECTORY,
-        'screenshots',
-        `${name}.${language}.${suffix}.png`,
-      ),
+      path: path.join(PROJECT_DIRECTORY, 'screenshots', fileName),
     });
+    expect
+      .soft(await page.evaluate(findLayoutFaults), `layout of ${fileName}`)
+      .toEqual([]);
   }
 
   for (const device of DEVICES) {
