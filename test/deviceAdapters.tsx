@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-export function createTestDeviceAdapters(overrides = {}) {
+export function createTestDeviceAdapters({ photoPicker, ...overrides } = {}) {
   let storedToken = null;
   return {
     secureStorage: {
@@ -20,7 +20,10 @@ export function createTestDeviceAdapters(overrides = {}) {
     location: { getCurrentPosition: async () => null },
     photoPicker: {
       pickPhotos: async () => [],
+      resolveUri: ({ uri }) => uri,
+      deletePhotosExcept: jest.fn(async () => undefined),
       createUploadBody: async () => new FormData(),
+      ...photoPicker,
     },
     contacts: { pickContact: async () => null },
     speech: { startRecognition: () => () => undefined },

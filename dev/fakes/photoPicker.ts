@@ -37,6 +37,9 @@ export const photoPicker: PhotoPicker = {
     const files = await chooseFiles(source === 'library');
     return Promise.all(files.slice(0, maximumCount).map(compressFile));
   },
+  resolveUri: ({ uri }) => uri,
+  // A data URL has no file to delete.
+  deletePhotosExcept: async () => undefined,
   async createUploadBody({ uri }) {
     const body = new FormData();
     body.append('file', await (await fetch(uri)).blob(), 'photo.jpg');

@@ -44,6 +44,7 @@ export const LIBRARY_CREDITS: Credit[] = [
   ['react-hook-form', 'MIT', '2019-present Beier(Bill) Luo'],
   ['react-i18next', 'MIT', '2015-present i18next'],
   ['react-native', 'MIT', 'Meta Platforms, Inc. and affiliates.'],
+  ['react-native-file-access', 'MIT', '2020 alpha0010'],
   ['react-native-geolocation-service', 'MIT', '2018 Iftekhar Rifat'],
   [
     'react-native-gesture-handler',

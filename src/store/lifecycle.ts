@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 import { baseApi } from '../services/api/baseApi';
 import { subscribeToNetwork } from '../services/network';
 import { networkChanged } from './networkSlice';
+import { deleteUnusedPhotos } from './photoThunks';
 import { restoreSession } from './sessionThunks';
 import type { AppStore } from './store';
 
@@ -10,6 +11,7 @@ import type { AppStore } from './store';
 export async function restoreStore(store: AppStore): Promise<void> {
   await new Promise<void>(resolve => persistStore(store, null, resolve));
   await store.dispatch(restoreSession()).catch(() => undefined);
+  store.dispatch(deleteUnusedPhotos());
 }
 
 /** Refetches active queries on reconnection and on return to the app. Returns the function that unsubscribes. */

@@ -1,4 +1,5 @@
 import { addTagTypes, api } from '../services/api/generated';
+import { deleteUnusedPhotos } from './photoThunks';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 import type { AppThunk } from './store';
 
@@ -9,6 +10,7 @@ export function endSession(): AppThunk<Promise<void>> {
     await responseCache.clearPrivateResponses();
     dispatch(api.util.resetApiState());
     await deviceAdapters.secureStorage.clearToken();
+    await dispatch(deleteUnusedPhotos());
   };
 }
 

@@ -18,7 +18,7 @@ const SOURCES = [
 
 export function PhotoPickerGrid({ uploads }: { uploads: PhotoUploads }) {
   const { t } = useTranslation();
-  const { permissions } = useDeviceAdapters();
+  const { permissions, photoPicker } = useDeviceAdapters();
   const getFailureMessage = useFailureMessage();
   const isOffline = useIsOffline();
   const { photos, sourceProblem } = uploads;
@@ -44,7 +44,7 @@ export function PhotoPickerGrid({ uploads }: { uploads: PhotoUploads }) {
         {photos.map((photo, index) => (
           <View key={photo.key} style={styles.cell}>
             <UploadTile
-              uri={photo.uri}
+              uri={photoPicker.resolveUri(photo)}
               thumbnailUrl={photo.thumbnailUrl}
               number={index + 1}
               status={uploads.getStatus(photo)}

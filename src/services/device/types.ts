@@ -69,6 +69,10 @@ export interface PhotoPicker {
     source: 'camera' | 'library',
     maximumCount: number,
   ): Promise<PickedPhoto[]>;
+  /** Returns the photo's current URI, which can differ from a persisted `uri`. */
+  resolveUri(photo: PickedPhoto): string;
+  /** Picked photos stay on the device until this deletes them. */
+  deletePhotosExcept(retainedPhotos: PickedPhoto[]): Promise<void>;
   /** Returns a multipart body whose `file` field is the photo. */
   createUploadBody(photo: PickedPhoto): Promise<FormData>;
 }
