@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import express, { type Request, type Router } from 'express';
+import { z } from 'zod';
 import type { AppContext } from '../context.js';
 import { findSessionUser } from '../features/accounts/sessionService.js';
 import type { User } from '../features/accounts/user.js';
@@ -37,6 +38,7 @@ export function createRouter(context: AppContext, routes: Route[]): Router {
   for (const route of routes) {
     const bodyParser = route.uploadParser ?? (route.body && parseJsonBody);
     const parseBody = bodyParser && promisify(bodyParser);
+    const responseSchema = route.response && z.compile(route.response);
 
     router[route.method](
       route.path.replace(/\{(\w+)\}/g, ':$1'),
@@ -56,10 +58,10 @@ export function createRouter(context: AppContext, routes: Route[]): Router {
           request,
           response,
         });
-        if (route.response) {
+        if (responseSchema) {
           response
             .status(getSuccessStatus(route))
-            .json(route.response.parse(result));
+            .json(responseSchema.parse(result));
         } else if (!route.rawContentTypes) {
           response.status(getSuccessStatus(route)).end();
         }
