@@ -17,6 +17,7 @@ import { startHttpServer } from './http/server.js';
 import { startJobs } from './jobs/scheduler.js';
 import { createLogger } from './logger.js';
 import { runMain } from './runMain.js';
+import { verifyKeyFingerprint } from './security/keyFingerprint.js';
 import { createKeyring } from './security/keyring.js';
 import { SECOND_MS, systemClock } from './time/clock.js';
 
@@ -74,6 +75,8 @@ await runMain(async () => {
       checkout: environment.checkout,
     },
   };
+
+  await verifyKeyFingerprint(context.pool, context.keyring);
 
   const stopSignal = waitForStopSignal();
   const server = await startHttpServer(createApp(context), {

@@ -64,8 +64,11 @@ export async function deployRelease({ outputDirectory }, overrides = {}) {
     ...createEnvironment({ ...resources, smtpUrl: smtp.url }),
     ...overrides,
   };
-  const startInstance = () =>
-    startServerProcess([path.join(outputDirectory, 'main.js')], environment);
+  const startInstance = (instanceOverrides = {}) =>
+    startServerProcess([path.join(outputDirectory, 'main.js')], {
+      ...environment,
+      ...instanceOverrides,
+    });
   const instance = await startInstance();
 
   // The part of the `startTestServer` result that the factories use.

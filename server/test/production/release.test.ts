@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
@@ -137,6 +138,29 @@ describe('startup', () => {
     ).rejects.toThrow(
       /code 1: .*ENCRYPTION_KEY: expected.*TRANSFER_BANK is not set/,
     );
+  });
+
+  it('refuses a key other than the one it first started with', async () => {
+    const deployment = await deployRelease(release);
+    await expect(
+      deployment.startInstance({
+        ENCRYPTION_KEY: randomBytes(32).toString('base64'),
+      }),
+    ).rejects.toThrow(/code 1: .*ENCRYPTION_KEY is not the key/);
+  });
+
+  it('upgrades a database that has no key fingerprint', async () => {
+    const deployment = await deployRelease(release);
+    const { user, token } = await deployment.signUp('member@example.com');
+    const client = await connectClient(deployment.databaseUrl);
+    await client.query(`
+      DROP TABLE encryption_key_fingerprint;
+      DELETE FROM schema_migrations WHERE name = '0102_encryption_key_fingerprint'`);
+    await client.end();
+
+    const instance = await deployment.startInstance();
+
+    expect((await instance.createClient(token).get('/me')).body).toEqual(user);
   });
 
   it('names a media directory that it cannot create', async () => {
