@@ -1,52 +1,31 @@
-import { readdir } from 'node:fs/promises';
-import pg from 'pg';
 import { expect, test, vi } from 'vitest';
-import { linkConnectedCar } from '../../../dev/linkConnectedCar.js';
 import {
   requestCode,
   verifyContact,
 } from '../../../test/factories/accounts.js';
-import { createAddress } from '../../../test/factories/addresses.js';
 import { BUSINESS, postInquiry } from '../../../test/factories/corporate.js';
-import {
-  createDueSale,
-  postOffer,
-  putInspection,
-} from '../../../test/factories/inspections.js';
+import { createDueSale } from '../../../test/factories/inspections.js';
 import { createListing } from '../../../test/factories/listings.js';
 import {
-  createPendingOrder,
-  placeOrder,
-  reserveListing,
-} from '../../../test/factories/orders.js';
-import {
-  confirmPayout,
-  postSaleAction,
-  putPayoutAccount,
-} from '../../../test/factories/payouts.js';
+  buyCar,
+  offerWithPhoto,
+  PERSONAL_DATA,
+  sellCar,
+} from '../../../test/factories/memberActivity.js';
+import { createPendingOrder } from '../../../test/factories/orders.js';
 import { uploadPhoto } from '../../../test/factories/photos.js';
 import {
   createScheduledSale,
   fetchSaleRequest,
 } from '../../../test/factories/saleRequests.js';
 import { fetchTrends } from '../../../test/factories/trends.js';
+import {
+  findStoredValues,
+  listMediaFiles,
+  readAllTables,
+} from '../../../test/storedData.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { DAY_MS } from '../../time/clock.js';
-
-const PERSONAL_DATA = {
-  name: '삭제대상자',
-  email: 'erase-me@example.com',
-  phone: '+821077771234',
-  plate: '12가3456',
-  visitAddress: '방문로 77',
-  deliveryAddress: '배송로 88',
-  deliveryPhone: '+821077775678',
-  notes: '차주 메모',
-  offerDetail: '차주 흠집',
-  transferReference: '입금자 삭제대상자',
-  idempotencyKey: 'key-chosen-by-the-buyer',
-  ...BUSINESS,
-};
 
 /** The tables that can keep rows of a purged user. Each is listed in docs/privacy.md. */
 const ANONYMOUS_TABLES = [
@@ -61,106 +40,6 @@ const ANONYMOUS_TABLES = [
   'trend_view_salts',
   'trend_views',
 ];
-
-/** Returns the rows of every table, with all columns as text. */
-async function readAllTables({
-  context: { pool },
-}): Promise<Record<string, string[]>> {
-  const { rows: tables } = await pool.query(
-    `SELECT table_name AS name FROM information_schema.tables
-     WHERE table_schema = current_schema() AND table_type = 'BASE TABLE' ORDER BY 1`,
-  );
-  const rowsByTable = {};
-  for (const { name } of tables) {
-    const { rows } = await pool.query(
-      `SELECT stored_row::text AS text FROM ${pg.escapeIdentifier(name)} stored_row`,
-    );
-    rowsByTable[name] = rows.map(row => row.text);
-  }
-  return rowsByTable;
-}
-
-async function findStoredValues(server, values: string[]) {
-  const databaseText = Object.values(await readAllTables(server))
-    .flat()
-    .join('\n');
-  return values.filter(value => databaseText.includes(value));
-}
-
-async function listMediaFiles({ mediaDirectory }) {
-  const entries = await readdir(mediaDirectory, {
-    recursive: true,
-    withFileTypes: true,
-  });
-  return entries
-    .filter(entry => entry.isFile())
-    .map(entry => entry.name)
-    .sort();
-}
-
-/** `sale` is due. Its appraiser inspects it with a photo and confirms the offer. */
-async function offerWithPhoto(sale) {
-  await putInspection(sale, {
-    notes: PERSONAL_DATA.notes,
-    photoIds: [(await uploadPhoto(sale.appraiser.client)).id],
-    lines: [
-      {
-        reason: 'bodywork',
-        detail: PERSONAL_DATA.offerDetail,
-        amountKrw: -100_000,
-      },
-    ],
-  }).expect(200);
-  await postOffer(sale, sale.saleRequest.estimate.baseKrw - 100_000).expect(
-    200,
-  );
-}
-
-async function sellCar(server, seller) {
-  await linkConnectedCar(server.context, seller.user.id);
-  await seller.client.post('/me/connected-car/consents');
-  await seller.client
-    .post('/vehicles/by-plate')
-    .send({ plate: PERSONAL_DATA.plate })
-    .expect(201);
-  await uploadPhoto(seller.client);
-  const sale = await createDueSale(server, {
-    seller,
-    address: createAddress({ detail: PERSONAL_DATA.visitAddress }),
-    photoIds: [(await uploadPhoto(seller.client)).id],
-  });
-  await offerWithPhoto(sale);
-  await postSaleAction(sale, 'accept').expect(200);
-  await putPayoutAccount(sale).expect(200);
-  await confirmPayout(server, sale);
-}
-
-async function buyCar(server, buyer, listing) {
-  await buyer.client
-    .put('/me/preferences')
-    .send({ budgetKrw: 30_000_000, hashtags: [] })
-    .expect(200);
-  await buyer.client.post(`/listings/${listing.id}/views`).send({}).expect(204);
-  await buyer.client.put(`/favorites/${listing.id}`).expect(204);
-  await reserveListing(buyer, listing.id).expect(201);
-  const { body: order } = await placeOrder(
-    { buyer, listing },
-    {
-      idempotencyKey: PERSONAL_DATA.idempotencyKey,
-      payment: { method: 'cash' },
-      address: createAddress({ detail: PERSONAL_DATA.deliveryAddress }),
-      contactPhone: PERSONAL_DATA.deliveryPhone,
-    },
-  ).expect(201);
-  await server.runCommand(
-    'confirm-deposit',
-    order.number,
-    '--reference',
-    PERSONAL_DATA.transferReference,
-  );
-  await server.runCommand('advance-order', order.number, 'contracted');
-  await server.runCommand('advance-order', order.number, 'delivered');
-}
 
 /** Returns a server with one listing and a member who has used every feature, and the state before that member. */
 async function startWithActiveMember() {
