@@ -95,12 +95,13 @@ export const test = base.extend({
     await Promise.all(contexts.map(context => context.close()));
   },
 
-  /** Checks the current screen's accessibility, or saves it as `name` under capture:screenshots. */
+  /** Checks the current screen's accessibility, or saves it as `name` under capture:screenshots. `target` is another page, or a locator that every screenshot shows. */
   checkScreen: ({ page, shouldCapture, language }, use) =>
-    use(async (name, targetPage = page) => {
+    use(async (name, target = page) => {
       if (shouldCapture) {
-        await captureScreenshots(targetPage, name, language);
+        await captureScreenshots(target, name, language);
       } else {
+        const targetPage = 'page' in target ? target.page() : target;
         await expect
           .poll(() => findAccessibilityViolations(targetPage), {
             message: `accessibility of ${name}`,

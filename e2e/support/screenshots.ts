@@ -46,13 +46,20 @@ function scaleText(scale) {
   );
 }
 
-/** Saves `<name>.<language>.<width>.png` for each device, `.large.png` at 130% text, and `.full.png` with all of a scrolling screen. A layout fault in any of them fails the test. */
-export async function captureScreenshots(page, name, language) {
+/** Saves `<name>.<language>.<width>.png` for each device, `.large.png` at 130% text, and `.full.png` with all of a scrolling screen. A layout fault in any of them fails the test. `target` is a page, or a locator to keep in view. */
+export async function captureScreenshots(target, name, language) {
+  const isLocator = 'page' in target;
+  const page = isLocator ? target.page() : target;
   const session = await page.context().newCDPSession(page);
 
   async function captureViewport(suffix, width, height) {
     await page.setViewportSize({ width, height });
     await page.evaluate(() => document.fonts.ready);
+    if (isLocator) {
+      await target.evaluate(element =>
+        element.scrollIntoView({ block: 'center' }),
+      );
+    }
     await page.waitForTimeout(SETTLE_DELAY_MS);
     const fileName = `${name}.${language}.${suffix}.png`;
     await page.screenshot({
