@@ -23,11 +23,13 @@ export function ScreenHeader({
   const navigation = useNavigation();
   return (
     <Row style={styles.header}>
-      <IconButton
-        icon={ChevronLeft}
-        label={t('common.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
-      />
+      <View style={styles.side}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      </View>
       <Text
         role={title ? 'heading' : undefined}
         variant="subtitle"
@@ -37,13 +39,15 @@ export function ScreenHeader({
       >
         {title}
       </Text>
-      <View style={styles.action}>{headerAction}</View>
+      <View style={[styles.side, styles.action]}>{headerAction}</View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  title: { flex: 1 },
-  action: { minWidth: sizes.touchTarget },
+  title: { flexShrink: 1 },
+  // Equally wide sides keep the title centered beside an action wider than the back button.
+  side: { flex: 1, minWidth: sizes.touchTarget },
+  action: { alignItems: 'flex-end' },
 });
