@@ -14,6 +14,8 @@ interface ListRowProps {
   detail?: string;
   icon?: Icon;
   tone?: Tone;
+  /** Shares the title's line, so that `detail` keeps the full width. */
+  badge?: ReactNode;
   trailing?: ReactNode;
   onPress?(): void;
   disabled?: boolean;
@@ -24,6 +26,7 @@ export function ListRow({
   detail,
   icon,
   tone = 'neutral',
+  badge,
   trailing,
   onPress,
   disabled,
@@ -32,12 +35,16 @@ export function ListRow({
     <>
       {icon && <IconTile icon={icon} tone={tone} size={36} />}
       <Column isFlexible gap="none">
-        <Text
-          variant="bodyStrong"
-          color={tone === 'negative' ? 'negative' : 'text'}
-        >
-          {title}
-        </Text>
+        <Row canWrap style={styles.titleLine}>
+          <Text
+            variant="bodyStrong"
+            color={tone === 'negative' ? 'negative' : 'text'}
+            style={styles.label}
+          >
+            {title}
+          </Text>
+          {badge}
+        </Row>
         {!!detail && (
           <Text variant="caption" color="textSecondary">
             {detail}
@@ -127,6 +134,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  titleLine: { rowGap: 0 },
   valueRow: { rowGap: 0 },
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },

@@ -63,6 +63,7 @@ export function TextField({
         style={[
           fieldStyles.frame,
           isFocused && fieldStyles.focused,
+          props.readOnly && fieldStyles.readOnlyFrame,
           !!errorMessage && fieldStyles.invalid,
         ]}
       >
@@ -87,6 +88,7 @@ export function TextField({
           style={[
             fieldStyles.input,
             props.multiline && fieldStyles.multiline,
+            props.readOnly && fieldStyles.readOnlyInput,
             style,
           ]}
         />
@@ -107,16 +109,19 @@ export function FormTextField<Values extends FieldValues>({
   control,
   name,
   rules,
+  formatText = text => text,
   ...props
 }: TextFieldProps &
-  Pick<UseControllerProps<Values>, 'control' | 'name' | 'rules'>) {
+  Pick<UseControllerProps<Values>, 'control' | 'name' | 'rules'> & {
+    formatText?(text: string): string;
+  }) {
   const { field, fieldState } = useController({ control, name, rules });
   return (
     <TextField
       {...props}
       ref={field.ref}
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={text => field.onChange(formatText(text))}
       onBlur={field.onBlur}
       errorMessage={fieldState.error?.message}
     />
@@ -147,5 +152,7 @@ export const fieldStyles = StyleSheet.create({
     fontSize: 16,
     color: colors.text,
   },
+  readOnlyFrame: { borderColor: colors.transparent },
+  readOnlyInput: { color: colors.textSecondary },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 });

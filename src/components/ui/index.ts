@@ -26,6 +26,7 @@ export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './SkeletonShapes';
 export * from './Stack';
 export * from './Text';
 export * from './TextField';
