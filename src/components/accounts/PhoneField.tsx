@@ -11,6 +11,7 @@ import { hasPhoneFormat } from '../../../server/src/input-rules/account';
 import { spacing } from '../../constants/theme';
 import { useEnsurePermission } from '../../hooks/usePermission';
 import { useDeviceAdapters } from '../../hooks/useServices';
+import { formatPhoneInput } from '../../utils/formatInput';
 import {
   Card,
   Column,
@@ -48,7 +49,7 @@ export function PhoneField<Values extends FieldValues>({
 
   function changePhone(phone: string) {
     setPhoneChoices([]);
-    field.onChange(phone);
+    field.onChange(formatPhoneInput(phone));
   }
 
   async function fillFromContacts() {

@@ -20,7 +20,7 @@ it('leaves typing available after the picker fails', async () => {
   await fillFromContacts(() => Promise.reject(new Error('Picker is busy')));
   await screen.findByText('Contacts did not open. Type the number instead.');
   fireEvent.changeText(screen.getByLabelText('Phone number'), '01012345678');
-  expect(screen.getByDisplayValue('01012345678')).toBeTruthy();
+  expect(screen.getByDisplayValue('010-1234-5678')).toBeTruthy();
 });
 
 it('explains a contact without a number', async () => {
