@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { enterLatestCode, signInWithCode } from './support/accounts';
-import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
+import {
+  checkLoadingAndErrorStates,
+  expectDisabledOffline,
+} from './support/screenStates';
 
 const getButton = (page, name) =>
   page.getByRole('button', { name, exact: true });
@@ -53,7 +56,7 @@ test('verifies the number typed at sign-up', async ({
     name: t('accounts.profile.notVerified'),
   });
   await expect(phoneRow).toBeVisible();
-  await checkScreen('profile-unverified');
+  await checkScreen('profile-unverified', phoneRow);
   await phoneRow.click();
   await checkScreen('profile-verify-phone');
   await getButton(page, t('accounts.recipient.submit')).click();
@@ -76,12 +79,51 @@ test('adds an e-mail address to a phone account', async ({
   await page
     .getByRole('button', { name: t('accounts.profile.notAdded') })
     .click();
+  await checkScreen('profile-add-email');
   await page
     .getByRole('textbox', { name: t('accounts.recipient.email.label') })
     .fill(email);
   await getButton(page, t('accounts.recipient.submit')).click();
   await enterLatestCode(page, t, backend, email);
   await expect(page.getByRole('button', { name: email })).toBeVisible();
+});
+
+test('asks for the new number of a verified phone', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
+  await signIn();
+  await openProfile(page, t);
+  await page
+    .getByRole('button', { name: t('accounts.recipient.sms.tab') })
+    .click();
+  await expect(
+    page.getByText(t('accounts.profile.sms.replaceTitle')),
+  ).toBeVisible();
+  await checkScreen('profile-replace-phone');
+});
+
+test('disables saving offline', async ({ page, t, signIn, checkScreen }) => {
+  await signIn();
+  await openProfile(page, t);
+  await getNameField(page, t).fill('한지민');
+  await expectDisabledOffline(page, getButton(page, t('common.save')));
+  await checkScreen('profile-offline');
+});
+
+test('shows the loading and error states of the form', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
+  await signIn();
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    { name: 'profile', path: '/profile', urlPattern: '**/api/me' },
+  );
 });
 
 test('returns to the typed form after a 401 and a new sign-in', async ({
@@ -145,14 +187,10 @@ test('loads the profile on retry after a failure', async ({
   checkScreen,
 }) => {
   await signIn();
-  await failRequests(page, '**/api/me');
-  const releaseRequests = await delayRequests(page, '**/api/me');
-  await page.goto('/my');
-  await expect(page.getByRole('progressbar').first()).toBeVisible();
-  await checkScreen('my-page-loading');
-  releaseRequests();
-  await expect(getButton(page, t('common.retry'))).toBeVisible();
-  await checkScreen('my-page-error');
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    { name: 'my-page', path: '/my', urlPattern: '**/api/me' },
+  );
 
   await page.unroute('**/api/me');
   await getButton(page, t('common.retry')).click();

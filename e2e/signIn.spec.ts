@@ -7,6 +7,7 @@ import {
 } from './support/accounts';
 import { delayRequests, failRequests, setDeviceState } from './support/device';
 import { expect, test } from './support/fixtures';
+import { expectDisabledOffline } from './support/screenStates';
 
 const MINUTE_MS = 60_000;
 
@@ -34,10 +35,7 @@ test('signs up by e-mail with a number from contacts', async ({
   checkScreen,
 }) => {
   const email = createEmail();
-  await page.goto('/my');
-  await expect(getButton(page, t('accounts.myPage.signIn'))).toBeVisible();
-  await checkScreen('my-page-guest');
-  await getButton(page, t('accounts.myPage.signIn')).click();
+  await openSignIn(page, t);
   await expect(getField(page, t('accounts.recipient.sms.label'))).toBeVisible();
   await checkScreen('sign-in');
 
@@ -58,7 +56,7 @@ test('signs up by e-mail with a number from contacts', async ({
   await getButton(page, t('accounts.signUp.submit')).click();
 
   await expect(getProfileCard(page, t)).toContainText(email);
-  await checkScreen('my-page-member');
+  await checkScreen('my-page-new-member');
 });
 
 test('signs up by phone without typing the number twice', async ({
@@ -127,12 +125,7 @@ test('accepts the right code after a wrong one', async ({
   await expect(getProfileCard(page, t)).toBeVisible();
 });
 
-test('sends a new code after the countdown', async ({
-  page,
-  t,
-  backend,
-  checkScreen,
-}) => {
+test('sends a new code after the countdown', async ({ page, t, backend }) => {
   const { user } = await backend.createUser();
   await page.clock.install();
   await openSignIn(page, t);
@@ -140,14 +133,28 @@ test('sends a new code after the countdown', async ({
   await expect(getCodeField(page, t)).toBeVisible();
   await expect(getButton(page, t('accounts.code.resend'))).toBeHidden();
 
+  await backend.advanceClock(MINUTE_MS);
+  await page.clock.fastForward(MINUTE_MS);
+  await getButton(page, t('accounts.code.resend')).click();
+
+  await expect(page.getByText(t('accounts.code.resent'))).toBeVisible();
+});
+
+test('replaces an expired code', async ({ page, t, backend, checkScreen }) => {
+  const { user } = await backend.createUser();
+  await page.clock.install();
+  await openSignIn(page, t);
+  await submitRecipient(page, t, 'sms', user.phone);
+  await expect(getCodeField(page, t)).toBeVisible();
+
   await backend.advanceClock(10 * MINUTE_MS);
   await page.clock.fastForward(10 * MINUTE_MS);
   await expect(page.getByText(t('accounts.code.expired'))).toBeVisible();
   await checkScreen('sign-in-code-expired');
-  await getButton(page, t('accounts.code.resend')).click();
+  await getButton(page, t('accounts.code.requestNew')).click();
   await expect(page.getByText(t('accounts.code.resent'))).toBeVisible();
 
-  await enterLatestCode(page, t, backend, user.email);
+  await enterLatestCode(page, t, backend, user.phone);
   await expect(getProfileCard(page, t)).toBeVisible();
 });
 
@@ -193,17 +200,24 @@ test('offers a retry after the 15-second timeout', async ({ page, t }) => {
   await expect(getCodeField(page, t)).toBeVisible();
 });
 
-test('disables sending a code offline', async ({
+test('disables sending a code offline', async ({ page, t, checkScreen }) => {
+  await openSignIn(page, t);
+  await expectDisabledOffline(
+    page,
+    getButton(page, t('accounts.recipient.submit')),
+  );
+  await checkScreen('sign-in-offline');
+});
+
+test('shows a skeleton until the sign-in methods are known', async ({
   page,
-  context,
   t,
   checkScreen,
 }) => {
+  await delayRequests(page, '**/capabilities');
   await openSignIn(page, t);
-  await expect(getButton(page, t('accounts.recipient.submit'))).toBeEnabled();
-  await context.setOffline(true);
-  await expect(getButton(page, t('accounts.recipient.submit'))).toBeDisabled();
-  await checkScreen('sign-in-offline');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await checkScreen('sign-in-loading');
 });
 
 test('offers only e-mail without an SMS gateway', async ({
@@ -228,6 +242,7 @@ test('keeps the sign-up details through an expired verification', async ({
   page,
   t,
   backend,
+  checkScreen,
 }) => {
   const email = createEmail();
   await openSignUp(page, t, backend, email);
@@ -235,8 +250,10 @@ test('keeps the sign-up details through an expired verification', async ({
   await getField(page, t('accounts.phone.label')).fill('010-3456-7890');
   await backend.advanceClock(31 * MINUTE_MS);
   await getButton(page, t('accounts.signUp.submit')).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await checkScreen('sign-up-expired');
 
-  await getButton(page, t('accounts.signUp.restart')).click();
+  await getButton(page, t('accounts.code.requestNew')).click();
   await signInWithCode(page, t, backend, email);
   await expect(getField(page, t('accounts.signUp.name'))).toHaveValue('최하은');
 });
@@ -252,7 +269,10 @@ test('signs up with a typed number when contacts are denied', async ({
   await getField(page, t('accounts.signUp.name')).fill('정우진');
   await getButton(page, t('accounts.phone.fillFromContacts')).click();
   await expect(page.getByText(t('accounts.phone.denied'))).toBeVisible();
-  await checkScreen('sign-up-contacts-denied');
+  await checkScreen(
+    'sign-up-contacts-denied',
+    page.getByText(t('accounts.phone.denied')),
+  );
 
   await getField(page, t('accounts.phone.label')).fill('010-3456-7890');
   await getButton(page, t('accounts.signUp.submit')).click();
@@ -272,7 +292,10 @@ test('asks which number of a contact to use', async ({
   });
   await openSignIn(page, t);
   await getButton(page, t('accounts.phone.fillFromContacts')).click();
-  await checkScreen('sign-in-contact-numbers');
+  await checkScreen(
+    'sign-in-contact-numbers',
+    page.getByRole('radio', { name: '010-3333-4444' }),
+  );
   await page.getByRole('radio', { name: '010-3333-4444' }).click();
   await expect(getField(page, t('accounts.recipient.sms.label'))).toHaveValue(
     '010-3333-4444',

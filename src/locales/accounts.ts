@@ -37,9 +37,10 @@ const en = {
   recipient: {
     overline: 'Sign in or sign up',
     title: 'Sign in with\njust one code',
-    detail: 'No password. If you are new, the same code starts your account.',
-    expiredDetail:
-      'Your session has ended. Sign in again to carry on where you were.',
+    detail: 'No password. If you are new, the same code creates your account.',
+    expiredOverline: 'Session ended',
+    expiredTitle: 'Sign in again\nto carry on',
+    expiredDetail: 'We will take you back to where you were.',
     method: 'Sign-in method',
     sms: {
       tab: 'Phone',
@@ -55,13 +56,17 @@ const en = {
   },
   code: {
     title: 'Enter the\n6-digit code',
-    sentTo: 'We sent it to {{recipient}}',
+    sentBy: {
+      sms: 'We sent it by text message to',
+      email: 'We sent it by e-mail to',
+    },
     label: 'Verification code',
     invalid: 'Enter the 6-digit code.',
     expiresIn: 'Valid for {{time}}',
     expired: 'This code has expired.',
     resend: 'Send again',
-    resendIn: 'Send again in {{time}}',
+    resendIn: 'Send again in {{seconds}} s',
+    requestNew: 'Get a new code',
     resent: 'We sent a new code.',
     submit: 'Verify',
   },
@@ -77,10 +82,9 @@ const en = {
     individual: { label: 'Individual', detail: 'I buy or sell my own car' },
     corporate: {
       label: 'Corporate',
-      detail: 'For a company. We verify the business number later',
+      detail: 'We verify your company later',
     },
     submit: 'Create account',
-    restart: 'Get a new code',
     done: 'Welcome, {{name}}.',
   },
   profile: {
@@ -89,18 +93,20 @@ const en = {
     phoneHint: 'We call this number about inspections and deliveries.',
     phoneChangeHint: 'After this change the old number no longer signs you in.',
     phoneLockedHint:
-      'You sign in with this number. Change it with a code below.',
+      'You sign in with this number. To change it, tap Phone below.',
     methods: 'Ways to sign in',
     verified: 'Verified',
     notVerified: 'Not verified',
     notAdded: 'Not added',
     sms: {
       title: 'Verify your\nmobile number',
+      replaceTitle: 'Enter your new\nmobile number',
       detail: 'It becomes your contact number, and you can sign in with it.',
       done: 'Your number is verified.',
     },
     email: {
-      title: 'Verify your\ne-mail address',
+      title: 'Add an\ne-mail address',
+      replaceTitle: 'Enter your new\ne-mail address',
       detail: 'From now on, sign-in codes by e-mail go to this address.',
       done: 'Your e-mail address is verified.',
     },
@@ -112,7 +118,8 @@ const ko: typeof en = {
   myPage: {
     title: '마이페이지',
     guestTitle: '내 차 시세부터 거래까지\n한곳에서 관리해요',
-    guestDetail: '로그인하면 시세 조회와 방문 평가 예약을 바로 할 수 있어요.',
+    guestDetail:
+      '로그인하고 내 차 시세를 확인해 보세요.\n방문 평가도 바로 예약할 수 있어요.',
     signIn: '로그인 / 회원가입',
     work: '업무',
     assignedJobs: '배정된 방문 평가',
@@ -142,8 +149,9 @@ const ko: typeof en = {
     overline: '로그인 · 회원가입',
     title: '인증번호 하나로\n바로 시작해요',
     detail: '비밀번호는 필요 없어요.\n처음이라면 가입까지 한 번에 끝나요.',
-    expiredDetail:
-      '로그인이 만료됐어요. 다시 로그인하면 하던 일을 이어갈 수 있어요.',
+    expiredOverline: '로그인 만료',
+    expiredTitle: '계속하려면\n다시 로그인해 주세요',
+    expiredDetail: '로그인하면 보던 화면으로 돌아가요.',
     method: '로그인 방법',
     sms: {
       tab: '휴대폰',
@@ -159,13 +167,17 @@ const ko: typeof en = {
   },
   code: {
     title: '인증번호 6자리를\n입력해 주세요',
-    sentTo: '인증번호를 보냈어요.\n{{recipient}}',
+    sentBy: {
+      sms: '아래 번호로 문자를 보냈어요.',
+      email: '아래 주소로 메일을 보냈어요.',
+    },
     label: '인증번호',
     invalid: '인증번호 6자리를 입력해 주세요.',
     expiresIn: '남은 시간 {{time}}',
     expired: '인증번호가 만료됐어요.',
     resend: '다시 받기',
-    resendIn: '{{time}} 후 다시 받기',
+    resendIn: '{{seconds}}초 후 다시 받기',
+    requestNew: '인증번호 다시 받기',
     resent: '새 인증번호를 보냈어요.',
     submit: '확인',
   },
@@ -178,9 +190,8 @@ const ko: typeof en = {
     nameTooLong: '{{maximum}}자 이하로 입력해 주세요.',
     accountType: '회원 유형',
     individual: { label: '개인', detail: '내 차를 사고팔아요' },
-    corporate: { label: '법인', detail: '사업자등록번호는 가입 후에 확인해요' },
+    corporate: { label: '법인', detail: '사업자 인증은 가입 후에 해요' },
     submit: '가입하기',
-    restart: '인증번호 다시 받기',
     done: '{{name}}님, 환영해요.',
   },
   profile: {
@@ -188,19 +199,20 @@ const ko: typeof en = {
     saved: '내 정보를 저장했어요.',
     phoneHint: '방문 평가와 배송 안내를 이 번호로 드려요.',
     phoneChangeHint: '번호를 바꾸면 이전 번호로는 로그인할 수 없어요.',
-    phoneLockedHint:
-      '로그인에 쓰는 번호예요. 아래에서 인증하고 바꿀 수 있어요.',
+    phoneLockedHint: '로그인에 쓰는 번호라 아래에서 인증해야 바꿀 수 있어요.',
     methods: '로그인 방법',
     verified: '인증 완료',
     notVerified: '미인증',
-    notAdded: '등록 안 함',
+    notAdded: '등록된 이메일이 없어요',
     sms: {
       title: '휴대폰 번호를\n인증해 주세요',
+      replaceTitle: '새 휴대폰 번호를\n입력해 주세요',
       detail: '인증한 번호로 연락드리고, 로그인도 할 수 있어요.',
       done: '휴대폰 번호를 인증했어요.',
     },
     email: {
-      title: '이메일 주소를\n인증해 주세요',
+      title: '이메일 주소를\n등록해 주세요',
+      replaceTitle: '새 이메일 주소를\n입력해 주세요',
       detail: '앞으로 이 주소로 인증번호를 받아 로그인할 수 있어요.',
       done: '이메일 주소를 인증했어요.',
     },

@@ -1,4 +1,4 @@
-import Building from 'lucide-react-native/icons/building';
+import Building from 'lucide-react-native/icons/building-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -14,6 +14,7 @@ import {
   Column,
   FailureNotice,
   FieldError,
+  Notice,
   PageHeading,
   Row,
   Screen,
@@ -37,6 +38,7 @@ export function CodeStep({ sentCode, codeRequest, onSubmit }: CodeStepProps) {
   const { contact } = sentCode;
   const resendSeconds = useSecondsUntil(sentCode.resendAtMs);
   const expirySeconds = useSecondsUntil(sentCode.expiresAtMs);
+  const isExpired = expirySeconds <= 0;
   const form = useForm({ defaultValues: { code: '' } });
   const { field, fieldState } = useController({
     control: form.control,
@@ -79,23 +81,33 @@ export function CodeStep({ sentCode, codeRequest, onSubmit }: CodeStepProps) {
             error={submitError ?? codeRequest.error}
             onRetry={submitError ? submitForm : resendCode}
           />
-          <SubmitButton
-            label={t('accounts.code.submit')}
-            isBusy={isSubmitting}
-            onPress={() => submitForm()}
-          />
+          {isExpired ? (
+            <SubmitButton
+              label={t('accounts.code.requestNew')}
+              isBusy={codeRequest.isSending}
+              onPress={resendCode}
+            />
+          ) : (
+            <SubmitButton
+              label={t('accounts.code.submit')}
+              isBusy={isSubmitting}
+              onPress={() => submitForm()}
+            />
+          )}
         </>
       }
     >
-      <PageHeading
-        title={t('accounts.code.title')}
-        detail={t('accounts.code.sentTo', {
-          recipient:
-            contact.channel === 'sms'
-              ? formatPhone(contact.recipient)
-              : contact.recipient,
-        })}
-      />
+      <Column gap="none">
+        <PageHeading
+          title={t('accounts.code.title')}
+          detail={t(`accounts.code.sentBy.${contact.channel}`)}
+        />
+        <Text variant="bodyStrong">
+          {contact.channel === 'sms'
+            ? formatPhone(contact.recipient)
+            : contact.recipient}
+        </Text>
+      </Column>
       <Column gap="sm">
         <CodeInput
           value={field.value}
@@ -103,40 +115,36 @@ export function CodeStep({ sentCode, codeRequest, onSubmit }: CodeStepProps) {
           onChange={changeCode}
         />
         <FieldError message={fieldState.error?.message} />
-        <Row justify="space-between" canWrap gap="none">
-          <Text
-            variant="caption"
-            color={expirySeconds > 0 ? 'textSecondary' : 'warning'}
-            hasFigures
-          >
-            {expirySeconds > 0
-              ? t('accounts.code.expiresIn', {
-                  time: formatCountdown(expirySeconds),
-                })
-              : t('accounts.code.expired')}
-          </Text>
-          {resendSeconds > 0 ? (
-            <Text
-              variant="caption"
-              color="textTertiary"
-              hasFigures
-              style={styles.countdown}
-            >
-              {t('accounts.code.resendIn', {
-                time: formatCountdown(resendSeconds),
+        {isExpired ? (
+          <Notice tone="warning" message={t('accounts.code.expired')} />
+        ) : (
+          <Row justify="space-between" canWrap gap="none">
+            <Text variant="caption" color="textSecondary" hasFigures>
+              {t('accounts.code.expiresIn', {
+                time: formatCountdown(expirySeconds),
               })}
             </Text>
-          ) : (
-            <SubmitButton
-              label={t('accounts.code.resend')}
-              variant="plain"
-              isCompact
-              isBusy={codeRequest.isSending}
-              onPress={resendCode}
-              style={styles.resend}
-            />
-          )}
-        </Row>
+            {resendSeconds > 0 ? (
+              <Text
+                variant="caption"
+                color="textTertiary"
+                hasFigures
+                style={styles.countdown}
+              >
+                {t('accounts.code.resendIn', { seconds: resendSeconds })}
+              </Text>
+            ) : (
+              <SubmitButton
+                label={t('accounts.code.resend')}
+                variant="plain"
+                isCompact
+                isBusy={codeRequest.isSending}
+                onPress={resendCode}
+                style={styles.resend}
+              />
+            )}
+          </Row>
+        )}
       </Column>
     </Screen>
   );

@@ -80,6 +80,7 @@ function MemberCard({ user }: { user: User }) {
             variant="caption"
             color="textSecondary"
             numberOfLines={1}
+            ellipsizeMode="middle"
             style={styles.line}
           >
             {user.email ?? formatPhone(user.phone)}
@@ -119,7 +120,16 @@ export function ProfileHeader() {
     <FailureNotice error={error} onRetry={refetch} />
   ) : (
     <LoadingState>
-      <Skeleton height={116} radius="cardLarge" />
+      <Card isLarge style={styles.card}>
+        <Row gap="lg">
+          <Skeleton height={AVATAR_SIZE} width={AVATAR_SIZE} radius="full" />
+          <Column isFlexible gap="sm">
+            <Skeleton height={24} width="40%" />
+            <Skeleton height={15} width="75%" />
+            <Skeleton height={23} width={64} radius="full" />
+          </Column>
+        </Row>
+      </Card>
     </LoadingState>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import {
   parseEmail,
   parseMobilePhone,
@@ -23,7 +23,7 @@ interface RecipientStepProps {
   codeRequest: CodeRequest;
   heading: ReactNode;
   channelPicker?: ReactNode;
-  /** Centred in the space below the field, so it never pushes the field under the keyboard. */
+  /** Rendered below the field, so it never pushes the field under the keyboard. */
   artwork?: ReactNode;
 }
 
@@ -93,15 +93,7 @@ export function RecipientStep({
           />
         )}
       </Column>
-      {!!artwork && (
-        <Column justify="center" style={styles.artwork}>
-          {artwork}
-        </Column>
-      )}
+      {artwork}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  artwork: { flexGrow: 1 },
-});

@@ -13,16 +13,20 @@ export function SignInMethods({ user }: { user: User }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasSms = useGetCapabilitiesQuery().data?.hasSms;
+  const verifiedBadge = (
+    <Badge tone="positive" label={t('accounts.profile.verified')} />
+  );
   return (
     <ListGroup title={t('accounts.profile.methods')}>
       {hasSms && (
         <ListRow
           icon={Smartphone}
-          tone={user.isPhoneVerified ? 'positive' : 'neutral'}
           title={t('accounts.recipient.sms.tab')}
           detail={formatPhone(user.phone)}
-          trailing={
-            !user.isPhoneVerified && (
+          badge={
+            user.isPhoneVerified ? (
+              verifiedBadge
+            ) : (
               <Badge tone="warning" label={t('accounts.profile.notVerified')} />
             )
           }
@@ -33,9 +37,9 @@ export function SignInMethods({ user }: { user: User }) {
       )}
       <ListRow
         icon={Mail}
-        tone={user.email ? 'positive' : 'neutral'}
         title={t('accounts.recipient.email.tab')}
         detail={user.email ?? t('accounts.profile.notAdded')}
+        badge={!!user.email && verifiedBadge}
         onPress={() =>
           navigation.navigate('VerifyContact', { channel: 'email' })
         }

@@ -52,7 +52,7 @@ export function SignUpStep({
         <>
           <FailureNotice error={submitError} onRetry={submitForm} />
           {getRefusalCode(submitError) === 'sign_up_expired' ? (
-            <Button label={t('accounts.signUp.restart')} onPress={onRestart} />
+            <Button label={t('accounts.code.requestNew')} onPress={onRestart} />
           ) : (
             <SubmitButton
               label={t('accounts.signUp.submit')}

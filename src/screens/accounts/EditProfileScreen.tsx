@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '../../components/accounts/ProfileForm';
 import {
   ErrorState,
+  FieldSkeleton,
+  ListGroupSkeleton,
   LoadingState,
   Screen,
   Skeleton,
@@ -25,9 +27,10 @@ export function EditProfileScreen() {
         <ErrorState error={error} onRetry={refetch} />
       ) : (
         <LoadingState>
-          <Skeleton height={78} />
-          <Skeleton height={78} />
-          <Skeleton height={140} />
+          <FieldSkeleton />
+          <FieldSkeleton />
+          <Skeleton height={12} width="80%" />
+          <ListGroupSkeleton rowCount={2} />
         </LoadingState>
       )}
     </Screen>

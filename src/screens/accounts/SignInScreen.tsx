@@ -2,9 +2,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { CodeStep } from '../../components/accounts/CodeStep';
 import { RecipientStep } from '../../components/accounts/RecipientStep';
+import { SignInArtwork } from '../../components/accounts/SignInArtwork';
 import {
   SignUpStep,
   type SignUpValues,
@@ -13,8 +13,8 @@ import {
   useCodeRequest,
   type Channel,
 } from '../../components/accounts/useCodeRequest';
-import { CarArtwork } from '../../components/artwork';
 import {
+  FieldSkeleton,
   LoadingState,
   PageHeading,
   Screen,
@@ -38,14 +38,11 @@ import {
 import { startSession } from '../../store/sessionThunks';
 
 const CHANNELS: Channel[] = ['sms', 'email'];
-// On a shorter screen the footer would cut the artwork in half.
-const MINIMUM_HEIGHT_FOR_ARTWORK = 700;
 
 /** Recipient, code and sign-up are steps of one route, so closing it returns to the interrupted screen. */
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { height } = useWindowDimensions();
   const showToast = useToast();
   const isSignedIn = useIsSignedIn();
   const isExpired = useAppSelector(state => state.session.isExpired);
@@ -116,15 +113,17 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
     );
   }
 
-  const heading = (
+  const heading = isExpired ? (
+    <PageHeading
+      overline={t('accounts.recipient.expiredOverline')}
+      title={t('accounts.recipient.expiredTitle')}
+      detail={t('accounts.recipient.expiredDetail')}
+    />
+  ) : (
     <PageHeading
       overline={t('accounts.recipient.overline')}
       title={t('accounts.recipient.title')}
-      detail={t(
-        isExpired
-          ? 'accounts.recipient.expiredDetail'
-          : 'accounts.recipient.detail',
-      )}
+      detail={t('accounts.recipient.detail')}
     />
   );
   if (capabilities.isLoading) {
@@ -133,8 +132,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         {heading}
         <LoadingState>
           <Skeleton height={46} radius="control" />
-          <Skeleton height={18} width={96} />
-          <Skeleton height={52} radius="control" />
+          <FieldSkeleton />
         </LoadingState>
       </Screen>
     );
@@ -145,11 +143,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
       channel={hasSms ? chosenChannel : 'email'}
       codeRequest={codeRequest}
       heading={heading}
-      artwork={
-        height >= MINIMUM_HEIGHT_FOR_ARTWORK && (
-          <CarArtwork bodyType="sedan" paint="blue" />
-        )
-      }
+      artwork={<SignInArtwork />}
       channelPicker={
         hasSms && (
           <SegmentedControl

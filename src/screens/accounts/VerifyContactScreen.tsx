@@ -24,6 +24,8 @@ export function VerifyContactScreen({
   const user = useCurrentUser();
   // A deep link can carry any value.
   const channel = route.params.channel === 'sms' ? 'sms' : 'email';
+  const isReplacement =
+    channel === 'sms' ? user?.isPhoneVerified : !!user?.email;
   const [requestContactCode] = useRequestContactCodeMutation();
   const [verifyContact, { isSuccess: isVerified }] = useVerifyContactMutation();
   const codeRequest = useCodeRequest(
@@ -57,7 +59,9 @@ export function VerifyContactScreen({
       codeRequest={codeRequest}
       heading={
         <PageHeading
-          title={t(`accounts.profile.${channel}.title`)}
+          title={t(
+            `accounts.profile.${channel}.${isReplacement ? 'replaceTitle' : 'title'}`,
+          )}
           detail={t(`accounts.profile.${channel}.detail`)}
         />
       }
