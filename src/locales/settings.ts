@@ -12,7 +12,7 @@ const en = {
     cannotOpen: 'Open your phone’s Settings and choose Carchi.',
   },
   permissionNames: {
-    photoLibrary: 'Photo library',
+    photoLibrary: 'Photos',
     camera: 'Camera',
     phone: 'Phone',
     contacts: 'Contacts',
@@ -41,7 +41,7 @@ const en = {
     notRequired: 'Not needed: works on this phone without a permission.',
   },
   licenses: {
-    title: 'Licences and data credits',
+    title: 'Licences and credits',
     data: 'Data',
     prices: 'Market prices',
     pricesDetail:
@@ -64,9 +64,9 @@ const ko: typeof en = {
     device: '휴대폰 설정과 동일',
   },
   permissions: {
-    title: '접근 권한',
+    title: '선택 접근 권한',
     detail:
-      '모두 선택 권한이라 허용하지 않아도 차를 사고팔 수 있어요. 항목을 누르면 휴대폰 설정이 열려요.',
+      '허용하지 않아도 차를 사고팔 수 있어요.\n항목을 누르면 휴대폰 설정이 열려요.',
     cannotOpen: '휴대폰 설정에서 카치를 선택해 주세요.',
   },
   permissionNames: {

@@ -69,7 +69,7 @@ export function PermissionList() {
               icon={ICONS[name]}
               title={t(`settings.permissionNames.${name}`)}
               detail={t(`settings.permissionPurposes.${name}`)}
-              trailing={
+              badge={
                 state ? (
                   <Badge
                     label={t(`settings.permissionStates.${state}`)}
