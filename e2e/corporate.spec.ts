@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
+import {
+  checkLoadingAndErrorStates,
+  expectDisabledOffline,
+} from './support/screenStates';
 
 const BUSINESS = { businessNo: '123-45-67891', company: '한빛렌터카' };
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const getField = (page, t, name) =>
   page.getByRole('textbox', { name: t(`corporate.form.${name}`) });
 const getVisibleText = (page, text) =>
@@ -39,9 +42,9 @@ test('sends an enquiry with a number from contacts and lists it', async ({
   await signIn();
   await page.goto('/my');
   await getButton(page, t('corporate.title')).click();
-  await expect(getButton(page, t('corporate.form.title'))).toBeVisible();
+  await expect(getButton(page, t('corporate.newInquiry'))).toBeVisible();
   await checkScreen('corporate-empty');
-  await getButton(page, t('corporate.form.title')).click();
+  await getButton(page, t('corporate.newInquiry')).click();
   await page.getByRole('radio', { name: t('corporate.form.sell') }).click();
   await fillFields(page, t, { vehicleCount: '8', ...BUSINESS });
   await getButton(page, t('accounts.phone.fillFromContacts')).click();
@@ -64,6 +67,19 @@ test('names the invalid fields', async ({ page, t, signIn, checkScreen }) => {
   ).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(3);
   await checkScreen('corporate-form-errors');
+});
+
+test('hyphenates a business number as it is typed', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  await signIn();
+  await page.goto('/my/corporate/inquiry');
+  await getField(page, t, 'businessNo').pressSequentially('1234567891');
+  await expect(getField(page, t, 'businessNo')).toHaveValue(
+    BUSINESS.businessNo,
+  );
 });
 
 test('creates one enquiry when a lost response is retried', async ({
@@ -204,16 +220,16 @@ test('offers a correction after a rejection', async ({
 
 test('disables the enquiry offline', async ({
   page,
-  context,
   t,
   signIn,
   checkScreen,
 }) => {
   await signIn();
   await page.goto('/my/corporate/inquiry');
-  await expect(getButton(page, t('corporate.form.submit'))).toBeEnabled();
-  await context.setOffline(true);
-  await expect(getButton(page, t('corporate.form.submit'))).toBeDisabled();
+  await expectDisabledOffline(
+    page,
+    getButton(page, t('corporate.form.submit')),
+  );
   await checkScreen('corporate-form-offline');
 });
 
@@ -224,12 +240,29 @@ test('shows the loading and error states', async ({
   checkScreen,
 }) => {
   await signIn();
-  await failRequests(page, /api\/me\/corporate/);
-  const releaseRequests = await delayRequests(page, /api\/me\/corporate/);
-  await page.goto('/my/corporate');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await checkScreen('corporate-loading');
-  releaseRequests();
-  await expect(getButton(page, t('common.retry'))).toBeVisible();
-  await checkScreen('corporate-error');
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    {
+      name: 'corporate',
+      path: '/my/corporate',
+      urlPattern: /api\/me\/corporate/,
+    },
+  );
+});
+
+test('shows the loading and error states of the form', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
+  await signIn();
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    {
+      name: 'corporate-form',
+      path: '/my/corporate/inquiry',
+      urlPattern: /api\/me\/corporate/,
+    },
+  );
 });

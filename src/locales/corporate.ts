@@ -1,11 +1,18 @@
 const en = {
-  title: 'Corporate enquiries',
+  title: 'Corporate services',
   summary: 'Buy or sell several cars',
   headline: 'Several cars,\none conversation',
-  detail:
-    'Tell us what your company wants to buy or sell, and we will call you.',
+  detail: 'Buy or sell your company’s cars together.',
+  newInquiry: 'New enquiry',
+  steps: {
+    title: 'How it works',
+    send: 'Tell us how many cars',
+    call: 'We call you back',
+    agree: 'Agree on price and dates',
+  },
   registration: {
     verify: 'Verify your business',
+    verifySummary: 'Become a corporate member',
     verifyDetail:
       'Once we have checked your business number, you become a corporate member.',
     change: 'Change details',
@@ -44,7 +51,8 @@ const en = {
     businessNoInvalid: 'Enter a valid 10-digit business number.',
     unverifiedHint: 'We verify this number with your enquiry.',
     company: 'Company name',
-    companyInvalid: 'Enter the company name, in up to {{maximum}} characters.',
+    companyRequired: 'Enter the company name.',
+    companyTooLong: 'Use {{maximum}} characters or fewer.',
     contactPhone: 'Contact phone',
     submit: 'Send enquiry',
     sent: 'Enquiry sent. We will call you.',
@@ -52,12 +60,20 @@ const en = {
 };
 
 const ko: typeof en = {
-  title: '법인 문의',
+  title: '법인 서비스',
   summary: '여러 대 한 번에 사고팔기',
   headline: '여러 대도\n상담 한 번이면 돼요',
-  detail: '사거나 팔 차량 대수만 알려주시면 담당자가 전화드려요.',
+  detail: '회사 차량을 한 번에 사고팔 수 있어요.',
+  newInquiry: '상담 문의하기',
+  steps: {
+    title: '이렇게 진행돼요',
+    send: '차량 대수를 알려주세요',
+    call: '담당자가 전화드려요',
+    agree: '가격과 일정을 협의해요',
+  },
   registration: {
     verify: '사업자 인증하기',
+    verifySummary: '법인 회원으로 전환할 수 있어요',
     verifyDetail: '인증이 끝나면 법인 회원으로 전환돼요.',
     change: '정보 수정',
     submit: '인증 요청하기',
@@ -65,9 +81,9 @@ const ko: typeof en = {
   },
   registrationStates: {
     missing: '사업자 미인증',
-    pending: '인증 대기 중',
+    pending: '사업자 확인 중',
     verified: '인증 완료',
-    rejected: '인증 실패',
+    rejected: '사업자 인증 실패',
   },
   registrationDetails: {
     pending: '사업자등록번호를 확인하고 있어요.\n문의는 지금도 보낼 수 있어요.',
@@ -86,7 +102,7 @@ const ko: typeof en = {
     closed: '상담 종료',
   },
   form: {
-    title: '새 문의 작성',
+    title: '상담 문의',
     request: '어떤 거래를 원하세요?',
     direction: '거래 유형',
     buy: '구매',
@@ -99,7 +115,8 @@ const ko: typeof en = {
     businessNoInvalid: '사업자등록번호 10자리를 정확히 입력해 주세요.',
     unverifiedHint: '문의와 함께 사업자 인증도 진행해요.',
     company: '회사명',
-    companyInvalid: '회사명을 입력해 주세요. (최대 {{maximum}}자)',
+    companyRequired: '회사명을 입력해 주세요.',
+    companyTooLong: '{{maximum}}자 이하로 입력해 주세요.',
     contactPhone: '담당자 연락처',
     submit: '문의 보내기',
     sent: '문의를 접수했어요. 곧 전화드릴게요.',

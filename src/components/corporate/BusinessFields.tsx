@@ -6,6 +6,7 @@ import {
   parseBusinessNumber,
 } from '../../../server/src/input-rules/corporate';
 import type { CorporateOverview } from '../../services/api/generated';
+import { formatBusinessNumberInput } from '../../utils/formatInput';
 import { FormTextField } from '../ui';
 
 export type Registration = CorporateOverview['registration'];
@@ -28,6 +29,18 @@ export function BusinessFields<Values extends FieldValues>({
   hint?: string;
 }) {
   const { t } = useTranslation();
+
+  function validateCompany(input: string) {
+    const { length } = input.trim();
+    if (length === 0) {
+      return t('corporate.form.companyRequired');
+    }
+    return (
+      length <= MAXIMUM_COMPANY_LENGTH ||
+      t('corporate.form.companyTooLong', { maximum: MAXIMUM_COMPANY_LENGTH })
+    );
+  }
+
   return (
     <>
       <FormTextField
@@ -38,6 +51,7 @@ export function BusinessFields<Values extends FieldValues>({
         placeholder="000-00-00000"
         keyboardType="number-pad"
         autoComplete="off"
+        formatText={formatBusinessNumberInput}
         rules={{
           validate: value =>
             parseBusinessNumber(value) !== null ||
@@ -51,14 +65,7 @@ export function BusinessFields<Values extends FieldValues>({
         textContentType="organizationName"
         autoCapitalize="words"
         autoCorrect={false}
-        rules={{
-          validate: value =>
-            (value.trim() !== '' &&
-              value.trim().length <= MAXIMUM_COMPANY_LENGTH) ||
-            t('corporate.form.companyInvalid', {
-              maximum: MAXIMUM_COMPANY_LENGTH,
-            }),
-        }}
+        rules={{ validate: validateCompany }}
       />
     </>
   );

@@ -21,7 +21,7 @@ export function InquiryList({ inquiries }: { inquiries: CorporateInquiry[] }) {
             key={id}
             title={t(`corporate.${direction}`, { count: vehicleCount })}
             detail={`${formatDate(createdAt, 'date')} · ${formatPhone(contactPhone)}`}
-            trailing={
+            badge={
               <Badge
                 label={t(`corporate.inquiryStates.${state}`)}
                 tone={STATE_TONES[state]}

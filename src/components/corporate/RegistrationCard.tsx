@@ -2,7 +2,9 @@ import Building from 'lucide-react-native/icons/building-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatBusinessNumber } from '../../../server/src/input-rules/corporate';
+import { useCustomerCenter } from '../../hooks/useCustomerCenter';
 import {
+  AccentGlow,
   Button,
   Card,
   Column,
@@ -44,12 +46,14 @@ export function RegistrationCard({
   registration: Registration;
 }) {
   const { t } = useTranslation();
+  const { phone, callCustomerCenter } = useCustomerCenter();
   const [isEditing, setIsEditing] = useState(false);
   const startEditing = () => setIsEditing(true);
   return (
     <>
       {registration ? (
         <Card isLarge>
+          <AccentGlow direction="diagonal" />
           <BusinessSummary registration={registration} />
           <Text variant="caption" color="textSecondary">
             {t(`corporate.registrationDetails.${registration.state}`)}
@@ -62,6 +66,14 @@ export function RegistrationCard({
               onPress={startEditing}
             />
           )}
+          {registration.state === 'rejected' && !!phone && (
+            <Button
+              label={t('common.callCustomerCenter')}
+              variant="plain"
+              isCompact
+              onPress={callCustomerCenter}
+            />
+          )}
         </Card>
       ) : (
         <ListGroup>
@@ -69,7 +81,7 @@ export function RegistrationCard({
             icon={Building}
             tone="accent"
             title={t('corporate.registration.verify')}
-            detail={t('corporate.registration.verifyDetail')}
+            detail={t('corporate.registration.verifySummary')}
             onPress={startEditing}
           />
         </ListGroup>

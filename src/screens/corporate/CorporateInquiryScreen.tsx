@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { InquiryForm } from '../../components/corporate/InquiryForm';
-import { QueryView, Screen, Skeleton } from '../../components/ui';
+import {
+  FieldSkeleton,
+  QueryView,
+  Screen,
+  Skeleton,
+} from '../../components/ui';
 import { useCorporateOverviewQuery } from '../../hooks/useCorporateOverview';
 import { useCurrentUserQuery } from '../../hooks/useCurrentUser';
 import { useToast } from '../../hooks/useToast';
@@ -32,8 +37,13 @@ export function CorporateInquiryScreen({
   }
   const skeleton = (
     <>
-      <Skeleton height={160} />
-      <Skeleton height={260} />
+      <Skeleton height={24} width="55%" />
+      <Skeleton height={46} radius="control" />
+      <FieldSkeleton />
+      <Skeleton height={24} width="40%" />
+      <FieldSkeleton />
+      <FieldSkeleton />
+      <FieldSkeleton />
     </>
   );
   return (

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FleetArtwork } from '../../components/corporate/FleetArtwork';
 import { InquiryList } from '../../components/corporate/InquiryList';
+import { InquirySteps } from '../../components/corporate/InquirySteps';
 import { RegistrationCard } from '../../components/corporate/RegistrationCard';
 import {
   Button,
+  HeadingSkeleton,
+  ListGroupSkeleton,
   PageHeading,
   QueryView,
   Screen,
@@ -19,9 +22,9 @@ export function CorporateScreen({ navigation }: RootScreenProps<'Corporate'>) {
   const userQuery = useCurrentUserQuery();
   const skeleton = (
     <>
-      <Skeleton height={74} width="70%" />
-      <Skeleton height={140} radius="cardLarge" />
-      <Skeleton height={128} />
+      <HeadingSkeleton />
+      <Skeleton height={136} radius="cardLarge" />
+      <ListGroupSkeleton rowCount={3} />
     </>
   );
   return (
@@ -31,7 +34,7 @@ export function CorporateScreen({ navigation }: RootScreenProps<'Corporate'>) {
       footer={
         query.currentData && (
           <Button
-            label={t('corporate.form.title')}
+            label={t('corporate.newInquiry')}
             onPress={() => navigation.navigate('CorporateInquiry')}
           />
         )
@@ -41,14 +44,17 @@ export function CorporateScreen({ navigation }: RootScreenProps<'Corporate'>) {
         {({ registration, inquiries }) => (
           <>
             {inquiries.length === 0 && (
-              <PageHeading
-                title={t('corporate.headline')}
-                detail={t('corporate.detail')}
-              />
+              <>
+                <PageHeading
+                  title={t('corporate.headline')}
+                  detail={t('corporate.detail')}
+                />
+                <FleetArtwork />
+              </>
             )}
-            <FleetArtwork />
             <RegistrationCard registration={registration} />
             {inquiries.length > 0 && <InquiryList inquiries={inquiries} />}
+            <InquirySteps />
           </>
         )}
       </QueryView>
