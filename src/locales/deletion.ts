@@ -1,6 +1,6 @@
 const en = {
   title: 'Request Data Deletion',
-  headline: 'Delete your account and your data',
+  headline: 'Delete your\naccount and data',
   detail:
     'We erase them {{days}} days after you ask. Until then you can change your mind.',
   blocked: {
@@ -35,7 +35,7 @@ const en = {
     activity: 'Favourites, viewed cars and corporate enquiries',
   },
   kept: {
-    title: 'What we keep, with no link to you',
+    title: 'What we keep anonymously',
     transactions: 'The car, amount and date of past orders and paid sales',
     statistics: 'Counts in the market trends',
   },
@@ -64,7 +64,7 @@ const en = {
 };
 
 const ko: typeof en = {
-  title: '데이터 삭제 요청',
+  title: '탈퇴 및 데이터 삭제',
   headline: '계정과 데이터를\n삭제할까요?',
   detail:
     '요청하고 {{days}}일이 지나면 삭제돼요.\n그 전에는 언제든 철회할 수 있어요.',
@@ -101,13 +101,13 @@ const ko: typeof en = {
   },
   kept: {
     title: '익명으로 보관하는 정보',
-    transactions: '지난 주문과 완료된 판매의 차량, 금액, 날짜',
-    statistics: '시장 트렌드의 집계 수치',
+    transactions: '지난 거래의 차량, 금액, 날짜',
+    statistics: '시장 트렌드 통계',
   },
   request: '삭제 요청하기',
   confirm: {
     title: '정말 삭제할까요?',
-    detail: '{{date}}에 데이터가 삭제돼요. 삭제된 뒤에는 되돌릴 수 없어요.',
+    detail: '{{date}}에 삭제돼요.\n삭제된 데이터는 복구할 수 없어요.',
     action: '네, 삭제할게요',
     cancel: '계정 유지하기',
   },
@@ -119,8 +119,8 @@ const ko: typeof en = {
     requestedStep: '삭제 요청',
     waitingStep: '철회할 수 있는 기간',
     erasedStep: '계정과 데이터 삭제',
-    notice: '삭제를 요청한 계정이에요.',
-    review: '확인 및 철회',
+    notice: '계정이 삭제될 예정이에요. 그 전까지 철회할 수 있어요.',
+    review: '삭제 일정 확인하기',
   },
   withdraw: '요청 철회하기',
   withdrawn: '삭제 요청을 철회했어요.',

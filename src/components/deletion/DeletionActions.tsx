@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 import {
@@ -7,6 +8,7 @@ import {
   useWithdrawDeletionMutation,
   type DeletionStatus,
 } from '../../services/api/generated';
+import { getRefusalCode } from '../../services/api/requestFailure';
 import { ConfirmSheet, FailureNotice, SubmitButton } from '../ui';
 import { DeletionEffects } from './DeletionScope';
 
@@ -14,6 +16,7 @@ export function RequestDeletionButton({ status }: { status: DeletionStatus }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const showToast = useToast();
+  const getFailureMessage = useFailureMessage();
   const [requestDeletion, { isLoading, error, reset }] =
     useRequestDeletionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -25,9 +28,14 @@ export function RequestDeletionButton({ status }: { status: DeletionStatus }) {
   }
 
   async function confirmDeletion() {
-    if ((await requestDeletion()).data) {
+    const result = await requestDeletion();
+    if (result.data) {
       setIsConfirming(false);
       showToast(t('deletion.requested'));
+    } else if (getRefusalCode(result.error) === 'deletion_blocked') {
+      // The screen refetches its status and lists the blocker.
+      closeSheet();
+      showToast(getFailureMessage(result.error), 'negative');
     }
   }
 
@@ -53,7 +61,7 @@ export function RequestDeletionButton({ status }: { status: DeletionStatus }) {
         onConfirm={confirmDeletion}
         onClose={closeSheet}
       >
-        {!isBlocked && <DeletionEffects status={status} />}
+        <DeletionEffects status={status} />
       </ConfirmSheet>
     </>
   );

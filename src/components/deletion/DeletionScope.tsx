@@ -1,19 +1,11 @@
 import Archive from 'lucide-react-native/icons/archive';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { DeletionStatus } from '../../services/api/generated';
-import {
-  Card,
-  Column,
-  Divider,
-  IconTile,
-  Notice,
-  Row,
-  Text,
-  type Icon,
-} from '../ui';
+import { Card, Column, Divider, IconTile, Row, Text, type Icon } from '../ui';
 
 const ERASED_ITEMS = ['profile', 'cars', 'sales', 'activity'] as const;
 const KEPT_ITEMS = ['transactions', 'statistics'] as const;
@@ -87,10 +79,11 @@ export function DeletionEffects({ status }: { status: DeletionStatus }) {
     t('deletion.effects.trading'),
   ];
   return (
-    <Notice
+    <ItemList
+      icon={CircleAlert}
       tone="warning"
       title={t('deletion.effects.title')}
-      message={effects.filter(Boolean).join('\n')}
+      items={effects.filter(effect => effect !== false)}
     />
   );
 }

@@ -9,7 +9,14 @@ import {
   DeletionScope,
 } from '../../components/deletion/DeletionScope';
 import { PendingDeletionCard } from '../../components/deletion/PendingDeletionCard';
-import { PageHeading, QueryView, Screen, Skeleton } from '../../components/ui';
+import {
+  Card,
+  HeadingSkeleton,
+  ListGroupSkeleton,
+  PageHeading,
+  QueryView,
+  Screen,
+} from '../../components/ui';
 import {
   useGetDeletionStatusQuery,
   type DeletionStatus,
@@ -49,9 +56,9 @@ export function DataDeletionScreen() {
 
   const skeleton = (
     <>
-      <Skeleton height={74} width="70%" />
-      <Skeleton height={44} />
-      <Skeleton height={260} radius="cardLarge" />
+      <HeadingSkeleton />
+      <ListGroupSkeleton rowCount={1} />
+      <ListGroupSkeleton rowCount={4} />
     </>
   );
 
@@ -75,10 +82,12 @@ export function DataDeletionScreen() {
             {status.blockers.length > 0 && (
               <DeletionBlockers blockers={status.blockers} />
             )}
-            <DeletionScope />
             {status.requestedAt === null && status.blockers.length === 0 && (
-              <DeletionEffects status={status} />
+              <Card isLarge>
+                <DeletionEffects status={status} />
+              </Card>
             )}
+            <DeletionScope />
           </>
         )}
       </QueryView>
