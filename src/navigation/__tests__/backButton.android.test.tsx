@@ -58,7 +58,7 @@ it('returns from the code step to the typed number', async () => {
   expect(screen.getByLabelText(t('accounts.code.label'))).toBeOnTheScreen();
 
   await pressBackButton();
-  expect(screen.getByDisplayValue('01000000001')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('010-0000-0001')).toBeOnTheScreen();
 });
 
 it('asks before discarding typed input', async () => {
