@@ -236,12 +236,13 @@ test('retries a failed page and scrolls to the last car', async ({
   await page.goto('/buy');
   const retryButton = buyPage.getButton(t('common.retry'));
   await buyPage.scrollUntilVisible(retryButton);
-  await checkScreen('buy-next-page-error');
+  await checkScreen('buy-next-page-error', page.getByRole('alert'));
 
   await page.unroute(nextPageUrl);
   await retryButton.click();
-  await buyPage.scrollUntilVisible(page.getByText(t('listings.endOfList')));
-  await checkScreen('buy-end-of-list');
+  const endOfList = page.getByText(t('listings.endOfList'));
+  await buyPage.scrollUntilVisible(endOfList);
+  await checkScreen('buy-end-of-list', endOfList);
 });
 
 test('retries a failed list', async ({ page, t, buyPage, checkScreen }) => {

@@ -125,7 +125,11 @@ test('retries favourites that fail to load', async ({
 }) => {
   await createFavorite(backend, await signIn());
   await failRequests(page, /\/api\/favorites/);
+  const releaseRequests = await delayRequests(page, /\/api\/favorites/);
   await page.goto('/my/favorites');
+  await page.getByRole('progressbar').waitFor();
+  await checkScreen('favorites-loading');
+  releaseRequests();
   await expect(
     page.getByRole('heading', { name: t('common.failure.title') }),
   ).toBeVisible();

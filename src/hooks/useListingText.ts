@@ -23,6 +23,7 @@ export function useListingText() {
 
   return {
     formatName: useVehicleText().formatName,
+    formatTrim,
     /** "48,200 km · Hybrid Premium" */
     formatSpecs: (listing: ListingSummary) =>
       `${formatMileage(listing.mileageKm)} · ${formatTrim(listing)}`,

@@ -44,12 +44,12 @@ const en = {
   },
   noStock: {
     overline: 'Certified cars',
-    title: 'New cars are\nbeing inspected',
+    title: 'More cars are\nbeing inspected',
     detail:
       'A car is listed here once it has been through its full diagnosis. Yours could be next.',
     action: 'Price my car',
   },
-  endOfList: 'You have seen every car',
+  endOfList: 'That was the last car',
   favorites: {
     title: 'Favourites',
     add: 'Add {{name}} to favourites',
@@ -57,7 +57,8 @@ const en = {
     failed: 'Favourites not changed. {{reason}}',
     empty: {
       title: 'No favourites yet',
-      detail: 'Tap the heart on a car to keep it here, even offline.',
+      detail:
+        'Tap the heart on a car to save it. Your favourites open offline too.',
     },
   },
   browse: 'Browse cars',
@@ -115,7 +116,7 @@ const ko: typeof en = {
       '정밀 진단을 마친 차만 이곳에 올라와요. 그동안 내 차 시세를 확인해 보세요.',
     action: '내 차 시세 보기',
   },
-  endOfList: '모든 차량을 확인했어요',
+  endOfList: '마지막 차량이에요',
   favorites: {
     title: '찜한 차',
     add: '{{name}} 찜하기',
@@ -123,7 +124,7 @@ const ko: typeof en = {
     failed: '찜을 변경하지 못했어요. {{reason}}',
     empty: {
       title: '아직 찜한 차가 없어요',
-      detail: '하트를 눌러 두면 오프라인에서도 볼 수 있어요.',
+      detail: '마음에 드는 차를 찜해 두면 오프라인에서도 모아 볼 수 있어요.',
     },
   },
   browse: '차량 둘러보기',

@@ -8,6 +8,7 @@ import type { ListingSummary } from '../../services/api/generated';
 import { Card, Column, GradientFill, Row, Text } from '../ui';
 import { FavoriteButton } from './FavoriteButton';
 import { ListingPicture } from './ListingPicture';
+import { ListingSpecs } from './ListingSpecs';
 import { ListingStateBadge } from './ListingStateBadge';
 import { MarketBadge } from './MarketBadge';
 
@@ -30,6 +31,7 @@ export const ListingCard = memo(function ListingCardView({
   const navigation = useNavigation();
   const { formatPrice } = useFormat();
   const { formatName, formatSpecs } = useListingText();
+  const isSold = listing.state === 'sold';
   const titleVariant = reason ? 'subtitle' : 'title';
   return (
     <View style={styles.container}>
@@ -45,7 +47,7 @@ export const ListingCard = memo(function ListingCardView({
           <ListingPicture
             listing={listing}
             url={reason ? listing.thumbnailUrl : listing.photoUrl}
-            style={styles.picture}
+            style={[styles.picture, isSold && styles.soldPicture]}
           />
           <GradientFill stops={FADE_STOPS} />
           <ListingStateBadge state={listing.state} style={styles.state} />
@@ -58,19 +60,27 @@ export const ListingCard = memo(function ListingCardView({
               </Text>
             )}
             <Text variant={titleVariant}>{formatName(listing)}</Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {formatSpecs(listing)}
-            </Text>
+            {reason ? (
+              <ListingSpecs listing={listing} />
+            ) : (
+              <Text variant="caption" color="textSecondary">
+                {formatSpecs(listing)}
+              </Text>
+            )}
           </Column>
           <Row
             canWrap
             justify="space-between"
             style={!!reason && styles.stackedPrice}
           >
-            <Text variant="title" hasFigures>
+            <Text
+              variant="title"
+              color={isSold ? 'textSecondary' : 'text'}
+              hasFigures
+            >
               {formatPrice(listing.priceKrw)}
             </Text>
-            <MarketBadge listing={listing} />
+            {!isSold && <MarketBadge listing={listing} />}
           </Row>
         </Column>
       </Card>
@@ -86,6 +96,7 @@ export const ListingCard = memo(function ListingCardView({
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 16 / 10 },
+  soldPicture: { opacity: 0.4 },
   state: {
     position: 'absolute',
     top: spacing.lg,

@@ -8,6 +8,7 @@ import type { ListingSummary } from '../../services/api/generated';
 import { Card, Column, Row, Text } from '../ui';
 import { FavoriteButton } from './FavoriteButton';
 import { ListingPicture } from './ListingPicture';
+import { ListingSpecs } from './ListingSpecs';
 import { ListingStateBadge } from './ListingStateBadge';
 import { MarketBadge } from './MarketBadge';
 
@@ -18,7 +19,7 @@ export const ListingRow = memo(function ListingRowView({
 }) {
   const navigation = useNavigation();
   const { formatPrice } = useFormat();
-  const { formatName, formatSpecs } = useListingText();
+  const { formatName } = useListingText();
   const isSold = listing.state === 'sold';
   return (
     <View>
@@ -36,14 +37,12 @@ export const ListingRow = memo(function ListingRowView({
           />
           <ListingStateBadge state={listing.state} style={styles.state} />
         </View>
-        <Column isFlexible gap="xs">
+        <Column isFlexible gap="xs" style={styles.details}>
           <Column gap="none">
             <Text variant="bodyStrong" style={styles.name}>
               {formatName(listing)}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {formatSpecs(listing)}
-            </Text>
+            <ListingSpecs listing={listing} />
           </Column>
           <Text
             variant="subtitle"
@@ -71,11 +70,11 @@ export const ListingRow = memo(function ListingRowView({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.sm,
   },
-  pictureFrame: { width: '42%' },
+  pictureFrame: { width: '42%', justifyContent: 'center' },
+  details: { paddingVertical: 2 },
   picture: {
     width: '100%',
     aspectRatio: 4 / 3,

@@ -50,6 +50,7 @@ export function FilterSheet({
   );
   // `data` is the previous count while the next one loads, which keeps the label steady during a drag.
   const matches = countQuery.isError ? undefined : countQuery.data;
+  const onlyFilterName = filterNames.length === 1 ? filterNames[0] : undefined;
 
   function updateDraft(changes: ListingCriteria) {
     setDraft(previous => normalizeCriteria({ ...previous, ...changes }));
@@ -67,7 +68,7 @@ export function FilterSheet({
   return (
     <Sheet
       isVisible
-      title={t('listings.filter.title')}
+      title={t(`listings.filter.${onlyFilterName ?? 'title'}`)}
       onClose={onClose}
       footer={
         <Row>
@@ -96,7 +97,7 @@ export function FilterSheet({
               <ModelFilter
                 catalog={catalog}
                 criteria={draft}
-                isExpanded={filterNames.length === 1}
+                isExpanded={name === onlyFilterName}
                 onChange={updateDraft}
               />
             )}
@@ -107,6 +108,7 @@ export function FilterSheet({
             name={name}
             bounds={bounds[BOUND_FIELDS[name]]}
             criteria={draft}
+            isExpanded={name === onlyFilterName}
             onChange={updateDraft}
           />
         ),

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Catalog } from '../../../services/api/generated';
@@ -95,8 +95,12 @@ export function ModelFilter({
         onChange={value => chooseBrand(value === 'all' ? undefined : value)}
       />
       {isExpanded ? (
-        <Row canWrap align="stretch" style={styles.grid}>
-          {tiles}
+        <Row canWrap gap="none" align="stretch" style={styles.grid}>
+          {tiles.map(tile => (
+            <View key={tile.key} style={styles.cell}>
+              {tile}
+            </View>
+          ))}
         </Row>
       ) : (
         <ChipRow>{tiles}</ChipRow>
@@ -106,7 +110,8 @@ export function ModelFilter({
 }
 
 const styles = StyleSheet.create({
-  grid: { columnGap: '2.3%' },
+  grid: { margin: -spacing.xs },
+  cell: { width: '33.3%', padding: spacing.xs },
   tile: {
     width: 100,
     paddingVertical: spacing.sm,
@@ -116,7 +121,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
-  gridTile: { width: '31.7%' },
+  gridTile: { width: '100%', flexGrow: 1 },
   selected: {
     borderColor: colors.accent,
     backgroundColor: tones.accent.background,

@@ -6,7 +6,7 @@ import {
 } from '../../../services/api/listingCriteria';
 import { Column, Row, Text } from '../../ui';
 import { RangeSlider } from './RangeSlider';
-import { useFilterText } from './useFilterText';
+import { useFilterText, useRangeFormatters } from './useFilterText';
 
 const STEP_SIZES = { price: 5_000_000, year: 1, mileage: 10_000 };
 // Keeps the steps far enough apart for a thumb when one car is far above the rest.
@@ -16,6 +16,8 @@ interface RangeFilterProps {
   name: RangeFilterName;
   bounds: { min: number; max: number };
   criteria: ListingCriteria;
+  /** True when the sheet holds only this filter, so its title is the filter's label. */
+  isExpanded: boolean;
   onChange(changes: ListingCriteria): void;
 }
 
@@ -24,10 +26,12 @@ export function RangeFilter({
   name,
   bounds,
   criteria,
+  isExpanded,
   onChange,
 }: RangeFilterProps) {
   const { t } = useTranslation();
   const describeFilter = useFilterText(criteria);
+  const formatValue = useRangeFormatters()[name];
   const label = t(`listings.filter.${name}`);
   const description = describeFilter(name);
   const valueText = description ?? t('listings.filter.any');
@@ -43,12 +47,14 @@ export function RangeFilter({
 
   return (
     <Column gap="none">
-      <Row justify="space-between" canWrap>
-        <Text role="heading" variant="subtitle">
-          {label}
-        </Text>
+      <Row justify={isExpanded ? 'center' : 'space-between'} canWrap>
+        {!isExpanded && (
+          <Text role="heading" variant="subtitle">
+            {label}
+          </Text>
+        )}
         <Text
-          variant="bodyStrong"
+          variant={isExpanded ? 'title' : 'bodyStrong'}
           color={description ? 'accent' : 'textSecondary'}
           hasFigures
         >
@@ -74,6 +80,13 @@ export function RangeFilter({
           })
         }
       />
+      <Row aria-hidden justify="space-between">
+        {[0, lastIndex].map(index => (
+          <Text key={index} variant="micro" color="textTertiary">
+            {formatValue(toValue(index))}
+          </Text>
+        ))}
+      </Row>
     </Column>
   );
 }

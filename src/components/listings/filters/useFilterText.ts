@@ -9,16 +9,23 @@ import {
   type RangeFilterName,
 } from '../../../services/api/listingCriteria';
 
-/** Returns a function that describes one filter of `criteria`, or gives undefined when that filter is not set. */
-export function useFilterText(criteria: ListingCriteria) {
+/** Returns a formatter for the values of each range filter. */
+export function useRangeFormatters() {
   const { t } = useTranslation();
-  const { language, localize, formatMileage } = useFormat();
-  const { data: catalog } = useGetCatalogQuery();
-  const formatters = {
+  const { language, formatMileage } = useFormat();
+  return {
     price: (amountKrw: number) => formatShortPrice(amountKrw, language),
     year: (year: number) => t('listings.filter.yearValue', { year }),
     mileage: formatMileage,
   };
+}
+
+/** Returns a function that describes one filter of `criteria`, or gives undefined when that filter is not set. */
+export function useFilterText(criteria: ListingCriteria) {
+  const { t } = useTranslation();
+  const { localize } = useFormat();
+  const { data: catalog } = useGetCatalogQuery();
+  const formatters = useRangeFormatters();
 
   function describeModels() {
     const [firstModel, ...otherModels] = criteria.models ?? [];
