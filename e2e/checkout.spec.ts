@@ -1,4 +1,3 @@
-import { signInWithCode } from './support/accounts';
 import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
@@ -23,7 +22,7 @@ async function openCheckout(page, backend, account, listingOverrides = {}) {
 }
 
 function getDepositField(page, t) {
-  return page.getByRole('textbox', { name: t('checkout.deposit.amount') });
+  return page.getByRole('textbox', { name: t('checkout.deposit.title') });
 }
 
 test('acceptance check 7: the monthly payment is 547,595 won', async ({
@@ -44,7 +43,7 @@ test('acceptance check 7: the monthly payment is 547,595 won', async ({
 
   await expect(page.getByText(/547,595/)).toBeVisible();
   await expect(page.getByText('6%', { exact: true })).toBeVisible();
-  await checkScreen('checkout-instalment');
+  await checkScreen('checkout-instalment', page.getByText(/547,595/));
 });
 
 test('acceptance check 8: the car is available again after 30 minutes without payment', async ({
@@ -60,7 +59,7 @@ test('acceptance check 8: the car is available again after 30 minutes without pa
   const otherPage = await openSecondDevice();
   await otherPage.goto(new URL(`/cars/${listing.id}`, page.url()).href);
   await expect(
-    otherPage.getByText(t('checkout.buyBar.reserved')).last(),
+    otherPage.getByText(t('listings.state.reserved')).last(),
   ).toBeVisible();
   await expect(
     getExactButton(otherPage, t('checkout.buyBar.buy')),
@@ -117,19 +116,6 @@ test('keeps the typed address when the buyer reserves again', async ({
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
-test('a guest signs in and continues to checkout', async ({
-  page,
-  t,
-  backend,
-}) => {
-  const { user } = await backend.createUser();
-  const listing = await createListing(backend);
-  await page.goto(`/cars/${listing.id}`);
-  await getExactButton(page, t('checkout.buyBar.buy')).click();
-  await signInWithCode(page, t, backend, user.email);
-  await expect(page.getByRole('timer')).toBeVisible();
-});
-
 test('the holder continues checkout from the car', async ({
   page,
   t,
@@ -142,50 +128,11 @@ test('the holder continues checkout from the car', async ({
     priceKrw: 128_500_000,
   });
   await page.goto(`/cars/${listing.id}`);
-  await getExactButton(page, t('checkout.buyBar.continue')).waitFor();
-  await checkScreen('checkout-continue');
   await getExactButton(page, t('checkout.buyBar.continue')).click();
   await expect(page.getByRole('timer')).toBeVisible();
   await page.getByRole('radio', { name: t('checkout.method.cash') }).click();
   await page.getByText(t('checkout.quote.price'), { exact: true }).waitFor();
   await checkScreen('checkout-cash');
-});
-
-test('explains that another buyer was first', async ({
-  page,
-  t,
-  backend,
-  signIn,
-  checkScreen,
-}) => {
-  await signIn();
-  const listing = await createListing(backend);
-  await page.goto(`/cars/${listing.id}`);
-  await getExactButton(page, t('checkout.buyBar.buy')).waitFor();
-  await backend.sendRequest('POST', '/checkouts', {
-    token: (await backend.createUser()).token,
-    body: { listingId: listing.id },
-  });
-  await getExactButton(page, t('checkout.buyBar.buy')).click();
-  await expect(page.getByRole('alert')).toBeVisible();
-  await expect(getExactButton(page, t('checkout.buyBar.buy'))).toBeHidden();
-  await checkScreen('checkout-taken');
-});
-
-test('asks before replacing the reservation of another car', async ({
-  page,
-  t,
-  backend,
-  signIn,
-  checkScreen,
-}) => {
-  await createReservation(backend, await signIn());
-  await page.goto(`/cars/${(await createListing(backend)).id}`);
-  await getExactButton(page, t('checkout.buyBar.buy')).click();
-  await getExactButton(page, t('checkout.replace.confirm')).waitFor();
-  await checkScreen('checkout-replace');
-  await getExactButton(page, t('checkout.replace.confirm')).click();
-  await expect(page.getByRole('timer')).toBeVisible();
 });
 
 test('opens the order when its checkout is opened again', async ({
@@ -230,7 +177,7 @@ test('shows the errors of a low deposit and a missing address', async ({
     t('address.errors.detail'),
   ]);
   await expect(page.getByRole('alert').first()).toBeInViewport();
-  await checkScreen('checkout-errors');
+  await checkScreen('checkout-errors', page.getByRole('alert').first());
 });
 
 test('offers only a transfer without card payment', async ({

@@ -8,7 +8,6 @@ const en = {
       'Another buyer is checking out. If they have not paid by {{time}}, it goes back on sale.',
     yours: 'This car is reserved for you.',
     yoursUntil: 'This car is reserved for you until {{time}}.',
-    seeSimilar: 'See similar cars',
   },
   withdrawn: {
     title: 'This car is no longer listed',
@@ -19,7 +18,7 @@ const en = {
     below: 'Below',
     fair: 'Market range',
     above: 'Above',
-    range: 'We put a car like this at {{low}} to {{high}}.',
+    range: 'Cars like this',
   },
   specifications: {
     title: 'Specifications',
@@ -68,7 +67,7 @@ const en = {
     wornOut: 'Replace now',
   },
   air: {
-    title: 'Cabin air quality',
+    title: 'Cabin air quality index',
     detail: '{{level}}. Lower is cleaner.',
     good: 'Good',
     moderate: 'Moderate',
@@ -100,7 +99,6 @@ const ko: typeof en = {
       '다른 고객이 주문 중이에요. {{time}}까지 결제되지 않으면 다시 판매돼요.',
     yours: '고객님이 예약한 차량이에요.',
     yoursUntil: '고객님이 예약한 차량이에요. {{time}}까지 유지돼요.',
-    seeSimilar: '비슷한 차량 보기',
   },
   withdrawn: {
     title: '판매가 중단된 차량이에요',
@@ -111,7 +109,7 @@ const ko: typeof en = {
     below: '저렴',
     fair: '시세 범위',
     above: '높음',
-    range: '같은 조건의 예상 시세는 {{low}}~{{high}}이에요.',
+    range: '동급 예상 시세',
   },
   specifications: {
     title: '기본 정보',
@@ -148,19 +146,20 @@ const ko: typeof en = {
   },
   sensory: { overline: '오감 정보', title: '사진으로는 알 수 없는 것' },
   tread: {
-    title: '타이어 트레드',
-    detail: '새 타이어는 약 {{newMm}}mm, 법정 마모 한계는 {{legalMm}}mm예요',
-    frontLeft: '앞 왼쪽',
-    frontRight: '앞 오른쪽',
-    rearLeft: '뒤 왼쪽',
-    rearRight: '뒤 오른쪽',
+    title: '타이어 마모 상태',
+    detail:
+      '새 타이어의 홈 깊이는 약 {{newMm}}mm이고, 법정 마모 한계는 {{legalMm}}mm예요',
+    frontLeft: '운전석 앞',
+    frontRight: '조수석 앞',
+    rearLeft: '운전석 뒤',
+    rearRight: '조수석 뒤',
     good: '좋음',
     fair: '보통',
     low: '교체 권장',
     wornOut: '교체 필요',
   },
   air: {
-    title: '실내 공기질',
+    title: '실내 공기질 지수',
     detail: '{{level}} · 낮을수록 깨끗해요',
     good: '좋음',
     moderate: '보통',

@@ -1,12 +1,10 @@
 const en = {
   title: 'Checkout',
   buyBar: {
-    price: 'Price',
     buy: 'Buy',
-    continue: 'Continue checkout',
+    continue: 'Continue',
     viewOrder: 'View order',
-    reserved: 'Reserved',
-    sold: 'Sold',
+    seeSimilar: 'Similar cars',
   },
   replace: {
     title: 'Reserve this car instead?',
@@ -29,7 +27,6 @@ const en = {
   },
   deposit: {
     title: 'Deposit',
-    amount: 'Deposit amount',
     unit: 'won',
     hint: 'At least 10% of the price.',
     invalid: 'Enter a deposit from {{minimum}} to {{maximum}}.',
@@ -53,16 +50,16 @@ const en = {
   contactPhone: 'Contact phone',
   submit: 'Place order',
   release: {
-    action: 'Release this car',
-    title: 'Release this car?',
-    detail: 'It goes back on sale, and another buyer can reserve it.',
-    confirm: 'Release',
+    action: 'Cancel reservation',
+    title: 'Cancel your reservation?',
+    detail: 'The car goes back on sale, and another buyer can reserve it.',
+    confirm: 'Yes, cancel it',
     keep: 'Keep my reservation',
-    done: 'Reservation released',
+    done: 'Reservation cancelled',
   },
   ended: {
-    expired: 'Your 30 minutes are up',
-    released: 'This reservation has ended',
+    expired: 'Reservation expired',
+    released: 'Reservation ended',
     available: 'The car is back on sale. You can reserve it again.',
     unavailable: 'The car is no longer available, but there are more to see.',
     reserveAgain: 'Reserve again',
@@ -72,12 +69,10 @@ const en = {
 const ko: typeof en = {
   title: '주문하기',
   buyBar: {
-    price: '판매가',
     buy: '구매하기',
     continue: '이어서 주문하기',
     viewOrder: '주문 보기',
-    reserved: '예약 중',
-    sold: '판매 완료',
+    seeSimilar: '비슷한 차 보기',
   },
   replace: {
     title: '이 차량으로 바꿔 예약할까요?',
@@ -100,9 +95,8 @@ const ko: typeof en = {
   },
   deposit: {
     title: '계약금',
-    amount: '금액',
     unit: '원',
-    hint: '차량 가격의 10% 이상이어야 해요.',
+    hint: '차량 가격의 10%부터 정할 수 있어요.',
     invalid: '계약금은 {{minimum}}부터 {{maximum}}까지 입력할 수 있어요.',
     channel: '계약금 결제 수단',
     card: '카드',
@@ -132,7 +126,7 @@ const ko: typeof en = {
     done: '예약을 취소했어요',
   },
   ended: {
-    expired: '예약 시간 30분이 지났어요',
+    expired: '예약 시간이 지났어요',
     released: '예약이 종료됐어요',
     available: '아직 판매 중인 차량이라 다시 예약할 수 있어요.',
     unavailable: '지금은 이 차량을 구매할 수 없어요. 다른 차량을 둘러보세요.',

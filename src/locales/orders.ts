@@ -3,12 +3,12 @@ const en = {
   detailTitle: 'Order',
   open: 'In progress',
   closed: 'Past orders',
-  seeAllOpen: 'See all {{total}} orders',
+  seeAllOpen: 'See {{total}} orders in progress',
   viewCar: 'See the car again',
   payBy: 'Pay by {{time}}',
   empty: {
     title: 'No orders yet',
-    detail: 'When you buy a car, you can follow it here up to your door.',
+    detail: 'When you buy a car, follow it here from deposit to delivery.',
   },
   status: {
     pending: {
@@ -18,11 +18,11 @@ const en = {
     },
     deposit_paid: {
       label: 'Deposit paid',
-      title: 'The car is held for you',
+      title: 'Your car is secured',
       detail: 'We will call you to arrange the contract and the delivery.',
     },
     contracted: {
-      label: 'Contracted',
+      label: 'Contract signed',
       title: 'Getting your car ready',
       detail: 'The contract is signed. We will call you before we set off.',
     },
@@ -61,6 +61,7 @@ const en = {
   card: {
     open: 'Pay by card',
     retry: 'Try the card payment again',
+    waiting: 'Waiting for approval',
     title: 'Pay the deposit',
     choose: 'Affiliated card',
     note: 'Your card company verifies the payment. Carchi never sees your card number.',
@@ -83,11 +84,11 @@ const en = {
     },
     refund_due: {
       title: 'Your refund is on its way',
-      detail: '{{amount}} goes back the way you paid.',
+      detail: '{{amount}} will be returned to your original payment method.',
     },
     refunded: {
       title: 'Deposit refunded',
-      detail: '{{amount}} went back the way you paid.',
+      detail: '{{amount}} was returned to your original payment method.',
     },
   },
   transfer: {
@@ -126,7 +127,7 @@ const ko: typeof en = {
   detailTitle: '주문 상세',
   open: '진행 중',
   closed: '지난 주문',
-  seeAllOpen: '주문 {{total}}건 모두 보기',
+  seeAllOpen: '진행 중인 주문 {{total}}건 보기',
   viewCar: '차량 다시 보기',
   payBy: '{{time}}까지 결제',
   empty: {
@@ -135,7 +136,7 @@ const ko: typeof en = {
   },
   status: {
     pending: {
-      label: '계약금 대기',
+      label: '결제 대기',
       title: '계약금을 결제해 주세요',
       detail: '남은 시간 안에 계약금이 확인되면 차량이 확정돼요.',
     },
@@ -152,7 +153,7 @@ const ko: typeof en = {
     delivered: {
       label: '배송 완료',
       title: '차량이 도착했어요',
-      detail: '카치를 이용해 주셔서 고마워요. 안전 운전하세요.',
+      detail: '카치를 이용해 주셔서 감사해요.',
     },
     cancelled: {
       label: '주문 취소',
@@ -184,6 +185,7 @@ const ko: typeof en = {
   card: {
     open: '카드로 결제하기',
     retry: '다시 결제하기',
+    waiting: '승인 확인 중',
     title: '계약금 결제',
     choose: '제휴 카드',
     note: '결제 인증은 카드사에서 진행해요. 카드 번호는 카치에 전달되지 않아요.',

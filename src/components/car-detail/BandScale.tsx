@@ -13,7 +13,7 @@ interface BandScaleProps {
 
 /** Hidden from screen readers: the text beside it states the value and its band. */
 export function BandScale({ bands, position }: BandScaleProps) {
-  const percent = Math.min(Math.max(position, 0.03), 0.97) * 100;
+  const percent = Math.min(Math.max(position, 0.01), 0.99) * 100;
   return (
     <Row aria-hidden gap="xs" align="flex-start" style={styles.scale}>
       {bands.map(({ label, color, isActive }) => (

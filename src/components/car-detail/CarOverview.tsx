@@ -2,16 +2,14 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useListingText } from '../../hooks/useListingText';
-import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import type { ListingDetail } from '../../services/api/generated';
 import { ListingStateBadge } from '../listings/ListingStateBadge';
 import { Badge, Column, Notice, Row, Text } from '../ui';
 
 function AvailabilityNotice({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
-  const openBuyTab = useOpenBuyTab();
   const { formatDate } = useFormat();
-  const { state, isReservedByViewer, reservedUntil, model } = listing;
+  const { state, isReservedByViewer, reservedUntil } = listing;
   const time = reservedUntil && formatDate(reservedUntil, 'time');
   if (state === 'available') {
     return null;
@@ -29,10 +27,6 @@ function AvailabilityNotice({ listing }: { listing: ListingDetail }) {
     <Notice
       tone={state === 'sold' ? 'neutral' : 'warning'}
       message={t(`carDetail.state.${time ? 'reservedUntil' : state}`, { time })}
-      action={{
-        label: t('carDetail.state.seeSimilar'),
-        onPress: () => openBuyTab({ model }),
-      }}
     />
   );
 }

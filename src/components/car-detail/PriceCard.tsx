@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { ListingDetail } from '../../services/api/generated';
 import { MarketBadge } from '../listings/MarketBadge';
-import { Card, Column, Row, Text } from '../ui';
+import { Card, Column, Divider, Row, Text, ValueRow } from '../ui';
 import { BandScale } from './BandScale';
 
 const MARKET_BANDS = [
@@ -13,7 +13,7 @@ const MARKET_BANDS = [
 
 export function PriceCard({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormat();
+  const { formatPrice, formatPriceRange } = useFormat();
   const { priceKrw, market } = listing;
   return (
     <Card isLarge>
@@ -44,12 +44,11 @@ export function PriceCard({ listing }: { listing: ListingDetail }) {
               isActive: level === market.level,
             }))}
           />
-          <Text variant="caption" color="textSecondary">
-            {t('carDetail.price.range', {
-              low: formatPrice(market.lowKrw),
-              high: formatPrice(market.highKrw),
-            })}
-          </Text>
+          <Divider />
+          <ValueRow
+            label={t('carDetail.price.range')}
+            value={formatPriceRange(market)}
+          />
         </>
       )}
     </Card>

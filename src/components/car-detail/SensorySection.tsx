@@ -29,7 +29,7 @@ export function SensorySection({
       <Card isLarge>
         <TireTread depthsMm={sensory.tireTreadMm} />
       </Card>
-      <Card>
+      <Card isLarge>
         <MeasurementHeading
           title={t('carDetail.air.title')}
           detail={t('carDetail.air.detail', {
@@ -46,7 +46,7 @@ export function SensorySection({
           }))}
         />
       </Card>
-      <Card>
+      <Card isLarge>
         <EngineSound
           key={sensory.engineAudioUrl}
           sensory={sensory}

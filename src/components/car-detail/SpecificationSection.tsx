@@ -10,7 +10,7 @@ export function SpecificationSection({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
   const { localize, formatMileage, formatDate } = useFormat();
   const specifications = [
-    ['year', String(listing.year)],
+    ['year', t('listings.filter.yearValue', { year: listing.year })],
     ['mileage', formatMileage(listing.mileageKm)],
     ['fuel', localize(listing.fuelName)],
     ['body', t(`carDetail.bodyTypes.${listing.bodyType}`)],

@@ -3,24 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import { useOrdersQuery } from '../../hooks/useOrders';
 import { useReserveListing } from '../../hooks/useReserveListing';
+import { useVehicleText } from '../../hooks/useVehicleText';
 import type { ListingDetail } from '../../services/api/generated';
-import { Badge, Button, Column, Row, SubmitButton, Text } from '../ui';
+import { Button, Column, Row, SubmitButton, Text } from '../ui';
 import { ReservationFailure } from './ReservationFailure';
 
-interface BuyBarProps {
-  listing: Pick<
-    ListingDetail,
-    'id' | 'priceKrw' | 'state' | 'isReservedByViewer'
-  >;
-}
-
 /** The price and the next step towards buying, for the footer of Car Detail. */
-export function BuyBar({ listing }: BuyBarProps) {
+export function BuyBar({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormat();
+  const { formatName } = useVehicleText();
+  const openBuyTab = useOpenBuyTab();
   const openCheckout = () =>
     navigation.navigate('Checkout', { listingId: listing.id });
   const reservation = useReserveListing(listing.id, openCheckout);
@@ -62,9 +59,11 @@ export function BuyBar({ listing }: BuyBarProps) {
       );
     }
     return (
-      <Badge
-        label={t(`checkout.buyBar.${listing.state}`)}
-        tone={listing.state === 'reserved' ? 'warning' : 'neutral'}
+      <Button
+        label={t('checkout.buyBar.seeSimilar')}
+        variant="secondary"
+        onPress={() => openBuyTab({ model: listing.model })}
+        style={styles.action}
       />
     );
   }
@@ -74,9 +73,18 @@ export function BuyBar({ listing }: BuyBarProps) {
       <ReservationFailure reservation={reservation} />
       <Row gap="md" justify="space-between" canWrap>
         <Column accessible gap="none">
-          <Text variant="micro" color="textSecondary">
-            {t('checkout.buyBar.price')}
-          </Text>
+          {listing.state === 'available' ? (
+            <Text variant="micro" color="textSecondary">
+              {formatName(listing)}
+            </Text>
+          ) : (
+            <Text
+              variant="micro"
+              color={listing.state === 'sold' ? 'negative' : 'warning'}
+            >
+              {t(`listings.state.${listing.state}`)}
+            </Text>
+          )}
           <Text variant="title" hasFigures>
             {formatPrice(listing.priceKrw)}
           </Text>

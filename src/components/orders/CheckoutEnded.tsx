@@ -2,14 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useBrowseCarsAction } from '../../hooks/useOpenBuyTab';
 import { useReserveListing } from '../../hooks/useReserveListing';
 import type { Checkout } from '../../services/api/generated';
-import {
-  Badge,
-  Button,
-  Column,
-  PageHeading,
-  Screen,
-  SubmitButton,
-} from '../ui';
+import { Button, PageHeading, Screen, SubmitButton } from '../ui';
 import { OrderedCarHero } from './OrderedCar';
 import { ReservationFailure } from './ReservationFailure';
 
@@ -43,17 +36,12 @@ export function CheckoutEnded({
   );
   return (
     <Screen title={t('checkout.title')} footer={footer}>
-      <Column align="flex-start">
-        {isExpired && (
-          <Badge label={t('orders.status.expired.label')} tone="warning" />
+      <PageHeading
+        title={t(`checkout.ended.${isExpired ? 'expired' : 'released'}`)}
+        detail={t(
+          `checkout.ended.${isAvailable ? 'available' : 'unavailable'}`,
         )}
-        <PageHeading
-          title={t(`checkout.ended.${isExpired ? 'expired' : 'released'}`)}
-          detail={t(
-            `checkout.ended.${isAvailable ? 'available' : 'unavailable'}`,
-          )}
-        />
-      </Column>
+      />
       <OrderedCarHero listing={listing} priceKrw={listing.priceKrw} />
     </Screen>
   );

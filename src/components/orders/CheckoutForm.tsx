@@ -30,6 +30,7 @@ import {
 } from '../ui';
 import { CheckoutEnded } from './CheckoutEnded';
 import { CountdownBadge, CountdownBar } from './Countdown';
+import { DepositChannelControl } from './DepositChannelControl';
 import { DepositFields } from './DepositFields';
 import { MethodPicker } from './MethodPicker';
 import { OrderedCarRow } from './OrderedCar';
@@ -152,6 +153,12 @@ export function CheckoutForm({
         <DepositFields checkout={checkout} state={state} />
       </View>
       <QuoteSummary priceKrw={checkout.priceKrw} state={state} />
+      {state.method === 'instalment' && state.hasCards && (
+        <DepositChannelControl
+          value={state.depositChannel}
+          onChange={state.setDepositChannel}
+        />
+      )}
       <View onLayout={trackOffset('delivery')}>
         <Section title={t('checkout.delivery')}>
           <AddressPicker
@@ -169,7 +176,7 @@ export function CheckoutForm({
       </View>
       <SubmitButton
         label={t('checkout.release.action')}
-        variant="secondary"
+        variant="plain"
         onPress={() => setIsReleasing(true)}
       />
       {isReleasing && (

@@ -35,7 +35,7 @@ export function DepositDue({
     cardState !== 'processing';
   return (
     <Column>
-      {(channel === 'card' || cardState === 'processing') && (
+      {channel === 'card' && cardState !== 'processing' && (
         <PaymentNotice state={cardState} amountKrw={order.depositKrw} />
       )}
       <AmountCard

@@ -3,8 +3,7 @@ import { parseDeposit } from '../../../server/src/input-rules/deposit';
 import type { CheckoutFormState } from '../../hooks/useCheckoutForm';
 import { useFormat } from '../../hooks/useFormat';
 import type { Checkout } from '../../services/api/generated';
-import { Chip, ChipGroup, Column, FormNumberField, Section } from '../ui';
-import { DepositChannelControl } from './DepositChannelControl';
+import { Chip, ChipGroup, Column, FormNumberField } from '../ui';
 
 export function DepositFields({
   checkout: { depositRange, depositPresets },
@@ -20,45 +19,34 @@ export function DepositFields({
     maximum: formatExactPrice(depositRange.maximumKrw),
   });
   return (
-    <Section
-      isCompact
-      title={t('checkout.deposit.title')}
-      detail={t('checkout.deposit.hint')}
-    >
-      <Column gap="xs">
-        <FormNumberField
-          control={state.form.control}
-          name="depositKrw"
-          label={t('checkout.deposit.amount')}
-          unit={t('checkout.deposit.unit')}
-          selectTextOnFocus
-          rules={{
-            validate: () =>
-              parseDeposit(state.form.getValues('depositKrw'), depositRange) !==
-                null || rangeMessage,
-          }}
-        />
-        <ChipGroup>
-          {depositPresets.map(({ percent, amountKrw }) => (
-            <Chip
-              key={percent}
-              label={`${percent}%`}
-              isSelected={amountKrw === state.depositKrw}
-              onPress={() =>
-                state.form.setValue('depositKrw', String(amountKrw), {
-                  shouldValidate: true,
-                })
-              }
-            />
-          ))}
-        </ChipGroup>
-      </Column>
-      {state.method === 'instalment' && state.hasCards && (
-        <DepositChannelControl
-          value={state.depositChannel}
-          onChange={state.setDepositChannel}
-        />
-      )}
-    </Section>
+    <Column gap="xs">
+      <FormNumberField
+        control={state.form.control}
+        name="depositKrw"
+        label={t('checkout.deposit.title')}
+        hint={t('checkout.deposit.hint')}
+        unit={t('checkout.deposit.unit')}
+        selectTextOnFocus
+        rules={{
+          validate: () =>
+            parseDeposit(state.form.getValues('depositKrw'), depositRange) !==
+              null || rangeMessage,
+        }}
+      />
+      <ChipGroup>
+        {depositPresets.map(({ percent, amountKrw }) => (
+          <Chip
+            key={percent}
+            label={`${percent}%`}
+            isSelected={amountKrw === state.depositKrw}
+            onPress={() =>
+              state.form.setValue('depositKrw', String(amountKrw), {
+                shouldValidate: true,
+              })
+            }
+          />
+        ))}
+      </ChipGroup>
+    </Column>
   );
 }

@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useListingText } from '../../hooks/useListingText';
 import type { ListingSummary } from '../../services/api/generated';
 import { ListingPicture } from '../listings/ListingPicture';
+import { ListingSpecs } from '../listings/ListingSpecs';
 import { Card, Column, Row, Text } from '../ui';
 
 interface OrderedCarProps {
@@ -18,13 +19,13 @@ export function CarThumbnail({ listing }: Pick<OrderedCarProps, 'listing'>) {
 
 function CarDescription({ listing, priceKrw }: OrderedCarProps) {
   const { formatPrice } = useFormat();
-  const { formatName, formatSpecs } = useListingText();
+  const { formatName } = useListingText();
   return (
     <Column accessible gap="xs">
-      <Text variant="subtitle">{formatName(listing)}</Text>
-      <Text variant="caption" color="textSecondary">
-        {formatSpecs(listing)}
-      </Text>
+      <Column gap="none">
+        <Text variant="subtitle">{formatName(listing)}</Text>
+        <ListingSpecs listing={listing} />
+      </Column>
       <Text variant="subtitle" hasFigures>
         {formatPrice(priceKrw)}
       </Text>

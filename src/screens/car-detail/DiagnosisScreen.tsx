@@ -4,7 +4,8 @@ import {
   isListingUnavailable,
   ListingUnavailable,
 } from '../../components/car-detail/ListingUnavailable';
-import { QueryView, Screen, Skeleton } from '../../components/ui';
+import { DiagnosisSkeleton } from '../../components/car-detail/Skeletons';
+import { QueryView, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetListingDiagnosisQuery } from '../../services/api/generated';
 
@@ -19,12 +20,7 @@ export function DiagnosisScreen({ route }: RootScreenProps<'Diagnosis'>) {
       title={t('carDetail.diagnosis.checklist')}
       isScrollable={!query.currentData}
     >
-      <QueryView
-        query={query}
-        skeleton={[180, 36, 28, 28, 28, 28, 28].map((height, index) => (
-          <Skeleton key={index} height={height} />
-        ))}
-      >
+      <QueryView query={query} skeleton={<DiagnosisSkeleton />}>
         {diagnosis => (
           <DiagnosisChecklist diagnosis={diagnosis} onRefresh={query.refetch} />
         )}

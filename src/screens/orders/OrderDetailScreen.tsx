@@ -70,7 +70,7 @@ export function OrderDetailScreen({
     return (
       getChannel(order) === 'card' && (
         <SubmitButton
-          label={isProcessing ? t('orders.payment.processing.title') : label}
+          label={isProcessing ? t('orders.card.waiting') : label}
           isBusy={isProcessing}
           onPress={() => setOpenSheet('card')}
         />
@@ -79,15 +79,19 @@ export function OrderDetailScreen({
   }
 
   function renderContent(order: Order) {
-    const status = getOrderStatus(order).name;
+    const isChargePending =
+      order.state === 'pending' && getCardPaymentState(order) === 'processing';
+    const headingKey = isChargePending
+      ? 'orders.payment.processing'
+      : (`orders.status.${getOrderStatus(order).name}` as const);
     const options = order.paymentOptions;
     return (
       <>
         <Column align="flex-start">
           <OrderStatusBadge order={order} />
           <PageHeading
-            title={t(`orders.status.${status}.title`)}
-            detail={t(`orders.status.${status}.detail`)}
+            title={t(`${headingKey}.title`)}
+            detail={t(`${headingKey}.detail`)}
           />
         </Column>
         {options && (

@@ -2,12 +2,12 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { ClosedOrderCard } from '../../components/orders/ClosedOrderCard';
 import { OrderProgressCard } from '../../components/orders/OrderProgressCard';
+import { OrderListSkeleton } from '../../components/orders/Skeletons';
 import {
   Column,
   EmptyState,
   QueryView,
   Screen,
-  Skeleton,
   Text,
 } from '../../components/ui';
 import { useBrowseCarsAction } from '../../hooks/useOpenBuyTab';
@@ -58,20 +58,12 @@ export function OrdersScreen() {
     );
   }
 
-  const skeleton = (
-    <>
-      <Skeleton height={14} width={96} />
-      <Skeleton height={170} radius="cardLarge" />
-      <Skeleton height={150} />
-    </>
-  );
-
   return (
     <Screen
       title={t('orders.title')}
       onRefresh={query.isUninitialized ? undefined : query.refetch}
     >
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<OrderListSkeleton />}>
         {renderOrders}
       </QueryView>
     </Screen>
