@@ -53,6 +53,7 @@ export function ListingPicture({
       )}
       {!hasFailed && (
         <RemoteImage
+          key={attemptKey}
           uri={uri}
           onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
