@@ -1,5 +1,6 @@
 import { dragWithTouch } from './support/device';
 import { expect } from './support/fixtures';
+import { checkLoadingAndErrorStates } from './support/screenStates';
 import { test } from './support/trendsPage';
 
 test("reads a month of a model's chart", async ({
@@ -16,7 +17,7 @@ test("reads a month of a model's chart", async ({
     page.getByRole('heading', { name: trendsPage.getMonthLabel('2019-02') }),
   ).toBeVisible();
   await expect(page.getByText('2,000', { exact: true }).last()).toBeVisible();
-  await checkScreen('model-trend-sparse');
+  await checkScreen('model-trend-sparse', page.getByTestId('drag-surface'));
 });
 
 test('selects a month by dragging across the chart', async ({
@@ -77,4 +78,35 @@ test('goes on to Price my car with the model preselected', async ({
   await trendsPage.getButton(t('trends.model.priceMyCar')).click();
 
   await expect(page).toHaveURL(/model=G80/);
+});
+
+test('shows the loading and error states', async ({ page, t, checkScreen }) => {
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    {
+      name: 'model-trend',
+      path: '/insights/trends/G80',
+      urlPattern: /\/api\/insights\/trends\/G80/,
+    },
+  );
+});
+
+test('returns from an unsaved metric to the saved one offline', async ({
+  page,
+  context,
+  t,
+  trendsPage,
+  checkScreen,
+}) => {
+  const chart = page.getByRole('radiogroup', { name: t('trends.model.chart') });
+  await page.goto('/insights/trends/G80');
+  await expect(chart).toBeVisible();
+  await context.setOffline(true);
+  await trendsPage.getRadio(t('trends.sales.name')).click();
+  await expect(page.getByText(t('common.failure.offlineTitle'))).toBeVisible();
+  await checkScreen('model-trend-offline');
+
+  await trendsPage.getRadio(t('trends.views.name')).click();
+
+  await expect(chart).toBeVisible();
 });

@@ -21,6 +21,26 @@ test('acceptance check 10: the Fraud Check tile opens nothing', async ({
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('keeps Trends reachable from the hub when the ranking fails', async ({
+  page,
+  t,
+  trendsPage,
+  checkScreen,
+}) => {
+  await failRequests(page, TRENDS_URL);
+  const releaseRequests = await delayRequests(page, TRENDS_URL);
+  await page.goto('/insights');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await checkScreen('insights-hub-loading');
+
+  releaseRequests();
+
+  await expect(
+    trendsPage.getButton(t('trends.teaser.openUnranked')),
+  ).toBeVisible();
+  await checkScreen('insights-hub-error');
+});
+
 test("opens the running month from Home's top three", async ({
   page,
   t,
@@ -34,7 +54,7 @@ test("opens the running month from Home's top three", async ({
   for (const { name } of items.slice(0, 3)) {
     await expect(teaser).toContainText(new RegExp(`${name.en}|${name.ko}`));
   }
-  await checkScreen('trends-teaser');
+  await checkScreen('trends-teaser', teaser);
 
   await teaser.click();
 

@@ -48,6 +48,7 @@ const en = {
     whole: '{{subject}} had',
     partial: 'So far {{subject}} has',
     withChanges: '{{total}}, {{changes}}',
+    withoutChanges: '{{total}}',
     changeSeparator: ' and ',
     sentence: '{{opening}} {{figures}}.',
     withRiser_one:
@@ -93,6 +94,7 @@ const en = {
     soFar: '{{label}} so far',
     partialLegend: 'Dashed: {{month}} is partial',
     noFigure: 'No figures',
+    records: 'Over 12 months',
     bestMonth: 'Best month',
     average: 'Monthly average',
     bestRank: 'Best rank',
@@ -100,7 +102,8 @@ const en = {
     compareTitle: 'Compare with',
     stopComparing: 'Stop comparing',
     priceMyCar: 'Price my car',
-    noComparison: 'no month to compare with',
+    change: '{{change}} {{comparison}}',
+    noComparison: 'No comparison',
     mixedSources: 'Sources differ between months',
   },
 };
@@ -151,17 +154,19 @@ const ko: typeof en = {
     incomplete: '{{month}}과 비교하기에는 집계된 날이 부족해요.',
   },
   summary: {
-    title: '한 줄 요약',
+    title: '월간 요약',
     subject: { views: '{{month}} 조회수는', sales: '{{month}} 거래량은' },
     whole: '{{subject}}',
-    partial: '지금까지 {{subject}}',
-    withChanges: '{{changes}}한 {{total}}',
+    partial: '{{subject}} 지금까지',
+    // `figures` ends in a verb stem, which `sentence` and `withRiser` complete.
+    withChanges: '{{total}}로 {{changes}}했',
+    withoutChanges: '{{total}}였',
     changeSeparator: ', ',
-    sentence: '{{opening}} {{figures}}예요.',
+    sentence: '{{opening}} {{figures}}어요.',
     withRiser_one:
-      '{{opening}} {{figures}}이고, {{model}} 순위가 한 계단 올라 상승 폭이 가장 컸어요.',
+      '{{opening}} {{figures}}고, {{model}} 순위가 한 계단 올라 상승 폭이 가장 컸어요.',
     withRiser_other:
-      '{{opening}} {{figures}}이고, {{model}} 순위가 {{count}}계단 올라 상승 폭이 가장 컸어요.',
+      '{{opening}} {{figures}}고, {{model}} 순위가 {{count}}계단 올라 상승 폭이 가장 컸어요.',
   },
   ranking: {
     modelColumn: '모델 · 점유율',
@@ -174,7 +179,7 @@ const ko: typeof en = {
     down_other: '{{count}}계단 하락',
     flat: '순위 유지',
     share: '점유율 {{percent}}',
-    allShown: '이 달에 집계된 모델은 여기까지예요.',
+    allShown: '집계된 모델을 모두 보여드렸어요.',
   },
   source: {
     own: '출처: 카치',
@@ -201,6 +206,7 @@ const ko: typeof en = {
     soFar: '{{label}} · 집계 중',
     partialLegend: '점선: {{month}} 집계 중',
     noFigure: '통계 없음',
+    records: '12개월 기록',
     bestMonth: '가장 많았던 달',
     average: '월평균',
     bestRank: '최고 순위',
@@ -208,7 +214,8 @@ const ko: typeof en = {
     compareTitle: '비교할 모델',
     stopComparing: '비교 끝내기',
     priceMyCar: '내 차 시세 보기',
-    noComparison: '전월 비교 없음',
+    change: '{{comparison}} {{change}}',
+    noComparison: '비교할 통계 없음',
     mixedSources: '출처가 다른 달이 섞여 있어요',
   },
 };

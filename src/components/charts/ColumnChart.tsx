@@ -67,7 +67,7 @@ function VerticalBar({
       animatedProps={animatedProps}
       rx={CORNER_RADIUS}
       fill={color}
-      fillOpacity={isPartial ? opacity * 0.4 : opacity}
+      fillOpacity={isPartial ? opacity * 0.7 : opacity}
       stroke={color}
       strokeOpacity={isPartial && fraction > 0 ? 1 : 0}
       strokeDasharray="3 2"

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, spacing, type ColorName } from '../../constants/theme';
-import { Column, Row, Text } from '../ui';
+import { Column, Row, Skeleton, Text } from '../ui';
 
 interface FigureCell {
   label: string;
@@ -32,6 +32,19 @@ export function FigureStrip({ cells }: { cells: FigureCell[] }) {
           >
             {value}
           </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function FigureStripSkeleton() {
+  return (
+    <Row gap="none" style={styles.strip}>
+      {[0, 1, 2].map(index => (
+        <Column key={index} isFlexible gap="sm" style={styles.cell}>
+          <Skeleton height={11} width="70%" />
+          <Skeleton height={19} width="50%" />
         </Column>
       ))}
     </Row>

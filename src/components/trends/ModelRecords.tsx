@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { ModelTrend } from '../../services/api/generated';
 import { formatInteger } from '../../utils/formatNumbers';
-import { Card } from '../ui';
+import { Card, Section } from '../ui';
 import { FigureStrip } from '../charts/FigureStrip';
 import { MISSING_FIGURE } from './trendText';
 
@@ -19,29 +19,31 @@ export function ModelRecords({ trend }: { trend: ModelTrend }) {
   const bestMonth = wholeMonths[values.lastIndexOf(Math.max(...values))];
   const hasRecords = bestMonth !== undefined && total > 0;
   return (
-    <Card isFlush>
-      <FigureStrip
-        cells={[
-          {
-            label: t('trends.model.average'),
-            value: hasRecords
-              ? formatInteger(total / values.length)
-              : MISSING_FIGURE,
-          },
-          {
-            label: t('trends.model.bestMonth'),
-            value: hasRecords
-              ? formatDate(bestMonth.month, 'monthShort')
-              : MISSING_FIGURE,
-          },
-          {
-            label: t('trends.model.bestRank'),
-            value: hasRecords
-              ? t('trends.ranking.rank', { rank: Math.min(...ranks) })
-              : MISSING_FIGURE,
-          },
-        ]}
-      />
-    </Card>
+    <Section isCompact title={t('trends.model.records')}>
+      <Card isFlush>
+        <FigureStrip
+          cells={[
+            {
+              label: t('trends.model.average'),
+              value: hasRecords
+                ? formatInteger(total / values.length)
+                : MISSING_FIGURE,
+            },
+            {
+              label: t('trends.model.bestMonth'),
+              value: hasRecords
+                ? formatDate(bestMonth.month, 'monthShort')
+                : MISSING_FIGURE,
+            },
+            {
+              label: t('trends.model.bestRank'),
+              value: hasRecords
+                ? t('trends.ranking.rank', { rank: Math.min(...ranks) })
+                : MISSING_FIGURE,
+            },
+          ]}
+        />
+      </Card>
+    </Section>
   );
 }

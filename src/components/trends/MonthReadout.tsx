@@ -46,7 +46,9 @@ export function MonthReadout({
       <Row align="flex-start" justify="space-between">
         <Column gap="none" style={styles.shrinking}>
           <Row>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
+            {isCompared && (
+              <View style={[styles.swatch, { backgroundColor: color }]} />
+            )}
             <Text variant="label" style={styles.shrinking}>
               {isPartial ? t('trends.model.soFar', { label }) : label}
             </Text>
@@ -65,8 +67,8 @@ export function MonthReadout({
         </Column>
         {!isCompared && <View style={styles.artwork}>{artwork}</View>}
       </Row>
-      <Text variant="caption" color={getChangeColor(change)}>
-        {describeModelChange(figures) ?? t('trends.model.noComparison')}
+      <Text variant="label" color={getChangeColor(change)}>
+        {describeModelChange(figures)}
       </Text>
     </Column>
   );

@@ -72,8 +72,7 @@ export function TrendRanking({ trends, onOpenModel }: TrendRankingProps) {
             <Text
               variant="micro"
               color={getChangeColor(item.change)}
-              numberOfLines={1}
-              style={[styles.change, { width: CHANGE_WIDTH * fontScale }]}
+              style={[styles.change, { minWidth: CHANGE_WIDTH * fontScale }]}
             >
               {formatChange(item.change)}
             </Text>

@@ -6,7 +6,7 @@ import type { TrendItem, Trends } from '../../services/api/generated';
 import { formatInteger } from '../../utils/formatNumbers';
 import { CarArtwork, getModelPaint } from '../artwork';
 import { FigureStrip } from '../charts/FigureStrip';
-import { AccentGlow, Badge, Card, Column, Divider, Row, Text } from '../ui';
+import { AccentGlow, Card, Column, Divider, Row, Text } from '../ui';
 import { PartialBadge } from './PartialBadge';
 import { formatChange, getChangeColor } from './trendText';
 import { useTrendText } from './useTrendText';
@@ -35,7 +35,9 @@ export function TrendSummary({
             <PartialBadge dayCount={trends.elapsedDayCount} />
           )}
           {trends.source !== null && (
-            <Badge label={describeSource(trends.source)} />
+            <Text variant="micro" color="textSecondary">
+              {describeSource(trends.source)}
+            </Text>
           )}
         </Column>
         <View style={styles.artwork}>

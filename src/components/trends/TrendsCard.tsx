@@ -18,16 +18,16 @@ import {
   Divider,
   LoadingState,
   Row,
-  Skeleton,
   Text,
 } from '../ui';
 import { TOP_MODEL_COUNT, TopModels } from './TopModels';
+import { TrendsCardSkeleton } from './TrendSkeletons';
 import { useBrandName } from './useBrandName';
 import { useTrendText } from './useTrendText';
 
 interface TrendsCardProps {
   selection: TrendSelection;
-  /** Adds a title and a picture of the leading model. */
+  /** Adds a title, and shows one large picture of the leader instead of a small one for each model. */
   isFeatured?: boolean;
 }
 
@@ -43,7 +43,7 @@ export function TrendsCard({ selection, isFeatured }: TrendsCardProps) {
   if (!trends && isFetching) {
     return (
       <LoadingState>
-        <Skeleton height={isFeatured ? 300 : 250} radius="cardLarge" />
+        <TrendsCardSkeleton isFeatured={isFeatured} />
       </LoadingState>
     );
   }
@@ -103,7 +103,7 @@ export function TrendsCard({ selection, isFeatured }: TrendsCardProps) {
           </View>
         )}
       </Row>
-      {trends && <TopModels trends={trends} />}
+      {trends && <TopModels trends={trends} hasArtwork={!isFeatured} />}
       <Divider />
       <Row justify="space-between">
         <Text variant="label" color="accent">

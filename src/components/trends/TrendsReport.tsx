@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Trends } from '../../services/api/generated';
 import { trendSelectionChanged } from '../../store/trendsSlice';
-import { Card, Chip, Column, EmptyState, Row, Skeleton, Text } from '../ui';
+import { Card, Chip, Column, EmptyState, Row, Text } from '../ui';
 import { TrendRanking } from './TrendRanking';
 import { TrendSummary } from './TrendSummary';
 import { useBrandName } from './useBrandName';
@@ -13,7 +15,6 @@ import { useTrendText } from './useTrendText';
 
 const BRANDS = ['all', 'main', 'premium'] as const;
 const RANKING_SIZE = 10;
-const SKELETON_BAR_WIDTHS = ['84%', '70%', '62%', '48%', '40%'] as const;
 
 export function BrandFilter() {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ function EmptyReport({ trends }: { trends: Trends }) {
       }}
     />
   ) : (
-    <Column>
+    <Column style={styles.emptyReport}>
       <BrandFilter />
       <EmptyState
         icon={ChartNoAxesColumn}
@@ -85,14 +86,14 @@ export function TrendsReport({ trends }: { trends: Trends }) {
     trends.source === null && describeSource(null),
   ].filter(Boolean);
   return (
-    <Column gap="sm">
+    <Column>
       <TrendSummary trends={trends} leader={leader} />
       <BrandFilter />
       <TrendRanking
         trends={trends}
         onOpenModel={model => navigation.navigate('ModelTrend', { model })}
       />
-      <Card>
+      <Card style={styles.brief}>
         <Column gap="xs">
           <Text role="heading" variant="overline">
             {t('trends.summary.title')}
@@ -109,21 +110,7 @@ export function TrendsReport({ trends }: { trends: Trends }) {
   );
 }
 
-export function TrendsSkeleton() {
-  return (
-    <>
-      <Skeleton height={36} width="56%" />
-      <Skeleton height={156} radius="cardLarge" />
-      <Skeleton height={36} width="70%" radius="full" />
-      {SKELETON_BAR_WIDTHS.map(width => (
-        <Row key={width} gap="md">
-          <Skeleton height={26} width={26} />
-          <Column isFlexible gap="sm">
-            <Skeleton height={16} width={96} />
-            <Skeleton height={14} width={width} />
-          </Column>
-        </Row>
-      ))}
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  emptyReport: { flexGrow: 1 },
+  brief: { marginTop: spacing.xs },
+});

@@ -52,7 +52,8 @@ export function formatChange(change: number | null): string {
     : CHANGE_SIGNS[getDirection(change)] + formatPercent(change);
 }
 
-type MonthChange = Pick<TrendComparison, 'month' | 'dayCount' | 'change'>;
+type ComparedPeriod = Pick<TrendComparison, 'month' | 'dayCount'>;
+type MonthChange = ComparedPeriod & Pick<TrendComparison, 'change'>;
 
 /** Returns the functions that put trend figures into words in `language`. */
 export function createTrendText(t: TFunction, language: Language) {
@@ -81,11 +82,19 @@ export function createTrendText(t: TFunction, language: Language) {
         );
   }
 
-  function describeModelChange(figures: ModelTrendMonth) {
-    return describeMonthChange({
-      month: toKoreaTime(figures.month).subtract(1, 'month').format('YYYY-MM'),
-      dayCount: figures.comparedDayCount,
-      change: figures.change,
+  /** Such as "+12.7% vs Dec". It is short, so that the readout keeps its height during a drag across the chart. */
+  function describeModelChange(figures: ModelTrendMonth): string {
+    if (figures.change === null) {
+      return t('trends.model.noComparison');
+    }
+    return t('trends.model.change', {
+      change: formatChange(figures.change),
+      comparison: getComparisonLabel({
+        month: toKoreaTime(figures.month)
+          .subtract(1, 'month')
+          .format('YYYY-MM'),
+        dayCount: figures.comparedDayCount,
+      }),
     });
   }
 
@@ -139,7 +148,7 @@ export function createTrendText(t: TFunction, language: Language) {
     const total = formatCount(metric, trends.total);
     const figures = changes
       ? t('trends.summary.withChanges', { total, changes })
-      : total;
+      : t('trends.summary.withoutChanges', { total });
     return biggestRiser
       ? t('trends.summary.withRiser', {
           opening,
@@ -165,7 +174,7 @@ export function createTrendText(t: TFunction, language: Language) {
   }
 
   /** A column label such as "vs Dec", or "vs 1–10 Dec" for the running month. */
-  function getComparisonLabel({ month, dayCount }: TrendComparison): string {
+  function getComparisonLabel({ month, dayCount }: ComparedPeriod): string {
     const monthName = formatDate(month, 'monthShort', language);
     return dayCount === null
       ? t('trends.comparison.versus', { month: monthName })

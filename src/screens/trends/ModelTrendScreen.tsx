@@ -5,11 +5,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { StaleContent } from '../../components/charts/StaleContent';
 import { CompareSheet } from '../../components/trends/CompareSheet';
 import { MetricSwitch } from '../../components/trends/MetricSwitch';
 import { ModelChart } from '../../components/trends/ModelChart';
 import { ModelRecords } from '../../components/trends/ModelRecords';
+import { ModelTrendSkeleton } from '../../components/trends/TrendSkeletons';
 import {
   Button,
   Column,
@@ -18,8 +20,8 @@ import {
   ListRow,
   QueryView,
   Screen,
-  Skeleton,
 } from '../../components/ui';
+import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenBuyTab } from '../../hooks/useOpenBuyTab';
 import { useAppSelector } from '../../hooks/useStore';
@@ -66,19 +68,9 @@ export function ModelTrendScreen({
         )
       }
     >
-      <Column>
+      <Column gap="sm" style={styles.content}>
         <MetricSwitch />
-        <QueryView
-          query={query}
-          skeleton={
-            <>
-              <Skeleton height={36} width="48%" />
-              <Skeleton height={88} width="64%" />
-              <Skeleton height={220} />
-              <Skeleton height={44} />
-            </>
-          }
-        >
+        <QueryView query={query} skeleton={<ModelTrendSkeleton />}>
           {trend => (
             <StaleContent isStale={query.isStale}>
               <ModelChart
@@ -108,25 +100,27 @@ export function ModelTrendScreen({
                   onPress={() => setComparedModel(null)}
                 />
               )}
-              {!comparedTrend && <ModelRecords trend={trend} />}
-              <ListGroup>
-                <ListRow
-                  icon={ChartSpline}
-                  tone="accent"
-                  title={t('marketPrice.linkLabel')}
-                  onPress={() =>
-                    navigation.navigate('MarketPrice', { model: trend.model })
-                  }
-                />
-                <ListRow
-                  icon={CarFront}
-                  tone="accent"
-                  title={t('listings.seeModel', {
-                    model: localize(trend.name),
-                  })}
-                  onPress={() => openBuyTab({ model: trend.model })}
-                />
-              </ListGroup>
+              <Column style={styles.details}>
+                {!comparedTrend && <ModelRecords trend={trend} />}
+                <ListGroup>
+                  <ListRow
+                    icon={ChartSpline}
+                    tone="accent"
+                    title={t('marketPrice.linkLabel')}
+                    onPress={() =>
+                      navigation.navigate('MarketPrice', { model: trend.model })
+                    }
+                  />
+                  <ListRow
+                    icon={CarFront}
+                    tone="accent"
+                    title={t('listings.seeModel', {
+                      model: localize(trend.name),
+                    })}
+                    onPress={() => openBuyTab({ model: trend.model })}
+                  />
+                </ListGroup>
+              </Column>
             </StaleContent>
           )}
         </QueryView>
@@ -141,3 +135,9 @@ export function ModelTrendScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The metric switch has the same position as on Trends.
+  content: { flexGrow: 1, marginTop: -spacing.sm },
+  details: { marginTop: spacing.md },
+});

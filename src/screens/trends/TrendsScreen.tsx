@@ -6,8 +6,8 @@ import { MonthSelector } from '../../components/trends/MonthSelector';
 import {
   BrandFilter,
   TrendsReport,
-  TrendsSkeleton,
 } from '../../components/trends/TrendsReport';
+import { TrendsSkeleton } from '../../components/trends/TrendSkeletons';
 import { QueryView, Screen } from '../../components/ui';
 import { colors, spacing } from '../../constants/theme';
 import { useBottomPadding } from '../../hooks/useContentPadding';
@@ -81,7 +81,11 @@ export function TrendsScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.page },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+  },
   monthSelector: {
     paddingVertical: spacing.sm,
     backgroundColor: colors.background,

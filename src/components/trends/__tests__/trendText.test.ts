@@ -43,7 +43,7 @@ describe('describeSummary', () => {
       biggestRiser: { name: { ko: '아이오닉 5' }, rankChange: 7 },
     });
     expect(createText('ko').describeSummary(trends)).toBe(
-      '9월 거래량은 8월 대비 20.0% 증가한 1,200대이고, 아이오닉 5 순위가 7계단 올라 상승 폭이 가장 컸어요.',
+      '9월 거래량은 1,200대로 8월 대비 20.0% 증가했고, 아이오닉 5 순위가 7계단 올라 상승 폭이 가장 컸어요.',
     );
   });
 });
@@ -61,6 +61,13 @@ it('describes a zero previous value without a percentage', () => {
   };
   expect(createText('en').describeItem(item, createTrends())).toBe(
     'No. 3, Nexo, 1 transaction, 1.0% of the total, new in the ranking, up from none in August.',
+  );
+});
+
+it("states a model's change against the same days of the previous month", () => {
+  const figures = { month: '2023-01', comparedDayCount: 10, change: 0.127 };
+  expect(createText('en').describeModelChange(figures)).toBe(
+    '+12.7% vs 1–10 Dec',
   );
 });
 
