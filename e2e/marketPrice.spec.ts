@@ -48,7 +48,10 @@ test('opens from the hub with a default car', async ({
   await page.goto('/insights');
   const tile = page.getByRole('button', { name: t('marketPrice.tileDetail') });
   await expect(tile).toBeVisible();
-  await checkScreen('insights-hub-tiles');
+  await checkScreen(
+    'insights-hub-tiles',
+    page.getByText(t('insights.comingSoon')),
+  );
 
   await tile.click();
 
@@ -164,7 +167,7 @@ test("opens from a model's trend", async ({ page, t, checkScreen }) => {
   await page.goto('/insights/trends/GV80');
   const link = page.getByRole('button', { name: t('marketPrice.linkLabel') });
   await expect(link).toBeVisible();
-  await checkScreen('model-trend-links');
+  await checkScreen('model-trend-links', link);
 
   await link.click();
 

@@ -1,6 +1,6 @@
 const en = {
   title: 'Market Price',
-  tileDetail: 'What a model costs at any mileage.',
+  tileDetail: 'Prices by year\nand mileage.',
   changeModel: 'Change model',
   chooseModel: 'Choose a model',
   year: 'Year',
@@ -26,10 +26,10 @@ const en = {
   basis_other: '{{listingCount}} listings · up to {{month}}',
   basisDetail:
     "From dealers' advertised prices, adjusted to today. These are asking prices, not offers. Very low and very high mileages rest on fewer cars.",
-  thinTitle: 'Thin data',
+  thinBadge: 'Few listings',
   thinDetail: 'Few cars like this were listed. Treat it as a rough guide.',
   inferredDetail:
-    'None of this year were listed, so the price comes from other years. Treat it as a rough guide.',
+    'No car of this year was listed, so the price comes from other years. Treat it as a rough guide.',
   outsideCatalog: 'No prices for this car yet',
   seeCars: 'See cars',
   sell: 'Price my car',
@@ -45,11 +45,11 @@ const ko: typeof en = {
   trim: '등급',
   allTrims: '전체 등급',
   typical: '{{mileage}} 기준 시세',
-  low: '낮은 가격',
-  high: '높은 가격',
+  low: '하한 시세',
+  high: '상한 시세',
   chart: '주행거리별 시세',
   reading: '{{mileage}}: 기준 시세 {{typical}}, {{low}}부터 {{high}}까지',
-  dragHint: '그래프를 눌러 보세요',
+  dragHint: '그래프를 좌우로 밀어 보세요',
   lessMileage: '주행거리 줄이기',
   moreMileage: '주행거리 늘리기',
   legend: '그래프 보는 법',
@@ -64,8 +64,9 @@ const ko: typeof en = {
   basis_other: '매물 {{listingCount}}대 · {{month}}까지',
   basisDetail:
     '딜러 광고 가격을 오늘 기준으로 보정했어요. 매입가가 아니라 판매 희망 가격이에요. 주행거리가 아주 짧거나 긴 구간은 근거 매물이 적어요.',
-  thinTitle: '비슷한 매물이 적어요',
-  thinDetail: '실제 시세와 다를 수 있으니 참고용으로만 봐 주세요.',
+  thinBadge: '매물 적음',
+  thinDetail:
+    '비슷한 매물이 적어 실제 시세와 다를 수 있어요. 참고용으로만 봐 주세요.',
   inferredDetail:
     '이 연식은 매물이 없어 다른 연식으로 추정했어요. 참고용으로만 봐 주세요.',
   outsideCatalog: '아직 시세가 없는 차예요',

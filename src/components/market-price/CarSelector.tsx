@@ -21,6 +21,7 @@ import {
 import { ModelArtwork } from '../vehicles/ModelArtwork';
 
 const ALL_TRIMS = 'all';
+export const YEAR_FIELD_WIDTH = 116;
 
 interface CarSelectorProps {
   car: CatalogModel;
@@ -127,7 +128,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingRight: spacing.sm,
   },
-  year: { width: 116 },
+  year: { width: YEAR_FIELD_WIDTH },
   changeLabel: { flexShrink: 1 },
   artwork: { width: '52%' },
 });

@@ -20,9 +20,9 @@ function LegendEntry({ band, lowKrw, highKrw }: LegendEntryProps) {
       <View style={[styles.swatch, styles[band]]}>
         {band === 'estimate' && <View style={styles.typicalLine} />}
       </View>
-      <Column isFlexible gap="none">
+      <Column isFlexible gap="xs">
         <Text variant="label">{t(`marketPrice.${band}`)}</Text>
-        <Text variant="bodyStrong" color="accent" hasFigures>
+        <Text variant="bodyStrong" hasFigures>
           {t('marketPrice.range', {
             low: formatPrice(lowKrw),
             high: formatPrice(highKrw),

@@ -7,7 +7,16 @@ import { useFormat } from '../../hooks/useFormat';
 import type { MarketPrice } from '../../services/api/generated';
 import { formatInteger } from '../../utils/formatNumbers';
 import { PriceBandChart } from '../charts/PriceBandChart';
-import { Card, Column, IconButton, Notice, Row, Text } from '../ui';
+import {
+  Badge,
+  Card,
+  Column,
+  HeroFigure,
+  IconButton,
+  Notice,
+  Row,
+  Text,
+} from '../ui';
 import { PriceBandLegend } from './PriceBandLegend';
 
 interface PriceBandReportProps {
@@ -24,7 +33,7 @@ export function PriceBandReport({
 }: PriceBandReportProps) {
   const { t } = useTranslation();
   const { formatPrice, formatMileage, formatDate } = useFormat();
-  const { points, sampleCount, dataMonth } = marketPrice;
+  const { points, sampleCount, dataMonth, isDataThin } = marketPrice;
   const lastIndex = points.length - 1;
   // A mileage chosen for an older car can lie beyond this car's axis.
   const selectedIndex =
@@ -49,25 +58,17 @@ export function PriceBandReport({
   };
   return (
     <>
-      {marketPrice.isDataThin && (
-        <Notice
-          tone="warning"
-          title={t('marketPrice.thinTitle')}
-          message={t(
-            marketPrice.isYearInferred
-              ? 'marketPrice.inferredDetail'
-              : 'marketPrice.thinDetail',
-          )}
-        />
-      )}
       <Card isLarge>
         <Column accessible gap="none">
-          <Text variant="label" color="accent">
-            {t('marketPrice.typical', texts)}
-          </Text>
-          <Text variant="headline" hasFigures>
-            {texts.typical}
-          </Text>
+          <Row canWrap justify="space-between" style={styles.heading}>
+            <Text variant="label" color="accent">
+              {t('marketPrice.typical', texts)}
+            </Text>
+            {isDataThin && (
+              <Badge tone="warning" label={t('marketPrice.thinBadge')} />
+            )}
+          </Row>
+          <HeroFigure>{texts.typical}</HeroFigure>
           <Row style={styles.bounds}>
             {(['low', 'high'] as const).map(bound => (
               <Column key={bound} isFlexible gap="none">
@@ -113,6 +114,16 @@ export function PriceBandReport({
           />
         </Row>
       </Card>
+      {isDataThin && (
+        <Notice
+          tone="warning"
+          message={t(
+            marketPrice.isYearInferred
+              ? 'marketPrice.inferredDetail'
+              : 'marketPrice.thinDetail',
+          )}
+        />
+      )}
       <PriceBandLegend point={point} />
       <Column gap="xs">
         <Text variant="label">
@@ -130,4 +141,7 @@ export function PriceBandReport({
   );
 }
 
-const styles = StyleSheet.create({ bounds: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  heading: { rowGap: spacing.xs },
+  bounds: { marginTop: spacing.xs },
+});

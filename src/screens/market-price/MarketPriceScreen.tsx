@@ -5,6 +5,10 @@ import { StyleSheet } from 'react-native';
 import { StaleContent } from '../../components/charts/StaleContent';
 import { ModelGrid } from '../../components/estimate/ModelPicker';
 import { CarSelector } from '../../components/market-price/CarSelector';
+import {
+  CarSelectorSkeleton,
+  PriceBandSkeleton,
+} from '../../components/market-price/MarketPriceSkeleton';
 import { PriceBandReport } from '../../components/market-price/PriceBandReport';
 import {
   Button,
@@ -110,9 +114,8 @@ export function MarketPriceScreen({
             query={query}
             skeleton={
               <>
-                {!car && <Skeleton height={92} radius="cardLarge" />}
-                {!car && <Skeleton height={72} />}
-                <Skeleton height={380} radius="cardLarge" />
+                {!car && <CarSelectorSkeleton />}
+                <PriceBandSkeleton />
               </>
             }
           >
