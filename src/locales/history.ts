@@ -9,8 +9,7 @@ const en = {
   status: {
     normal: {
       name: 'Normal',
-      meaning:
-        'No seizure or mortgage is recorded, so neither stands in the way of a transfer to you.',
+      meaning: 'No seizure or mortgage is recorded against this car.',
     },
     seized: {
       name: 'Seized',
@@ -41,7 +40,7 @@ const en = {
   },
   lookup: {
     title: 'History Lookup',
-    tileDetail: 'Seizures, accidents and servicing by plate.',
+    tileDetail: 'Check a car\nby its plate.',
     headline: 'Know a car’s past\nfrom its plate.',
     guestHint: 'Reports are for members. You will sign in next.',
     contents: 'In the report',
@@ -53,6 +52,9 @@ const en = {
   },
   report: {
     title: 'History Report',
+    limitReached: 'Lookup limit reached',
+    goBack: 'Go back',
+    recordCount: '{{total}}',
     totalCost: '{{cost}} in repairs altogether',
     unknownParts: 'Parts not stated',
     showAll: 'Show all {{total}}',
@@ -115,6 +117,9 @@ const ko: typeof en = {
   },
   report: {
     title: '이력 리포트',
+    limitReached: '조회 한도를 모두 썼어요',
+    goBack: '돌아가기',
+    recordCount: '{{total}}건',
     totalCost: '수리비 합계 {{cost}}',
     unknownParts: '부위 정보 없음',
     showAll: '{{total}}건 모두 보기',

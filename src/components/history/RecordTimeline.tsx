@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, type ColorName } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
-import { Button, Column, Row, Section, Text } from '../ui';
+import { Button, Card, Column, Row, Section, Text } from '../ui';
 
 const COLLAPSED_RECORD_COUNT = 5;
 
@@ -28,13 +28,15 @@ export function RecordTimeline({ records, ...heading }: RecordTimelineProps) {
   if (records.length === 0) {
     return (
       <Section isCompact title={heading.title}>
-        <Text color="textSecondary">{t('history.noEntries')}</Text>
+        <Card>
+          <Text color="textSecondary">{t('history.noEntries')}</Text>
+        </Card>
       </Section>
     );
   }
   return (
     <Section isCompact {...heading}>
-      <View role="list">
+      <Card role="list" style={styles.list}>
         {visibleRecords.map(({ date, title, figure, color }, index) => {
           const isLast = index === visibleRecords.length - 1;
           return (
@@ -65,7 +67,7 @@ export function RecordTimeline({ records, ...heading }: RecordTimelineProps) {
             </Row>
           );
         })}
-      </View>
+      </Card>
       {visibleRecords.length < records.length && (
         <Button
           variant="secondary"
@@ -79,6 +81,7 @@ export function RecordTimeline({ records, ...heading }: RecordTimelineProps) {
 }
 
 const styles = StyleSheet.create({
+  list: { gap: 0 },
   dot: {
     width: 12,
     height: 12,

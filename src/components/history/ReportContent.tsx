@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { HistoryReport } from '../../services/api/generated';
 import { FigureStrip } from '../charts/FigureStrip';
-import { Card, Column, Divider, Notice } from '../ui';
+import { Card, Column, Notice } from '../ui';
 import { OwnershipCard } from './OwnershipCard';
 import { RecordTimeline } from './RecordTimeline';
 
@@ -17,10 +17,12 @@ export function ReportContent({ report }: { report: HistoryReport }) {
         <OwnershipCard report={report} />
         <Card isFlush>
           <FigureStrip
-            cells={(['maintenance', 'accidents', 'inspections'] as const).map(
+            cells={(['accidents', 'maintenance', 'inspections'] as const).map(
               recordType => ({
                 label: t(`history.${recordType}`),
-                value: String(report[recordType].length),
+                value: t('history.report.recordCount', {
+                  total: report[recordType].length,
+                }),
                 color:
                   recordType === 'accidents' && accidents.length > 0
                     ? 'warning'
@@ -31,6 +33,19 @@ export function ReportContent({ report }: { report: HistoryReport }) {
         </Card>
       </Column>
       <RecordTimeline
+        title={t('history.accidents')}
+        detail={t('history.report.totalCost', {
+          cost: formatPrice(totalCostKrw),
+        })}
+        records={accidents.map(({ date, costKrw, parts }) => ({
+          date,
+          title:
+            parts.map(localize).join(' · ') || t('history.report.unknownParts'),
+          figure: formatPrice(costKrw),
+          color: 'warning',
+        }))}
+      />
+      <RecordTimeline
         title={t('history.maintenance')}
         records={maintenance.map(({ date, km, work }) => ({
           date,
@@ -39,21 +54,6 @@ export function ReportContent({ report }: { report: HistoryReport }) {
           color: 'accent',
         }))}
       />
-      <Divider />
-      <RecordTimeline
-        title={t('history.accidents')}
-        detail={t('history.report.totalCost', {
-          cost: formatPrice(totalCostKrw),
-        })}
-        records={accidents.map(({ date, costKrw, parts }) => ({
-          date,
-          title:
-            parts.map(localize).join(', ') || t('history.report.unknownParts'),
-          figure: formatPrice(costKrw),
-          color: 'warning',
-        }))}
-      />
-      <Divider />
       <RecordTimeline
         title={t('history.inspections')}
         records={inspections.map(({ date, result }) => ({

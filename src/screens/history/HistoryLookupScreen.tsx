@@ -20,8 +20,8 @@ import type { RootScreenProps } from '../../navigation/types';
 
 const REPORT_TOPICS = [
   { topic: 'ownership', icon: ShieldCheck },
-  { topic: 'maintenance', icon: Wrench },
   { topic: 'accidents', icon: TriangleAlert },
+  { topic: 'maintenance', icon: Wrench },
   { topic: 'inspections', icon: ClipboardCheck },
 ] as const;
 

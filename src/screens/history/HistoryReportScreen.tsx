@@ -1,9 +1,13 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { ReportContent } from '../../components/history/ReportContent';
-import { EmptyState, QueryView, Screen, Skeleton } from '../../components/ui';
+import { ReportSkeleton } from '../../components/history/ReportSkeleton';
+import { EmptyState, QueryView, Screen } from '../../components/ui';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
 import type { RootScreenProps } from '../../navigation/types';
 import { useLookUpHistoryQuery } from '../../services/api/generated';
+import { getRefusalCode } from '../../services/api/requestFailure';
 import { formatPlate } from '../../utils/formatPlate';
 
 export function HistoryReportScreen({
@@ -11,20 +15,32 @@ export function HistoryReportScreen({
   navigation,
 }: RootScreenProps<'HistoryReport'>) {
   const { t } = useTranslation();
+  const getFailureMessage = useFailureMessage();
   const plate = route.params?.plate ?? '';
   // Every request counts against the member's lookup limit, so returning to the app sends none.
   const query = useLookUpHistoryQuery(
     { body: { plate } },
     { refetchOnFocus: false, refetchOnMountOrArgChange: false },
   );
+  if (!query.currentData && getRefusalCode(query.error) === 'rate_limited') {
+    return (
+      <Screen title={t('history.report.title')} onRefresh={query.refetch}>
+        <EmptyState
+          icon={Hourglass}
+          tone="warning"
+          title={t('history.report.limitReached')}
+          detail={getFailureMessage(query.error)}
+          action={{
+            label: t('history.report.goBack'),
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('history.report.title')} onRefresh={query.refetch}>
-      <QueryView
-        query={query}
-        skeleton={[250, 64, 24, 44, 44, 44].map((height, index) => (
-          <Skeleton key={index} height={height} />
-        ))}
-      >
+      <QueryView query={query} skeleton={<ReportSkeleton />}>
         {({ report }) =>
           report ? (
             <ReportContent report={report} />
