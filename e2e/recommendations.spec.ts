@@ -2,8 +2,10 @@ import { formatShortPrice } from '../src/utils/formatNumbers';
 import { test } from './support/buyPage';
 import { delayRequests, failRequests } from './support/device';
 import { expect } from './support/fixtures';
+import { checkLoadingAndErrorStates } from './support/screenStates';
 
 const RECOMMENDATIONS_URL = /\/api\/recommendations/;
+const PREFERENCES_URL = /\/api\/me\/preferences/;
 const CAMPING = { en: 'Camping', ko: '차박캠핑' };
 
 test('shows popular cars to a guest, under the sticky search field', async ({
@@ -14,10 +16,10 @@ test('shows popular cars to a guest, under the sticky search field', async ({
 }) => {
   const releaseRequests = await delayRequests(page, RECOMMENDATIONS_URL);
   await page.goto('/');
-  await page
-    .getByRole('heading', { name: t('recommendations.popularTitle') })
-    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
-  await checkScreen('home-recommendations-loading');
+  await checkScreen(
+    'home-recommendations-loading',
+    page.getByRole('progressbar').first(),
+  );
 
   releaseRequests();
   await expect(buyPage.cards.first()).toContainText(
@@ -25,7 +27,7 @@ test('shows popular cars to a guest, under the sticky search field', async ({
   );
   await buyPage.cards.first().scrollIntoViewIfNeeded();
   await expect(buyPage.searchField).toBeInViewport();
-  await checkScreen('home-recommendations');
+  await checkScreen('home-recommendations', buyPage.cards.first());
 });
 
 test("opens all cars from Home's Buy card", async ({ page, t, buyPage }) => {
@@ -44,10 +46,11 @@ test('retries recommendations that fail to load', async ({
 }) => {
   await failRequests(page, RECOMMENDATIONS_URL);
   await page.goto('/');
-  await buyPage
-    .getButton(t('common.retry'))
-    .evaluate(button => button.scrollIntoView({ block: 'center' }));
-  await checkScreen('home-recommendations-error');
+  await expect(buyPage.getButton(t('common.retry'))).toBeVisible();
+  await checkScreen(
+    'home-recommendations-error',
+    buyPage.getButton(t('common.retry')),
+  );
 
   await page.unrouteAll();
   await buyPage.getButton(t('common.retry')).click();
@@ -78,8 +81,24 @@ test('recommends cars from the saved preferences', async ({
   await expect(buyPage.cards.first()).toContainText(
     t('recommendations.reason.hashtag', { subject: CAMPING[language] }),
   );
-  await buyPage.cards.first().scrollIntoViewIfNeeded();
-  await checkScreen('home-recommendations-personal');
+  await checkScreen('home-recommendations-personal', buyPage.cards.first());
+});
+
+test('shows the loading and error states of the preferences', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
+  await signIn();
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    {
+      name: 'preferences',
+      path: '/my/preferences',
+      urlPattern: PREFERENCES_URL,
+    },
+  );
 });
 
 test('keeps the preferences when saving fails', async ({
@@ -94,12 +113,12 @@ test('keeps the preferences when saving fails', async ({
   await page.goto('/my/preferences');
   const hashtag = page.getByRole('checkbox', { name: CAMPING[language] });
   await hashtag.click();
-  await failRequests(page, /\/api\/me\/preferences/);
+  await failRequests(page, PREFERENCES_URL);
   await buyPage.getButton(t('common.save')).click();
 
   await expect(page.getByRole('alert')).toHaveText(t('common.failure.server'));
   await expect(hashtag).toBeChecked();
-  await checkScreen('preferences-error');
+  await checkScreen('preferences-save-error');
 });
 
 test('returns to popular cars after the viewing history is cleared', async ({

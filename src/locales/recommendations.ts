@@ -13,8 +13,9 @@ const en = {
   preferences: {
     title: 'Car preferences',
     headline: 'What are you\nlooking for?',
-    detail: 'Home picks cars from this, and from what you view and save.',
-    budget: 'Budget',
+    detail:
+      'Your picks on Home follow these choices and the cars you view and save.',
+    budget: 'Maximum budget',
     noBudget: 'No limit',
     hashtags: 'What matters to you',
     saved: 'Preferences saved',
@@ -44,7 +45,7 @@ const ko: typeof en = {
     title: '내 취향 설정',
     headline: '어떤 차를\n찾고 계세요?',
     detail: '취향과 최근 본 차, 찜한 차를 바탕으로 홈에서 추천해 드려요.',
-    budget: '예산',
+    budget: '최대 예산',
     noBudget: '상관없어요',
     hashtags: '관심 태그',
     saved: '취향을 저장했어요',

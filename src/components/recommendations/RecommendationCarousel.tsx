@@ -10,7 +10,15 @@ import {
   type RecommendationReason,
 } from '../../services/api/generated';
 import { ListingCard } from '../listings/ListingCard';
-import { FailureNotice, LoadingState, Row, Section, Skeleton } from '../ui';
+import {
+  Card,
+  Column,
+  FailureNotice,
+  LoadingState,
+  Row,
+  Section,
+  Skeleton,
+} from '../ui';
 
 const CARD_WIDTH = 244;
 
@@ -19,6 +27,22 @@ function getReasonSubject(reason: RecommendationReason) {
     return reason.modelName;
   }
   return 'hashtagName' in reason ? reason.hashtagName : null;
+}
+
+function CardSkeleton() {
+  return (
+    <Card isLarge style={styles.cardSkeleton}>
+      <Skeleton height={124} />
+      <Column gap="sm">
+        <Skeleton height={14} width="55%" />
+        <Skeleton height={20} width="70%" />
+        <Skeleton height={13} width="60%" />
+        <Skeleton height={13} width="40%" />
+      </Column>
+      <Skeleton height={26} width="75%" />
+      <Skeleton height={22} width="55%" radius="full" />
+    </Card>
+  );
 }
 
 /** Renders nothing when no car is on sale. */
@@ -72,8 +96,8 @@ export function RecommendationCarousel() {
     ) : (
       <LoadingState>
         <Row gap="md" style={styles.skeleton}>
-          <Skeleton width={CARD_WIDTH} height={308} radius="cardLarge" />
-          <Skeleton width={CARD_WIDTH} height={308} radius="cardLarge" />
+          <CardSkeleton />
+          <CardSkeleton />
         </Row>
       </LoadingState>
     );
@@ -106,5 +130,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.page - spacing.md,
   },
   card: { flexGrow: 1, width: CARD_WIDTH, marginRight: spacing.md },
+  cardSkeleton: { width: CARD_WIDTH },
   skeleton: { marginRight: -spacing.page, overflow: 'hidden' },
 });

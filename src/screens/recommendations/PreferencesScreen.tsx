@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HashtagChips } from '../../components/listings/HashtagChips';
-import { BudgetChips } from '../../components/recommendations/BudgetChips';
+import { BudgetGrid } from '../../components/recommendations/BudgetGrid';
 import { ClearViewsRow } from '../../components/recommendations/ClearViewsRow';
+import {
+  HashtagsSkeleton,
+  PreferencesSkeleton,
+} from '../../components/recommendations/PreferencesSkeleton';
 import {
   ChipGroup,
   DiscardGuard,
@@ -12,7 +16,6 @@ import {
   QueryView,
   Screen,
   Section,
-  Skeleton,
   SubmitButton,
 } from '../../components/ui';
 import { useToast } from '../../hooks/useToast';
@@ -46,13 +49,13 @@ export function PreferencesScreen({
     return (
       <>
         <Section isCompact title={t('recommendations.preferences.budget')}>
-          <BudgetChips
+          <BudgetGrid
             value={preferences.budgetKrw}
             onChange={budgetKrw => setDraft({ ...preferences, budgetKrw })}
           />
         </Section>
         <Section isCompact title={t('recommendations.preferences.hashtags')}>
-          <QueryView query={filtersQuery} skeleton={<Skeleton height={168} />}>
+          <QueryView query={filtersQuery} skeleton={<HashtagsSkeleton />}>
             {filters => (
               <ChipGroup>
                 <HashtagChips
@@ -82,14 +85,6 @@ export function PreferencesScreen({
       />
     </>
   );
-  const skeleton = (
-    <>
-      <Skeleton height={20} width={96} />
-      <Skeleton height={124} />
-      <Skeleton height={20} width={160} />
-      <Skeleton height={168} />
-    </>
-  );
 
   return (
     <Screen title={t('recommendations.preferences.title')} footer={footer}>
@@ -97,7 +92,7 @@ export function PreferencesScreen({
         title={t('recommendations.preferences.headline')}
         detail={t('recommendations.preferences.detail')}
       />
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<PreferencesSkeleton />}>
         {savedPreferences => renderForm(draft ?? savedPreferences)}
       </QueryView>
       <DiscardGuard hasUnsavedInput={draft !== null} />
