@@ -31,7 +31,7 @@ test('leaves the recommendations and the ranking off Home', async ({
     t('home.headline'),
     t('tips.teaserTitle'),
   ]);
-  await checkScreen('home-empty-market');
+  await checkScreen('home-empty-market', page.getByRole('heading').last());
 });
 
 test('explains the missing ranking on the hub and on Trends', async ({

@@ -1,5 +1,6 @@
 import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
+import { checkLoadingAndErrorStates } from './support/screenStates';
 
 const LIST_PATH = '/insights/tips';
 const API_PATTERN = /\/api\/tips/;
@@ -46,8 +47,8 @@ test('opens the newest article from Home', async ({
 }) => {
   const [tip] = await fetchTips(backend);
   await page.goto('/');
-  await getTipButton(page, tip, language).scrollIntoViewIfNeeded();
-  await checkScreen('home-tip');
+  await expect(getTipButton(page, tip, language)).toBeVisible();
+  await checkScreen('home-tip', getTipButton(page, tip, language));
 
   await getTipButton(page, tip, language).click();
 
@@ -167,6 +168,23 @@ test('shows a skeleton while loading', async ({ page, checkScreen }) => {
 
   releaseRequests();
   await expect(page.getByRole('progressbar')).toBeHidden();
+});
+
+test('shows the loading and error states of an article', async ({
+  page,
+  t,
+  backend,
+  checkScreen,
+}) => {
+  const [{ slug }] = await fetchTips(backend);
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    {
+      name: 'tip-article',
+      path: `${LIST_PATH}/${slug}`,
+      urlPattern: API_PATTERN,
+    },
+  );
 });
 
 test('retries after a failure', async ({

@@ -17,7 +17,7 @@ const ko: typeof en = {
   overline: '현대 · 제네시스 인증 중고차',
   headline: '내 차의 진짜 가치,\n카치에서 확인하세요',
   sell: { title: '내 차 팔기', detail: '시세는 바로, 평가는 집 앞에서' },
-  buy: { title: '내 차 사기', detail: '272개 이상 항목을\n진단한 인증 중고차' },
+  buy: { title: '내 차 사기', detail: '최소 272개 항목을\n진단한 인증 중고차' },
 };
 
 export const home = { en, ko };

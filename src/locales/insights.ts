@@ -4,7 +4,7 @@ const en = {
   comingSoon: 'Coming soon',
   fraudCheck: {
     title: 'Fraud Check',
-    detail: 'Spot a fake advert before you pay.',
+    detail: 'Spot a fake\nadvert early.',
   },
 };
 

@@ -1,6 +1,6 @@
 const en = {
   title: 'Tips',
-  tileDetail: 'Short guides for your first deal.',
+  tileDetail: 'Guides for your\nfirst deal.',
   headline: 'New to used cars?\nStart here.',
   teaserTitle: 'Good to know',
   seeAll: 'All tips',

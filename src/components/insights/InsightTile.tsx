@@ -1,9 +1,9 @@
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, type Tone } from '../../constants/theme';
-import { Badge, Card, Column, IconTile, Row, Text, type Icon } from '../ui';
+import { Card, Column, IconTile, Row, Text, type Icon } from '../ui';
 
 interface InsightTileProps {
   icon: Icon;
@@ -28,12 +28,14 @@ export function InsightTile({
       onPress={onPress}
       style={[styles.tile, !onPress && styles.unavailable]}
     >
-      <Row align="flex-start" justify="space-between" canWrap>
+      <Row justify="space-between">
         <IconTile icon={icon} tone={onPress ? tone : 'neutral'} />
         {onPress ? (
-          <ArrowUpRight size={18} color={colors.textTertiary} />
+          <ChevronRight size={18} color={colors.textTertiary} />
         ) : (
-          <Badge label={t('insights.comingSoon')} />
+          <Text variant="micro" color="textSecondary" style={styles.status}>
+            {t('insights.comingSoon')}
+          </Text>
         )}
       </Row>
       <Column gap="xs">
@@ -59,6 +61,7 @@ export function InsightTileGrid({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
+  status: { flexShrink: 1, textAlign: 'right' },
   unavailable: {
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,

@@ -6,6 +6,8 @@ import { CarArtwork } from '../artwork';
 import { GradientFill } from '../ui';
 import { COVER_DRAWINGS } from './coverDrawings';
 
+export const THUMBNAIL_SIZE = 84;
+
 interface TipCoverProps {
   cover: Tip['cover'];
   /** A full-width banner with a car, instead of a square thumbnail. */
@@ -61,8 +63,8 @@ export function TipCover({ cover, isWide }: TipCoverProps) {
 
 const styles = StyleSheet.create({
   thumbnail: {
-    width: 84,
-    height: 84,
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
     borderRadius: radii.card,
     overflow: 'hidden',
   },

@@ -11,13 +11,15 @@ import {
 import { TrendsCard } from '../../components/trends/TrendsCard';
 import { PageHeading, Screen } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
+import { useGetTrendsQuery } from '../../services/api/generated';
 
 export function InsightsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const trendSelection = useAppSelector(state => state.trends);
+  const { refetch } = useGetTrendsQuery(trendSelection);
   return (
-    <Screen>
+    <Screen onRefresh={refetch}>
       <PageHeading
         overline={t('insights.overline')}
         title={t('insights.headline')}

@@ -4,6 +4,7 @@ import { TipActionButton } from '../../components/tips/TipActionButton';
 import { TipBody } from '../../components/tips/TipBody';
 import { TipCard, TipOverline } from '../../components/tips/TipCard';
 import { TipCover } from '../../components/tips/TipCover';
+import { TipArticleSkeleton } from '../../components/tips/TipSkeletons';
 import {
   Card,
   Column,
@@ -13,7 +14,6 @@ import {
   QueryView,
   Screen,
   Section,
-  Skeleton,
   Text,
 } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
@@ -65,17 +65,7 @@ export function TipArticleScreen({
   const query = useListTipsQuery();
   return (
     <Screen title={t('tips.title')}>
-      <QueryView
-        query={query}
-        skeleton={
-          <>
-            <Skeleton height={176} radius="cardLarge" />
-            <Skeleton height={36} width="80%" />
-            <Skeleton height={44} />
-            <Skeleton height={220} />
-          </>
-        }
-      >
+      <QueryView query={query} skeleton={<TipArticleSkeleton />}>
         {({ items }) => {
           const tip = items.find(({ slug }) => slug === route.params.slug);
           return tip ? (

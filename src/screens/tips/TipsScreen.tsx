@@ -2,6 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TipCard } from '../../components/tips/TipCard';
+import { TipListSkeleton } from '../../components/tips/TipSkeletons';
 import {
   Chip,
   ChipGroup,
@@ -11,7 +12,6 @@ import {
   PageHeading,
   QueryView,
   Screen,
-  Skeleton,
 } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { useListTipsQuery, type Tip } from '../../services/api/generated';
@@ -61,16 +61,7 @@ export function TipsScreen({ navigation }: RootScreenProps<'Tips'>) {
           ))}
         </ChipGroup>
       </Column>
-      <QueryView
-        query={query}
-        skeleton={
-          <>
-            <Skeleton height={290} radius="cardLarge" />
-            <Skeleton height={84} />
-            <Skeleton height={84} />
-          </>
-        }
-      >
+      <QueryView query={query} skeleton={<TipListSkeleton />}>
         {({ items }) =>
           renderTips(
             items.filter(tip => topic === 'all' || tip.topic === topic),
