@@ -16,6 +16,7 @@ export const colors = {
   favorite: '#FF5D7A',
   premium: '#FFD166',
   warning: '#FFD166',
+  skeleton: 'rgba(190,205,255,0.12)',
   scrim: 'rgba(4,5,8,0.72)',
   transparent: 'transparent',
 } as const;

@@ -35,7 +35,7 @@ export function Skeleton({
           height,
           width,
           borderRadius: radii[radius],
-          backgroundColor: colors.surfaceRaised,
+          backgroundColor: colors.skeleton,
         },
         pulseStyle,
       ]}
