@@ -1,4 +1,7 @@
+import { delayRequests, failRequests } from './support/device';
+import { disableConnectedCar, SANTA_FE } from './support/estimatePage';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 import {
   expireLatestLink,
   LINKED_PLATE,
@@ -123,4 +126,43 @@ test('unlinks after a confirmation', async ({
   await expect(
     page.getByRole('button', { name: t('connectedCar.link') }),
   ).toBeVisible();
+});
+
+test('shows a skeleton, then an error', async ({
+  page,
+  t,
+  signIn,
+  checkScreen,
+}) => {
+  await signIn();
+  await failRequests(page, '**/me/connected-car');
+  const releaseRequests = await delayRequests(page, '**/me/connected-car');
+  await page.goto('/connected-car');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await checkScreen('connected-car-loading');
+
+  releaseRequests();
+
+  await expect(getHeading(page, t('common.failure.title'))).toBeVisible();
+  await checkScreen('connected-car-error');
+});
+
+test('offers the manual form without a connected-car adapter', async ({
+  page,
+  t,
+  signIn,
+  backend,
+  checkScreen,
+}) => {
+  await signIn();
+  await disableConnectedCar(page, backend);
+  await page.goto('/connected-car');
+  await expect(
+    getHeading(page, t('connectedCar.unsupportedTitle')),
+  ).toBeVisible();
+  await checkScreen('connected-car-unsupported');
+
+  await getButton(page, t('estimate.plate.manual')).click();
+
+  await expect(getButton(page, SANTA_FE)).toBeVisible();
 });

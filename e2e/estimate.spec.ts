@@ -1,5 +1,5 @@
 import { formatPriceRange } from '../src/utils/formatNumbers';
-import { delayRequests } from './support/device';
+import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton, getHeading } from './support/locators';
 import { createEstimate } from './support/vehicles';
@@ -29,7 +29,10 @@ test.describe('Estimate', () => {
     await page.goto(`/estimates/${id}`);
 
     await expect(page.getByText(t('estimate.result.thinTitle'))).toBeVisible();
-    await checkScreen('estimate-thin');
+    await checkScreen(
+      'estimate-thin',
+      page.getByText(t('estimate.result.thinTitle')),
+    );
   });
 
   test('fits a nine-digit range on one line of a small phone', async ({
@@ -44,7 +47,11 @@ test.describe('Estimate', () => {
       model: 'G90',
       year: 2024,
     });
-    const range = { lowKrw: 118_080_000, highKrw: 127_920_000 };
+    const range = {
+      lowKrw: 118_080_000,
+      baseKrw: 123_000_000,
+      highKrw: 127_920_000,
+    };
     await page.route('**/api/estimates/*', route =>
       route.fulfill({ json: { ...estimate, ...range } }),
     );
@@ -73,7 +80,7 @@ test.describe('Estimate', () => {
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
   });
 
-  test("shows a skeleton, then an error for another user's estimate", async ({
+  test("shows a skeleton, then that another user's estimate is unavailable", async ({
     page,
     t,
     signIn,
@@ -89,8 +96,29 @@ test.describe('Estimate', () => {
 
     releaseRequests();
 
+    await expect(
+      getHeading(page, t('estimate.result.missingTitle')),
+    ).toBeVisible();
+    await checkScreen('estimate-missing');
+  });
+
+  test('retries a failed request', async ({
+    page,
+    t,
+    signIn,
+    backend,
+    checkScreen,
+  }) => {
+    const { id } = await createEstimate(backend, await signIn());
+    await failRequests(page, '**/api/estimates/*');
+    await page.goto(`/estimates/${id}`);
     await expect(getHeading(page, t('common.failure.title'))).toBeVisible();
     await checkScreen('estimate-error');
+
+    await page.unrouteAll();
+    await getButton(page, t('common.retry')).click();
+
+    await expectEstimate(page, t);
   });
 });
 

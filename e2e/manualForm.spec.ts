@@ -55,6 +55,32 @@ test.describe('manual form', () => {
     await expect(getButton(page, t('estimate.plate.submit'))).toBeEnabled();
   });
 
+  test('changes the year in a sheet', async ({ page, t, checkScreen }) => {
+    await page.goto('/sell/manual?model=Santa%20Fe&year=2022');
+    const yearField = getButton(page, t('estimate.manual.year'));
+    await yearField.click();
+    await checkScreen('manual-year-sheet');
+
+    await page.getByRole('radio', { name: '2019' }).click();
+
+    await expect(yearField).toContainText('2019');
+  });
+
+  test('shows a skeleton while the trims load', async ({
+    page,
+    t,
+    checkScreen,
+  }) => {
+    const releaseRequests = await delayRequests(page, '**/catalog/trims*');
+
+    await page.goto('/sell/manual?model=Santa%20Fe&year=2022');
+
+    await expect(getButton(page, t('common.continue'))).toBeDisabled();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await checkScreen('manual-trims-loading');
+    releaseRequests();
+  });
+
   test('gives the allowed range for an invalid mileage', async ({
     page,
     t,
@@ -68,7 +94,7 @@ test.describe('manual form', () => {
     await expect(page.getByRole('alert')).toHaveText(
       t('estimate.manual.mileageInvalid', { maximum: '500,000' }),
     );
-    await checkScreen('manual-invalid');
+    await checkScreen('manual-invalid', page.getByRole('alert'));
   });
 
   test("continues with a guest's input after sign-in", async ({

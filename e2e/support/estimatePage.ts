@@ -26,3 +26,11 @@ export async function openManualForm(page, t) {
   await getButton(page, t('common.continue')).click();
   await page.getByRole('radio', { name: t('estimate.manual.notSure') }).click();
 }
+
+/** Makes the server report that it has no connected-car adapter. */
+export async function disableConnectedCar(page, backend) {
+  const capabilities = await backend.sendRequest('GET', '/capabilities');
+  await page.route('**/capabilities', route =>
+    route.fulfill({ json: { ...capabilities, hasConnectedCar: false } }),
+  );
+}

@@ -1,10 +1,10 @@
 const en = {
   title: 'Connected car',
-  headline: 'Your price in one tap',
+  headline: 'Link once,\nprice in one tap',
   detail: "Allow access on your car maker's page and come straight back.",
   specs: 'Nothing to type',
   specsDetail: 'Trim, mileage and options come from the car.',
-  privacy: 'Read only when you ask',
+  privacy: 'Checked only when you ask',
   privacyDetail: 'We never ask for your location or trips.',
   control: 'Unlink at any time',
   controlDetail: 'We delete our access straight away.',
@@ -28,10 +28,10 @@ const en = {
 
 const ko: typeof en = {
   title: '커넥티드 카',
-  headline: '한 번 연동하면\n시세 조회가 바로 끝나요',
-  detail: '제조사 페이지에서 동의하면 앱으로 바로 돌아와요.',
+  headline: '한 번만 연동하면\n시세가 바로 나와요',
+  detail: '제조사 페이지에서 동의만 하면 돼요.',
   specs: '입력할 게 없어요',
-  specsDetail: '등급, 주행거리, 옵션을 차에서 가져와요.',
+  specsDetail: '등급·주행거리·옵션을 불러와요.',
   privacy: '조회할 때만 정보를 가져와요',
   privacyDetail: '위치와 운행 기록은 요청하지 않아요.',
   control: '언제든 해제할 수 있어요',

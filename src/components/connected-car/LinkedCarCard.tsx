@@ -53,7 +53,7 @@ export function LinkedCarCard({ link }: { link: ConnectedCarLink }) {
           )}
         </Row>
       </Touchable>
-      <FailureNotice error={error} onRetry={() => pricePlate(link.plate)} />
+      <FailureNotice error={error} />
     </Column>
   );
 }
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   busy: { opacity: 0.8 },
-  artwork: { width: '48%' },
+  artwork: { width: '44%' },
   action: {
     minHeight: sizes.control,
     borderTopWidth: 1,

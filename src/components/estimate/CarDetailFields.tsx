@@ -22,6 +22,20 @@ export function CarDetailFields({
   const { localize } = useFormat();
   const { trim, options, chooseTrim, toggleOption } = form.selection;
   const trimId = trim && trim.trimId;
+  const hasSeveralGenerations =
+    new Set(trims.map(entry => entry.generation)).size > 1;
+
+  /** Returns the fuel unless `name` includes it, and the generation if the year has several. */
+  function formatTrimDetail({ name, fuel, generation }: Trim) {
+    const fuelName = t(`estimate.manual.fuel.${fuel}`);
+    return [
+      !localize(name).includes(fuelName) && fuelName,
+      hasSeveralGenerations && generation,
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
   const trimChoices = [
     {
       value: null,
@@ -31,7 +45,7 @@ export function CarDetailFields({
     ...trims.map(entry => ({
       value: entry.trimId,
       label: localize(entry.name),
-      detail: `${t(`estimate.manual.fuel.${entry.fuel}`)} · ${entry.generation}`,
+      detail: formatTrimDetail(entry),
     })),
   ];
 
@@ -61,6 +75,9 @@ export function CarDetailFields({
         <Text variant="label" color="textSecondary">
           {t('estimate.manual.options')}
         </Text>
+        <Text variant="caption" color="textTertiary">
+          {t('estimate.manual.optionsDetail')}
+        </Text>
         <ChipGroup>
           {optionNames.map(({ code, name }) => (
             <Chip
@@ -72,9 +89,6 @@ export function CarDetailFields({
             />
           ))}
         </ChipGroup>
-        <Text variant="caption" color="textTertiary">
-          {t('estimate.manual.optionsDetail')}
-        </Text>
       </Column>
       <PlateField
         control={form.control}

@@ -3,18 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import type { ManualEstimateForm } from '../../hooks/useManualEstimateForm';
 import type { Catalog, CatalogModel } from '../../services/api/generated';
-import { Card, Column, QueryView, Row, Skeleton, Text } from '../ui';
+import {
+  Card,
+  Column,
+  FieldSkeleton,
+  QueryView,
+  Row,
+  Skeleton,
+  Text,
+} from '../ui';
 import { ModelArtwork } from '../vehicles/ModelArtwork';
 import { CarDetailFields } from './CarDetailFields';
 import { ModelPicker } from './ModelPicker';
 import { YearPicker } from './YearPicker';
 
 const FIELDS_SKELETON = (
-  <>
-    <Skeleton height={76} />
-    <Skeleton height={76} />
-    <Skeleton height={140} />
-  </>
+  <Column gap="section">
+    <FieldSkeleton />
+    <FieldSkeleton />
+    <Row>
+      {[84, 112, 72].map(width => (
+        <Skeleton key={width} height={36} width={width} radius="full" />
+      ))}
+    </Row>
+  </Column>
 );
 
 function ChosenModelCard({

@@ -22,6 +22,12 @@ export function ModelGrid({
   const { t } = useTranslation();
   const { localize } = useFormat();
   const [brand, setBrand] = useState(initialBrand);
+  // Hangul syllables are encoded in dictionary order, so neither language needs a collator.
+  const models = catalog.models
+    .filter(model => model.brand === brand)
+    .sort((first, second) =>
+      localize(first.name) < localize(second.name) ? -1 : 1,
+    );
   return (
     <>
       <SegmentedControl
@@ -34,21 +40,19 @@ export function ModelGrid({
         onChange={value => setBrand(value)}
       />
       <Row canWrap align="stretch" justify="space-between" style={styles.grid}>
-        {catalog.models
-          .filter(model => model.brand === brand)
-          .map(model => (
-            <Card
-              key={model.model}
-              aria-label={localize(model.name)}
-              onPress={() => onChoose(model)}
-              style={styles.tile}
-            >
-              <ModelArtwork car={model} />
-              <Text variant="bodyStrong" isCentered>
-                {localize(model.name)}
-              </Text>
-            </Card>
-          ))}
+        {models.map(model => (
+          <Card
+            key={model.model}
+            aria-label={localize(model.name)}
+            onPress={() => onChoose(model)}
+            style={styles.tile}
+          >
+            <ModelArtwork car={model} />
+            <Text variant="bodyStrong" isCentered>
+              {localize(model.name)}
+            </Text>
+          </Card>
+        ))}
       </Row>
       <Text variant="caption" color="textTertiary">
         {t('estimate.manual.modelMissing')}

@@ -11,7 +11,7 @@ const BAND_STOPS = [
   { offset: 1, color: colors.accentDeep },
 ];
 
-/** The range as the largest figure, above a bar with its exact ends. */
+/** The range as the largest figure, above a bar with its exact ends and the total at its midpoint. */
 export function PriceRange({ estimate }: { estimate: Estimate }) {
   const { t } = useTranslation();
   const { formatPrice, formatPriceRange } = useFormat();
@@ -26,14 +26,18 @@ export function PriceRange({ estimate }: { estimate: Estimate }) {
         accessible
         role="group"
         aria-label={t('estimate.result.range', { low, high })}
-        gap="sm"
+        gap="none"
       >
         <HeroFigure isCentered>{formatPriceRange(estimate)}</HeroFigure>
         <View style={styles.bar}>
           <View style={styles.band}>
             <GradientFill stops={BAND_STOPS} direction="right" />
           </View>
-          <View style={styles.marker} />
+          <View style={styles.midpoint}>
+            <Text variant="label" hasFigures>
+              {formatPrice(estimate.baseKrw)}
+            </Text>
+          </View>
         </View>
         <Row justify="space-between" canWrap>
           <Text variant="label" color="textSecondary" hasFigures>
@@ -55,16 +59,18 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   band: {
-    alignSelf: 'stretch',
+    position: 'absolute',
+    width: '100%',
     height: 6,
     borderRadius: radii.full,
     overflow: 'hidden',
   },
-  marker: {
-    position: 'absolute',
-    width: 3,
-    height: 16,
+  midpoint: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.full,
-    backgroundColor: colors.text,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
   },
 });

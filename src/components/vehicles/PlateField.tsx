@@ -6,6 +6,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { parsePlate } from '../../../server/src/input-rules/plate';
 import {
   applyOpacity,
@@ -17,6 +18,26 @@ import {
 import { Column, FieldError, Text } from '../ui';
 
 const PLACEHOLDER_COLOR = applyOpacity(colors.background, 0.56);
+
+/** The taegeuk on the blue band of a Korean plate. */
+function PlateEmblem() {
+  return (
+    <Svg width={20} height={20} viewBox="0 0 20 20">
+      <Circle
+        cx={10}
+        cy={10}
+        r={9}
+        fill="none"
+        stroke={colors.text}
+        strokeWidth={1.5}
+      />
+      <Path
+        d="M1 10a9 9 0 0 1 18 0a4.5 4.5 0 0 0-9 0a4.5 4.5 0 0 1-9 0z"
+        fill={colors.text}
+      />
+    </Svg>
+  );
+}
 
 type PlateFieldProps<Values extends FieldValues> = Pick<
   UseControllerProps<Values>,
@@ -59,7 +80,7 @@ export function PlateField<Values extends FieldValues>({
       >
         <View style={styles.plate}>
           <View aria-hidden style={styles.band}>
-            <View style={styles.emblem} />
+            <PlateEmblem />
             <Text variant="micro" maxFontSizeMultiplier={1}>
               KOR
             </Text>
@@ -119,13 +140,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-evenly',
     backgroundColor: colors.accentDeep,
-  },
-  emblem: {
-    width: 16,
-    height: 16,
-    borderRadius: radii.full,
-    borderWidth: 2,
-    borderColor: colors.text,
   },
   input: {
     flex: 1,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useVehicleText } from '../../hooks/useVehicleText';
 import type { Vehicle } from '../../services/api/generated';
-import { Column, Row, Text } from '../ui';
+import { Column, Row, Skeleton, Text } from '../ui';
 import { ModelArtwork } from './ModelArtwork';
 import { PlateBadge } from './PlateBadge';
 
@@ -20,6 +20,19 @@ export function VehicleSummary({ vehicle }: { vehicle: Vehicle }) {
       <View style={styles.artwork}>
         <ModelArtwork car={vehicle} />
       </View>
+    </Row>
+  );
+}
+
+export function VehicleSummarySkeleton() {
+  return (
+    <Row gap="md">
+      <Column isFlexible gap="sm">
+        <Skeleton height={20} width="75%" />
+        <Skeleton height={14} width="50%" />
+        <Skeleton height={22} width={88} />
+      </Column>
+      <Skeleton height={56} width="40%" />
     </Row>
   );
 }

@@ -6,6 +6,8 @@ import { LinkIntroduction } from '../../components/connected-car/LinkIntroductio
 import {
   EmptyState,
   FailureNotice,
+  HeadingSkeleton,
+  ListGroupSkeleton,
   QueryView,
   Screen,
   Skeleton,
@@ -18,8 +20,9 @@ import type { RootScreenProps } from '../../navigation/types';
 
 const SKELETON = (
   <>
-    <Skeleton height={260} radius="cardLarge" />
-    <Skeleton height={72} />
+    <HeadingSkeleton />
+    <Skeleton height={152} radius="cardLarge" />
+    <ListGroupSkeleton rowCount={3} />
   </>
 );
 

@@ -1,16 +1,11 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { EstimateDetails } from '../../components/estimate/EstimateDetails';
-import { Button, QueryView, Screen, Skeleton } from '../../components/ui';
+import { EstimateSkeleton } from '../../components/estimate/EstimateSkeletons';
+import { Button, EmptyState, QueryView, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetEstimateQuery } from '../../services/api/generated';
-
-const SKELETON = (
-  <>
-    <Skeleton height={370} radius="cardLarge" />
-    <Skeleton height={22} width="40%" />
-    <Skeleton height={200} />
-  </>
-);
+import { getRefusalCode } from '../../services/api/requestFailure';
 
 export function EstimateScreen({
   navigation,
@@ -19,6 +14,21 @@ export function EstimateScreen({
   const { t } = useTranslation();
   const { estimateId } = route.params;
   const query = useGetEstimateQuery({ id: estimateId });
+  if (getRefusalCode(query.error) === 'not_found') {
+    return (
+      <Screen title={t('estimate.result.title')}>
+        <EmptyState
+          icon={SearchX}
+          title={t('estimate.result.missingTitle')}
+          detail={t('estimate.result.missingDetail')}
+          action={{
+            label: t('estimate.myCars.add'),
+            onPress: () => navigation.replace('PlateEntry'),
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('estimate.result.title')}
@@ -33,7 +43,7 @@ export function EstimateScreen({
         )
       }
     >
-      <QueryView query={query} skeleton={SKELETON}>
+      <QueryView query={query} skeleton={<EstimateSkeleton />}>
         {estimate => <EstimateDetails estimate={estimate} />}
       </QueryView>
     </Screen>

@@ -36,16 +36,16 @@ function ManualEstimate({ params }: { params: ManualEstimateParams }) {
   const { t } = useTranslation();
   const catalogQuery = useGetCatalogQuery();
   const form = useManualEstimateForm(catalogQuery.currentData, params);
-  const { model, trim, trimsQuery } = form.selection;
+  const { model, year, trim, trimsQuery } = form.selection;
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [model?.model, params.reason]);
 
-  const footer = model && (
+  const footer = year !== undefined && (
     <>
-      <FailureNotice error={form.error} onRetry={form.submitForm} />
+      <FailureNotice error={form.error} />
       <SubmitButton
         label={t(
           trim === undefined ? 'common.continue' : 'estimate.plate.submit',

@@ -1,6 +1,7 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { OwnedVehicleSkeleton } from '../../components/estimate/EstimateSkeletons';
 import { OwnedVehicleCard } from '../../components/estimate/OwnedVehicleCard';
 import {
   Button,
@@ -8,16 +9,15 @@ import {
   EmptyState,
   QueryView,
   Screen,
-  Skeleton,
 } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { useListMyVehiclesQuery } from '../../services/api/generated';
 
 const SKELETON = (
-  <>
-    <Skeleton height={240} radius="cardLarge" />
-    <Skeleton height={240} radius="cardLarge" />
-  </>
+  <Column>
+    <OwnedVehicleSkeleton />
+    <OwnedVehicleSkeleton />
+  </Column>
 );
 
 export function MyCarsScreen({ navigation }: RootScreenProps<'MyCars'>) {

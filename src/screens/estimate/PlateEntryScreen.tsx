@@ -1,8 +1,9 @@
+import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { parsePlate } from '../../../server/src/input-rules/plate';
 import { CarArtwork } from '../../components/artwork';
 import { LinkedCarCard } from '../../components/connected-car/LinkedCarCard';
@@ -20,6 +21,9 @@ import { useEstimateRequest } from '../../hooks/useEstimateRequest';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import type { RootScreenProps } from '../../navigation/types';
 
+// In a shorter window the artwork would push the field's error and the manual route under the footer.
+const MINIMUM_HEIGHT_FOR_ARTWORK = 740;
+
 export function PlateEntryScreen({
   navigation,
 }: RootScreenProps<'PlateEntry'>) {
@@ -28,6 +32,8 @@ export function PlateEntryScreen({
   const { activeLink, isSupported } = useConnectedCar();
   const { pricePlate, isLoading, error } = useEstimateRequest();
   const form = useForm({ defaultValues: { plate: '' } });
+  const hasRoomForArtwork =
+    useWindowDimensions().height >= MINIMUM_HEIGHT_FOR_ARTWORK;
 
   useEffect(() => {
     if (!isSupported) {
@@ -48,9 +54,10 @@ export function PlateEntryScreen({
 
   return (
     <Screen
+      title={t('estimate.plate.screenTitle')}
       footer={
         <>
-          <FailureNotice error={error} onRetry={submitPlate} />
+          <FailureNotice error={error} />
           <SubmitButton
             label={t('estimate.plate.submit')}
             isBusy={isLoading}
@@ -59,19 +66,15 @@ export function PlateEntryScreen({
         </>
       }
     >
-      <PageHeading
-        overline={t('estimate.plate.overline')}
-        title={t('estimate.plate.title')}
-      />
-      {activeLink ? (
-        <LinkedCarCard link={activeLink} />
-      ) : (
+      <PageHeading title={t('estimate.plate.title')} />
+      {activeLink && <LinkedCarCard link={activeLink} />}
+      {!activeLink && hasRoomForArtwork && (
         <CarArtwork bodyType="fastback" paint="silver" />
       )}
       <PlateField
         control={form.control}
         name="plate"
-        hint={t('estimate.plate.hint')}
+        hint={activeLink ? undefined : t('estimate.plate.hint')}
         onSubmit={submitPlate}
       />
       <ListGroup>
@@ -82,6 +85,17 @@ export function PlateEntryScreen({
           detail={t('estimate.plate.manualDetail')}
           onPress={openManualForm}
         />
+        {!activeLink && (
+          <ListRow
+            icon={Link}
+            tone="accent"
+            title={t('connectedCar.link')}
+            detail={t('estimate.plate.linkDetail')}
+            onPress={() =>
+              requireSignIn(() => navigation.navigate('ConnectedCar'))
+            }
+          />
+        )}
       </ListGroup>
     </Screen>
   );
