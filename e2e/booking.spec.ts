@@ -1,6 +1,7 @@
 import { formatDate } from '../src/utils/formatDates';
 import { signInWithCode } from './support/accounts';
 import { test } from './support/bookingFixtures';
+import { expectEstimate } from './support/estimatePage';
 import { expect } from './support/fixtures';
 import { getButton, getHeading } from './support/locators';
 import {
@@ -17,6 +18,10 @@ import {
 } from './support/saleRequests';
 import { createEstimate, linkConnectedCar } from './support/vehicles';
 
+function getFullSlot(page, t) {
+  return getSlot(page, `10:00, ${t('booking.slots.full')}`);
+}
+
 test.describe('journeys', () => {
   test('acceptance check 4: booking tomorrow at 10:00 creates a request in state requested', async ({
     page,
@@ -27,8 +32,10 @@ test.describe('journeys', () => {
   }) => {
     await page.goto(`/estimates/${seller.estimate.id}`);
     await getButton(page, t('estimate.result.book')).click();
+    await expect(page.getByText(t('address.status.suggested'))).toBeVisible();
+    await checkScreen('booking-empty');
     await fillBookingForm(page, t);
-    await checkScreen('booking-filled');
+    await checkScreen('booking-filled', getSlot(page, '10:00'));
 
     await submitBookingForm(page, t);
     await expect(page.getByText('10:00', { exact: true })).toBeVisible();
@@ -130,10 +137,8 @@ test.describe('slots', () => {
 
     await page.goto(seller.bookingPath);
 
-    await expect(
-      getSlot(page, `10:00, ${t('booking.slots.full')}`),
-    ).toBeDisabled();
-    await checkScreen('booking-full-slot');
+    await expect(getFullSlot(page, t)).toBeDisabled();
+    await checkScreen('booking-full-slot', getFullSlot(page, t));
   });
 
   test('books the last slot of the last day', async ({
@@ -166,16 +171,16 @@ test.describe('slots', () => {
     await page.goto(seller.bookingPath);
     await fillBookingForm(page, t);
     await bookInspection(backend, await backend.createUser());
+    await getHeading(page, t('booking.where')).scrollIntoViewIfNeeded();
 
     await getBookingButton(page, t).click();
 
     await expect(page.getByRole('alert')).toContainText(
       /just been taken|방금 마감/,
     );
-    await expect(
-      getSlot(page, `10:00, ${t('booking.slots.full')}`),
-    ).toBeDisabled();
-    await checkScreen('booking-slot-taken');
+    await expect(getFullSlot(page, t)).toBeDisabled();
+    await expect(getFullSlot(page, t)).toBeInViewport();
+    await checkScreen('booking-slot-taken', getFullSlot(page, t));
     await getSlot(page, '11:00').click();
     await submitBookingForm(page, t);
   });
@@ -217,7 +222,7 @@ test.describe('eligibility', () => {
     await expect(page).toHaveURL(`/sales/${saleRequest.id}`);
   });
 
-  test('asks for a new price when the estimate is a week old', async ({
+  test('reprices the car in one tap when the estimate is a week old', async ({
     page,
     t,
     backend,
@@ -225,13 +230,16 @@ test.describe('eligibility', () => {
     checkScreen,
   }) => {
     await backend.advanceClock(7 * DAY_MS);
-
     await page.goto(seller.bookingPath);
-
     await expect(
       getHeading(page, t('booking.blocked.estimateExpired.title')),
     ).toBeVisible();
     await checkScreen('booking-estimate-expired');
+
+    await getButton(page, t('booking.blocked.newEstimate')).click();
+
+    await expectEstimate(page, t);
+    expect(page.url()).not.toContain(seller.estimate.id);
   });
 
   test('explains the limit of pending visits', async ({
@@ -272,6 +280,8 @@ test('says when the next day opens if every day is full', async ({
 
   await page.goto(seller.bookingPath);
 
-  await page.getByText(t('booking.slots.allFull')).scrollIntoViewIfNeeded();
+  await expect(
+    page.getByText(t('booking.blocked.fullyBooked.detail')),
+  ).toBeVisible();
   await checkScreen('booking-all-full');
 });

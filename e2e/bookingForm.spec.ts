@@ -35,7 +35,10 @@ test.describe('form', () => {
     await setDeviceState(page, { permissions: { location: 'blocked' } });
     await page.goto(seller.bookingPath);
     await expect(page.getByText(t('address.status.refused'))).toBeVisible();
-    await checkScreen('booking-location-refused');
+    await checkScreen(
+      'booking-location-refused',
+      page.getByText(t('address.status.refused')),
+    );
 
     await chooseDistrict(page, t, '분당', /Bundang|분당/);
     await getDetailField(page, t).fill('판교역로 166');
@@ -55,7 +58,10 @@ test.describe('form', () => {
     await expect(page.getByText(t('address.mapUnavailable'))).toBeVisible();
 
     await fillBookingForm(page, t);
-    await checkScreen('booking-map-failed');
+    await checkScreen(
+      'booking-map-failed',
+      page.getByText(t('address.mapUnavailable')),
+    );
 
     await submitBookingForm(page, t);
   });
@@ -81,7 +87,7 @@ test.describe('form', () => {
     await expect(retryButton).toBeVisible();
     await getBookingButton(page, t).click();
     await expect(page.getByText(t('photos.incomplete'))).toBeInViewport();
-    await checkScreen('booking-upload-failed');
+    await checkScreen('booking-upload-failed', retryButton);
 
     await page.unroute('**/api/photos');
     await retryButton.click();
@@ -91,10 +97,9 @@ test.describe('form', () => {
     await submitBookingForm(page, t);
     await getButton(page, t('booking.confirmation.viewRequest')).click();
 
-    await expect(
-      getButton(page, t('photos.photo', { number: 3 })),
-    ).toBeVisible();
-    await checkScreen('sale-photos');
+    const lastPhoto = getButton(page, t('photos.photo', { number: 3 }));
+    await expect(lastPhoto).toBeVisible();
+    await checkScreen('sale-photos', lastPhoto);
   });
 
   test('asks before discarding a typed address', async ({
@@ -208,7 +213,13 @@ test('keeps the form through an expired session', async ({
 test.describe('district search', () => {
   test.beforeEach(async ({ page, t, seller }) => {
     await page.goto(seller.bookingPath);
+    await expect(page.getByText(t('address.status.suggested'))).toBeVisible();
     await openDistrictSearch(page, t);
+  });
+
+  test('lists the nearby districts first', async ({ page, t, checkScreen }) => {
+    await expect(getHeading(page, t('address.search.nearby'))).toBeVisible();
+    await checkScreen('district-nearby');
   });
 
   test('lists the matching districts', async ({ page, t, checkScreen }) => {

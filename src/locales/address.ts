@@ -9,13 +9,13 @@ const en = {
   detailPlaceholder: 'e.g. 152 Teheran-ro, car park B2',
   status: {
     locating: 'Finding your district…',
-    suggested: 'Suggested from your location. Change it if it is wrong.',
+    suggested: 'From your location. Tap to change.',
     refused: 'Location is off, so choose the district yourself.',
     noFix: 'We could not find your location. Choose the district yourself.',
     outOfArea: 'We found no Korean district at that spot. Search for one.',
     failed: 'We could not look up the district. Search for it instead.',
   },
-  mapUnavailable: 'The map is unavailable. The address is all we need.',
+  mapUnavailable: 'The map did not load. The address is enough.',
   search: {
     title: 'Choose a district',
     placeholder: 'Gangnam, Bundang, Jeju',

@@ -2,20 +2,23 @@ const en = {
   title: 'Book Inspection',
   where: 'Where is the car?',
   when: 'When shall we come?',
-  whenDetail: 'All times are Korea time.',
   photos: 'Photos',
   photosDetail: 'Optional. Only you and your appraiser can see them.',
   submit: 'Book Inspection',
   submitAt: 'Book for {{time}}',
   slots: {
     day: 'Day',
-    time: 'Time',
+    time: 'Time in Korea',
     full: 'Full',
     current: 'Current',
     required: 'Choose a time.',
     allFull: 'The next 14 days are fully booked. A new day opens at midnight.',
   },
   blocked: {
+    fullyBooked: {
+      title: 'The next 14 days are fully booked',
+      detail: 'A new day opens at midnight, Korea time.',
+    },
     noAppraisers: {
       title: 'No appraiser is available',
       detail:
@@ -23,10 +26,10 @@ const en = {
     },
     estimateExpired: {
       title: 'This price is out of date',
-      detail: 'The market has moved since. Get today’s price, then book.',
+      detail: 'An estimate is valid for 7 days. Get today’s price, then book.',
     },
     visitLimit: {
-      title: 'You have reached the booking limit',
+      title: 'Booking limit reached',
       detail:
         'You can book this car once another of your inspections is done or cancelled.',
     },
@@ -52,33 +55,36 @@ const en = {
 
 const ko: typeof en = {
   title: '방문 평가 예약',
-  where: '차는 어디에 있나요?',
+  where: '어디로 방문할까요?',
   when: '언제 방문할까요?',
-  whenDetail: '한국 시간 기준이에요.',
   photos: '차량 사진',
   photosDetail: '선택 사항이에요. 담당 평가사에게만 공개돼요.',
   submit: '방문 평가 예약하기',
   submitAt: '{{time}} 예약하기',
   slots: {
     day: '날짜',
-    time: '시간',
+    time: '방문 시간',
     full: '마감',
     current: '현재',
     required: '방문 시간을 선택해 주세요.',
     allFull: '앞으로 14일간 예약이 모두 찼어요. 자정에 새 날짜가 열려요.',
   },
   blocked: {
+    fullyBooked: {
+      title: '2주간 예약이 모두 찼어요',
+      detail: '매일 자정에 새 날짜가 열려요.',
+    },
     noAppraisers: {
       title: '방문할 수 있는 평가사가 없어요',
       detail:
         '지금은 앱에서 예약할 수 없어요. 고객센터에서 방문 일정을 도와드릴게요.',
     },
     estimateExpired: {
-      title: '조회한 지 오래된 시세예요',
-      detail: '오늘 시세를 다시 확인한 뒤 예약해 주세요.',
+      title: '시세를 조회한 지 7일이 지났어요',
+      detail: '오늘 시세를 확인하고 예약해 주세요.',
     },
     visitLimit: {
-      title: '예약 한도에 도달했어요',
+      title: '지금은 더 예약할 수 없어요',
       detail: '예약해 둔 평가가 끝나거나 취소되면 이 차도 예약할 수 있어요.',
     },
     deletionRequested: {
@@ -91,7 +97,7 @@ const ko: typeof en = {
   alreadyOpen: '이미 판매를 진행 중인 차량이에요.',
   confirmation: {
     title: '예약이 완료됐어요',
-    detail: '담당 평가사가 배정되면 판매 내역에서 확인할 수 있어요.',
+    detail: '담당 평가사를 곧 배정해 드릴게요.',
     checklist: '미리 준비해 주세요',
     registration: '자동차등록증',
     keys: '보조 키를 포함한 모든 키',

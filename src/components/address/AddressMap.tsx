@@ -52,7 +52,7 @@ export function AddressMap({
 }
 
 const styles = StyleSheet.create({
-  map: { height: 208 },
+  map: { height: 176 },
   hint: {
     position: 'absolute',
     top: spacing.md,

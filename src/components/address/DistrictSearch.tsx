@@ -49,8 +49,7 @@ export function DistrictSearch({
         {districts.map(district => (
           <OptionRow
             key={district.code}
-            label={localize(district.name)}
-            detail={localize(district.province)}
+            label={localize(district.fullName)}
             isSelected={district.code === selectedCode}
             onPress={() => onSelect(district)}
           />

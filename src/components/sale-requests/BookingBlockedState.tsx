@@ -2,14 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { useCustomerCenter } from '../../hooks/useCustomerCenter';
-import type { BookingEligibility } from '../../services/api/generated';
+import type {
+  BookingEligibility,
+  SlotAvailability,
+} from '../../services/api/generated';
 import { EmptyState } from '../ui';
+import { hasFreeSlot } from './SlotPicker';
 
-export function BookingBlockedState({
-  reason,
-}: {
-  reason: NonNullable<BookingEligibility['blocker']> | 'noAppraisers';
-}) {
+type BlockedReason =
+  | Exclude<BookingEligibility['blocker'], 'estimateExpired' | null>
+  | 'noAppraisers'
+  | 'fullyBooked';
+
+/** Returns why no slot can be booked, or null if one can. */
+export function getAvailabilityBlocker({
+  hasAppraisers,
+  days,
+}: SlotAvailability): BlockedReason | null {
+  if (!hasAppraisers) {
+    return 'noAppraisers';
+  }
+  return days.some(hasFreeSlot) ? null : 'fullyBooked';
+}
+
+export function BookingBlockedState({ reason }: { reason: BlockedReason }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { callCustomerCenter } = useCustomerCenter();
@@ -19,14 +35,10 @@ export function BookingBlockedState({
   };
   const actions = {
     noAppraisers: callAction,
+    fullyBooked: callAction,
     deletionRequested: {
       label: t('deletion.pending.review'),
       onPress: () => navigation.navigate('DataDeletion'),
-    },
-    estimateExpired: {
-      label: t('booking.blocked.newEstimate'),
-      onPress: () =>
-        navigation.navigate('PlateEntry', undefined, { pop: true }),
     },
     visitLimit: {
       label: t('booking.blocked.viewRequests'),

@@ -15,6 +15,7 @@ import {
   type Estimate,
   type SlotAvailability,
 } from '../../services/api/generated';
+import { getRefusalCode } from '../../services/api/requestFailure';
 import { AddressPicker } from '../address/AddressPicker';
 import {
   EMPTY_ADDRESS,
@@ -69,9 +70,13 @@ export function BookingForm({
     };
   }
 
+  function scrollToOffset(scrollOffset: number) {
+    scrollRef.current?.scrollTo({ y: scrollOffset - spacing.md });
+  }
+
   function revealErrors(scrollOffset: number) {
     setShowsErrors(true);
-    scrollRef.current?.scrollTo({ y: scrollOffset - spacing.md });
+    scrollToOffset(scrollOffset);
   }
 
   async function submitBooking() {
@@ -87,7 +92,7 @@ export function BookingForm({
       return revealErrors(sectionOffsets.current.photos);
     }
     setShowsErrors(false);
-    const { data } = await createSaleRequest({
+    const { data, error } = await createSaleRequest({
       body: {
         idempotencyKey,
         estimateId: estimate.id,
@@ -98,6 +103,8 @@ export function BookingForm({
     });
     if (data) {
       onBooked(data.id);
+    } else if (getRefusalCode(error) === 'slot_full') {
+      scrollToOffset(sectionOffsets.current.slot);
     }
   }
 
@@ -131,7 +138,7 @@ export function BookingForm({
         />
       </Section>
       <View onLayout={trackOffset('slot')}>
-        <Section title={t('booking.when')} detail={t('booking.whenDetail')}>
+        <Section title={t('booking.when')}>
           <SlotPicker
             days={availability.days}
             value={slotStart}

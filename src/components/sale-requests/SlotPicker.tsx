@@ -9,6 +9,7 @@ import {
   Column,
   FieldError,
   Notice,
+  Row,
   Skeleton,
   Text,
   Touchable,
@@ -16,7 +17,7 @@ import {
 
 type Day = SlotAvailability['days'][number];
 
-function hasFreeSlot(day: Day): boolean {
+export function hasFreeSlot(day: Day): boolean {
   return day.slots.some(slot => slot.isAvailable);
 }
 
@@ -40,14 +41,11 @@ function DayTile({ day, isSelected, onPress }: DayTileProps) {
       onPress={onPress}
       style={[styles.day, isSelected && styles.selected, isFull && styles.full]}
     >
-      <Text variant="micro" color={isSelected ? 'accent' : 'textSecondary'}>
-        {formatDate(day.date, 'weekday')}
+      <Text variant="label" color={isSelected ? 'accent' : 'textSecondary'}>
+        {isFull ? t('booking.slots.full') : formatDate(day.date, 'weekday')}
       </Text>
       <Text variant="title" hasFigures color={isFull ? 'textTertiary' : 'text'}>
         {formatDate(day.date, 'dayOfMonth')}
-      </Text>
-      <Text variant="micro" color="textSecondary">
-        {isFull ? t('booking.slots.full') : formatDate(day.date, 'monthShort')}
       </Text>
     </Touchable>
   );
@@ -93,7 +91,10 @@ export function SlotPicker({
   }
 
   return (
-    <Column>
+    <Column gap="sm">
+      <Text variant="label" color="textSecondary" aria-hidden>
+        {formatDate(selectedDay.date, 'month')}
+      </Text>
       <ScrollView
         horizontal
         role="radiogroup"
@@ -112,6 +113,14 @@ export function SlotPicker({
           />
         ))}
       </ScrollView>
+      <Text
+        variant="label"
+        color="textSecondary"
+        aria-hidden
+        style={styles.timeLabel}
+      >
+        {t('booking.slots.time')}
+      </Text>
       <ChoiceGrid
         label={t('booking.slots.time')}
         choices={selectedDay.slots.map(slot => ({
@@ -128,18 +137,34 @@ export function SlotPicker({
   );
 }
 
+function TileRowSkeleton({ height }: { height: number }) {
+  return (
+    <Row justify="space-between" gap="none">
+      {[0, 1, 2, 3, 4].map(index => (
+        <Skeleton key={index} height={height} width="18.5%" radius="control" />
+      ))}
+    </Row>
+  );
+}
+
 export function SlotPickerSkeleton() {
   return (
-    <>
-      <Skeleton height={80} />
-      <Skeleton height={102} />
-    </>
+    <Column gap="sm">
+      <Skeleton height={18} width="30%" />
+      <TileRowSkeleton height={66} />
+      <Column gap="sm" style={styles.timeLabel}>
+        <Skeleton height={18} width="24%" />
+        <TileRowSkeleton height={47} />
+        <TileRowSkeleton height={47} />
+      </Column>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -spacing.page },
   stripContent: { gap: spacing.sm, paddingHorizontal: spacing.page },
+  timeLabel: { marginTop: spacing.sm },
   day: {
     minWidth: 58,
     padding: spacing.sm,

@@ -1,14 +1,20 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BookingBlockedState } from '../../components/sale-requests/BookingBlockedState';
-import { BookingForm } from '../../components/sale-requests/BookingForm';
-import { SlotPickerSkeleton } from '../../components/sale-requests/SlotPicker';
 import {
+  BookingBlockedState,
+  getAvailabilityBlocker,
+} from '../../components/sale-requests/BookingBlockedState';
+import { BookingForm } from '../../components/sale-requests/BookingForm';
+import { ExpiredEstimate } from '../../components/sale-requests/ExpiredEstimate';
+import {
+  Card,
   ErrorState,
+  FieldSkeleton,
   LoadingState,
   Screen,
   Skeleton,
 } from '../../components/ui';
+import { VehicleSummarySkeleton } from '../../components/vehicles/VehicleSummary';
 import { useToast } from '../../hooks/useToast';
 import type { RootScreenProps } from '../../navigation/types';
 import {
@@ -65,19 +71,26 @@ export function BookInspectionScreen({
           />
         ) : (
           <LoadingState>
-            <Skeleton height={108} />
+            <Card>
+              <VehicleSummarySkeleton />
+            </Card>
             <Skeleton height={28} width="55%" />
-            <Skeleton height={180} />
-            <SlotPickerSkeleton />
+            <Skeleton height={176} radius="cardLarge" />
+            <FieldSkeleton />
+            <FieldSkeleton />
           </LoadingState>
         )}
       </Screen>
     );
   }
-  if (eligibility.blocker || !availability.hasAppraisers) {
+  if (eligibility.blocker === 'estimateExpired') {
+    return <ExpiredEstimate vehicle={eligibility.estimate.vehicle} />;
+  }
+  const blocker = eligibility.blocker ?? getAvailabilityBlocker(availability);
+  if (blocker) {
     return (
       <Screen title={t('booking.title')}>
-        <BookingBlockedState reason={eligibility.blocker ?? 'noAppraisers'} />
+        <BookingBlockedState reason={blocker} />
       </Screen>
     );
   }

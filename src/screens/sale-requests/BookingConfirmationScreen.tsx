@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { VisitCard } from '../../components/sale-requests/VisitCard';
 import {
   Button,
+  Card,
   Column,
   Divider,
   IconTile,
@@ -14,13 +15,28 @@ import {
   ListRow,
   PageHeading,
   QueryView,
+  Row,
   Screen,
   Skeleton,
 } from '../../components/ui';
-import { VehicleSummary } from '../../components/vehicles/VehicleSummary';
+import {
+  VehicleSummary,
+  VehicleSummarySkeleton,
+} from '../../components/vehicles/VehicleSummary';
 import { spacing } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetSaleRequestQuery } from '../../services/api/generated';
+
+const VISIT_SKELETON = (
+  <Card isLarge>
+    <Skeleton height={14} width="34%" />
+    <Skeleton height={30} />
+    <Divider />
+    <Skeleton height={20} width="70%" />
+    <Divider />
+    <VehicleSummarySkeleton />
+  </Card>
+);
 
 export function BookingConfirmationScreen({
   navigation,
@@ -29,18 +45,18 @@ export function BookingConfirmationScreen({
   const { t } = useTranslation();
   const query = useGetSaleRequestQuery({ id: route.params.saleRequestId });
   const footer = (
-    <>
+    <Row align="stretch">
+      <Button
+        label={t('booking.confirmation.goHome')}
+        variant="secondary"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      />
       <Button
         label={t('booking.confirmation.viewRequest')}
         onPress={() => navigation.replace('SaleRequestDetail', route.params)}
+        style={styles.primaryAction}
       />
-      <Button
-        label={t('booking.confirmation.goHome')}
-        variant="plain"
-        isCompact
-        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-      />
-    </>
+    </Row>
   );
   return (
     <Screen header={<View style={styles.header} />} footer={footer}>
@@ -51,10 +67,7 @@ export function BookingConfirmationScreen({
           detail={t('booking.confirmation.detail')}
         />
       </Column>
-      <QueryView
-        query={query}
-        skeleton={<Skeleton height={230} radius="cardLarge" />}
-      >
+      <QueryView query={query} skeleton={VISIT_SKELETON}>
         {request => (
           <VisitCard request={request} isHighlighted>
             <Divider />
@@ -74,4 +87,7 @@ export function BookingConfirmationScreen({
   );
 }
 
-const styles = StyleSheet.create({ header: { height: spacing.md } });
+const styles = StyleSheet.create({
+  header: { height: spacing.md },
+  primaryAction: { flex: 1 },
+});
