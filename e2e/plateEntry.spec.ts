@@ -76,7 +76,9 @@ test.describe('without a linked car', () => {
   }) => {
     await page.setViewportSize({ width: 320, height: 568 });
 
-    await expect(getButton(page, t('estimate.plate.manual'))).toBeInViewport({
+    await expect(
+      page.getByText(t('estimate.plate.manualDetail')),
+    ).toBeInViewport({
       ratio: 1,
     });
   });
