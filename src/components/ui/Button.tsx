@@ -11,6 +11,11 @@ const APPEARANCES = {
   destructive: { background: tones.negative.background, color: 'negative' },
   plain: { background: colors.transparent, color: 'accent' },
 } as const;
+// Dimming the accent would leave near-black text on dark blue.
+const DISABLED_PRIMARY_APPEARANCE = {
+  background: colors.surfaceRaised,
+  color: 'textTertiary',
+} as const;
 
 export interface ButtonProps extends TouchableProps {
   label: string;
@@ -30,7 +35,10 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
-  const { background, color } = APPEARANCES[variant];
+  const isDisabledPrimary = variant === 'primary' && disabled && !isBusy;
+  const { background, color } = isDisabledPrimary
+    ? DISABLED_PRIMARY_APPEARANCE
+    : APPEARANCES[variant];
   return (
     <Touchable
       aria-label={label}
@@ -42,6 +50,7 @@ export function Button({
         { backgroundColor: background },
         isCompact && styles.compact,
         isBusy && styles.busy,
+        isDisabledPrimary && styles.opaque,
         style,
       ]}
     >
@@ -79,6 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  opaque: { opacity: 1 },
   busy: { opacity: 0.8 },
   label: { flexShrink: 1 },
 });

@@ -52,12 +52,17 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
             <Column isFlexible gap="none" style={!isLast && styles.copy}>
               <Text
                 variant="bodyStrong"
-                color={status === 'upcoming' ? 'textTertiary' : 'text'}
+                color={status === 'upcoming' ? 'textSecondary' : 'text'}
               >
                 {title}
               </Text>
               {!!detail && (
-                <Text variant="caption" color="textSecondary">
+                <Text
+                  variant="caption"
+                  color={
+                    status === 'upcoming' ? 'textTertiary' : 'textSecondary'
+                  }
+                >
                   {detail}
                 </Text>
               )}
