@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import {
   BANK_CODES,
   BANK_NAMES,
   type BankCode,
 } from '../../../server/src/input-rules/payoutAccount';
-import { colors, radii, spacing, tones } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { Row, SelectField, Sheet, Text, Touchable } from '../ui';
-
-/** Matches "KB" in "KB Kookmin Bank", "S" in "Shinhan Bank" and "iM" in "iM Bank". */
-const INITIALS_PATTERN = /^[a-z]?[A-Z]+/;
+import { BankMark } from './BankMark';
 
 interface BankTileProps {
   code: BankCode;
@@ -20,6 +18,7 @@ interface BankTileProps {
 }
 
 function BankTile({ code, isSelected, onPress }: BankTileProps) {
+  const { t } = useTranslation();
   const name = useFormat().localize(BANK_NAMES[code]);
   return (
     <Touchable
@@ -29,13 +28,9 @@ function BankTile({ code, isSelected, onPress }: BankTileProps) {
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selected]}
     >
-      <View aria-hidden style={styles.initials}>
-        <Text variant="label" color="accent" maxFontSizeMultiplier={1}>
-          {INITIALS_PATTERN.exec(BANK_NAMES[code].en)?.[0]}
-        </Text>
-      </View>
+      <BankMark code={code} />
       <Text variant="label" isCentered>
-        {name}
+        {t(`offers.shortBankNames.${code}`)}
       </Text>
     </Touchable>
   );
@@ -97,12 +92,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   selected: { borderColor: colors.accent },
-  initials: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: tones.accent.background,
-  },
 });

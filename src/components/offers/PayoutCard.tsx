@@ -22,6 +22,7 @@ import {
   Text,
 } from '../ui';
 import { ModelArtwork } from '../vehicles/ModelArtwork';
+import { BankMark } from './BankMark';
 
 const PAID_STOPS = [
   { offset: 0, color: colors.positive, opacity: 0.16 },
@@ -50,10 +51,7 @@ function AccountRow({ request }: { request: SaleRequest }) {
   const digits = maskedNumber.replace(/\D/g, '');
   return (
     <Row gap="md">
-      <IconTile
-        icon={Landmark}
-        tone={request.state === 'paid' ? 'positive' : 'accent'}
-      />
+      <BankMark code={bankCode} />
       <Column
         accessible
         role="group"
@@ -63,7 +61,7 @@ function AccountRow({ request }: { request: SaleRequest }) {
       >
         <Text variant="bodyStrong">{bank}</Text>
         <Text variant="caption" color="textSecondary">
-          {`${maskedNumber}  ${holder}`}
+          {`•••• ${digits} · ${holder}`}
         </Text>
       </Column>
       {request.state === 'accepted' && (

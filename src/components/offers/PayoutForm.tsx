@@ -77,7 +77,7 @@ export function PayoutForm({
       title={t('offers.payout.title')}
       footer={
         <>
-          <FailureNotice error={error} onRetry={saveAccount} />
+          <FailureNotice error={error} />
           <SubmitButton
             label={t('offers.payout.submit')}
             isBusy={formState.isSubmitting}
@@ -103,7 +103,7 @@ export function PayoutForm({
           hint={
             payoutAccount
               ? t('offers.payout.numberChangeHint', {
-                  number: payoutAccount.maskedNumber,
+                  digits: payoutAccount.maskedNumber.replace(/\D/g, ''),
                 })
               : t('offers.payout.numberHint')
           }

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { PayoutForm } from '../../components/offers/PayoutForm';
 import {
   EmptyState,
+  FieldSkeleton,
+  HeadingSkeleton,
   LoadingState,
   QueryView,
   Screen,
-  Skeleton,
 } from '../../components/ui';
 import { useCurrentUserQuery } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/types';
@@ -39,10 +40,10 @@ export function PayoutAccountScreen({
 
   const skeleton = (
     <>
-      <Skeleton height={74} width="80%" />
-      <Skeleton height={78} />
-      <Skeleton height={78} />
-      <Skeleton height={78} />
+      <HeadingSkeleton />
+      <FieldSkeleton />
+      <FieldSkeleton />
+      <FieldSkeleton />
     </>
   );
   const cause = request?.state === 'paid' ? 'paid' : 'unavailable';
