@@ -3,6 +3,7 @@ const en = {
   finalOffer: 'Final offer',
   measuredMileage: 'Mileage on the dashboard',
   statedMileage: 'Mileage in the estimate',
+  mileageChange: '{{measured}} instead of {{stated}}',
   won: 'won',
   tooLong: 'Use {{maximum}} characters or fewer.',
   discard: {
@@ -12,6 +13,7 @@ const en = {
   },
   status: {
     scheduled: 'Scheduled',
+    next: 'Next',
     draft: 'Draft',
     inspected: 'Not sent',
     offered: 'Offer sent',
@@ -48,7 +50,7 @@ const en = {
   },
   form: {
     title: 'Inspection',
-    autosave: 'Saved on this phone as you go, even offline.',
+    autosave: 'Saves as you go, even offline.',
     draftSaved: 'Draft saved on this phone.',
     correction: {
       empty: 'The estimate used {{mileage}}.',
@@ -67,7 +69,7 @@ const en = {
     adjustments: 'Adjustments',
     adjustmentsDetail: 'The seller sees every amount with its reason.',
     automatic: 'Priced automatically',
-    provisionalTotal: 'Before mileage',
+    provisionalTotal: 'Provisional offer',
     nonPositive: 'The offer must be more than ₩0. Check the deductions.',
     submit: 'Submit and review',
     closed: 'This form is closed',
@@ -102,11 +104,11 @@ const en = {
     confirmDetail:
       'The seller has 72 hours to answer. You cannot change it once sent.',
     deviation:
-      'That is more than {{percent}}%. Check each amount for a slipped digit.',
+      'That is more than {{percent}}%. Check each amount for an extra or missing zero.',
     retype: 'Type the offer again to confirm',
     mismatch: 'Type exactly {{amount}} to send it.',
     sent: 'The seller has your offer.',
-    deadline: 'The seller’s deadline is {{deadline}}.',
+    deadline: 'The seller has until {{deadline}}.',
   },
 };
 
@@ -115,6 +117,7 @@ const ko: typeof en = {
   finalOffer: '최종 매입가',
   measuredMileage: '계기판 주행거리',
   statedMileage: '시세 조회 시 주행거리',
+  mileageChange: '조회 시 {{stated}}, 실제 {{measured}}',
   won: '원',
   tooLong: '{{maximum}}자 이하로 입력해 주세요.',
   discard: {
@@ -124,6 +127,7 @@ const ko: typeof en = {
   },
   status: {
     scheduled: '방문 예정',
+    next: '다음 방문',
     draft: '작성 중',
     inspected: '제안 전',
     offered: '제안 완료',
@@ -154,13 +158,13 @@ const ko: typeof en = {
     continue: '이어서 작성하기',
     edit: '수정',
     opensOn: '{{day}}부터 평가서를 작성할 수 있어요.',
-    backToJobs: '평가 일정으로',
+    backToJobs: '평가 일정 보기',
     withdrawn: '내 일정에 없는 방문이에요',
     withdrawnDetail: '취소·변경되었거나 다른 평가사에게 배정됐어요.',
   },
   form: {
     title: '평가서',
-    autosave: '인터넷이 끊겨도 이 휴대폰에 자동으로 저장돼요.',
+    autosave: '인터넷이 끊겨도 자동으로 저장돼요.',
     draftSaved: '이 휴대폰에 임시 저장했어요.',
     correction: {
       empty: '예상 시세는 {{mileage}} 기준이에요.',
@@ -172,7 +176,7 @@ const ko: typeof en = {
     },
     notes: '차량 상태',
     notesPlaceholder: '외관, 실내, 타이어, 엔진, 경고등',
-    notesHint: '판매자에게 그대로 보여요.',
+    notesHint: '적은 내용은 판매자에게 그대로 전달돼요.',
     notesRequired: '차량 상태를 적어 주세요.',
     photos: '사진',
     adjustments: '가격 조정',
@@ -193,7 +197,7 @@ const ko: typeof en = {
     deduct: '감가',
     add: '가산',
     amount: '금액',
-    amountInvalid: '{{minimum}}~{{maximum}} 사이로 입력해 주세요.',
+    amountInvalid: '{{minimum}}부터 {{maximum}}까지 입력할 수 있어요.',
     share: '예상 시세의 {{share}}',
     reason: '사유',
     reasonRequired: '사유를 선택해 주세요.',
@@ -215,7 +219,7 @@ const ko: typeof en = {
     retype: '매입가를 한 번 더 입력해 주세요',
     mismatch: '{{amount}}을 정확히 입력해 주세요.',
     sent: '판매자에게 매입가를 제안했어요.',
-    deadline: '판매자 응답 기한은 {{deadline}}까지예요.',
+    deadline: '판매자는 {{deadline}}까지 결정할 수 있어요.',
   },
 };
 

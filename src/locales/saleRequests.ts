@@ -3,7 +3,7 @@ const en = {
   detailTitle: 'Your sale',
   open: 'In progress',
   closed: 'Past requests',
-  seeAllOpen: 'See all {{total}} open sales',
+  seeAllOpen: 'See your {{total}} open sales',
   empty: {
     title: 'No sale requests yet',
     detail:
@@ -47,7 +47,7 @@ const en = {
       label: 'Expired',
       title: 'This offer has expired',
       detail:
-        'It had no answer within 72 hours. You can get a new price and book again.',
+        'It was open for 72 hours. You can get a new price and book again.',
     },
     declined: {
       label: 'Declined',
@@ -71,9 +71,9 @@ const en = {
     },
     noAppraiser: {
       label: 'New time needed',
-      title: 'No appraiser is free then',
+      title: 'We need to move your visit',
       detail:
-        'We are sorry: our schedule has changed. Please choose another time.',
+        'Sorry, no appraiser is free at the time you booked. Please choose another.',
     },
   },
   steps: {
@@ -91,6 +91,7 @@ const en = {
     expired: 'Closed after its deadline',
   },
   nextSteps: {
+    newSlot: 'Choosing a new time',
     requested: 'Booking',
     scheduled: 'Assigning an appraiser',
     inspected: 'Inspection',
@@ -100,6 +101,7 @@ const en = {
   },
   progress: 'Progress',
   visit: 'Inspection visit',
+  previousVisit: 'Previous booking',
   photos: 'Your photos',
   appraiser: { role: 'Certified appraiser', call: 'Call {{name}}' },
   seller: { role: 'Seller', call: 'Call {{name}}' },
@@ -146,7 +148,7 @@ const ko: typeof en = {
     inspected: {
       label: '평가 완료',
       title: '매입가를 정하고 있어요',
-      detail: '평가를 마치고 평가사가 최종 매입가를 확인하고 있어요.',
+      detail: '매입가가 확정되면 여기에서 보여드릴게요.',
     },
     offered: {
       label: '제안 도착',
@@ -156,7 +158,7 @@ const ko: typeof en = {
     accepted: {
       label: '제안 수락',
       title: '입금을 준비하고 있어요',
-      detail: '계좌 등록까지 마쳤어요. 이제 입금만 기다리면 돼요.',
+      detail: '등록한 계좌로 판매 대금을 보내드릴게요.',
     },
     needsAccount: {
       label: '계좌 등록 필요',
@@ -167,7 +169,7 @@ const ko: typeof en = {
       label: '기한 만료',
       title: '제안이 만료됐어요',
       detail:
-        '72시간 동안 응답이 없어 종료됐어요. 시세를 다시 조회하고 예약할 수 있어요.',
+        '결정 기한인 72시간이 지났어요.\n시세를 다시 조회하고 예약할 수 있어요.',
     },
     declined: {
       label: '제안 거절',
@@ -186,13 +188,14 @@ const ko: typeof en = {
     },
     missed: {
       label: '일정 변경 필요',
-      title: '방문하지 못했어요',
-      detail: '새 시간을 선택하거나 예약을 취소해 주세요.',
+      title: '방문 시간이 지났어요',
+      detail:
+        '평가가 진행되지 않았어요.\n일정을 다시 잡거나 예약을 취소해 주세요.',
     },
     noAppraiser: {
       label: '일정 변경 필요',
       title: '방문이 어려워졌어요',
-      detail: '죄송해요. 평가사 일정이 바뀌었어요. 다른 시간을 선택해 주세요.',
+      detail: '평가사 일정이 바뀌어 죄송해요.\n다른 시간을 선택해 주세요.',
     },
   },
   steps: {
@@ -210,6 +213,7 @@ const ko: typeof en = {
     expired: '기한 만료로 종료',
   },
   nextSteps: {
+    newSlot: '방문 일정 다시 잡기',
     requested: '방문 평가 예약',
     scheduled: '평가사 배정',
     inspected: '차량 평가',
@@ -219,6 +223,7 @@ const ko: typeof en = {
   },
   progress: '진행 상황',
   visit: '방문 평가',
+  previousVisit: '이전 예약',
   photos: '올린 사진',
   appraiser: { role: '담당 평가사', call: '{{name}} 평가사에게 전화하기' },
   seller: { role: '판매자', call: '{{name}}님에게 전화하기' },
@@ -226,16 +231,16 @@ const ko: typeof en = {
     action: '일정 변경',
     title: '새 방문 시간 선택',
     submit: '일정 변경하기',
-    submitAt: '{{time}} 변경하기',
+    submitAt: '{{time}} 방문으로 변경',
     appraiserNote: '시간을 바꾸면 담당 평가사가 달라질 수 있어요.',
     done: '방문 일정을 변경했어요.',
   },
   cancel: {
     action: '예약 취소',
     title: '예약을 취소할까요?',
-    detail: '{{time}} 방문 예약이 취소돼요. 나중에 다시 예약할 수 있어요.',
-    confirm: '취소하기',
-    keep: '예약 유지',
+    detail: '{{time}} 방문 예약이 취소돼요.\n나중에 다시 예약할 수 있어요.',
+    confirm: '예약 취소하기',
+    keep: '예약 유지하기',
     done: '예약을 취소했어요.',
   },
 };

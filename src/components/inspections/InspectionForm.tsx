@@ -1,5 +1,8 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { MAXIMUM_NOTES_LENGTH } from '../../../server/src/input-rules/inspection';
+import { colors } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import {
   useInspectionForm,
@@ -10,9 +13,11 @@ import { PhotoPickerGrid } from '../photos/PhotoPickerGrid';
 import {
   Card,
   Column,
+  Divider,
   FailureNotice,
   FieldError,
   FormTextField,
+  Row,
   Screen,
   Section,
   SubmitButton,
@@ -56,6 +61,24 @@ function FormFooter({ form }: { form: InspectionFormState }) {
   );
 }
 
+function DraftStatus({ hasDraft }: { hasDraft: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      {hasDraft ? (
+        <CircleCheck size={16} color={colors.positive} />
+      ) : (
+        <Smartphone size={16} color={colors.textSecondary} />
+      )}
+      <Column isFlexible>
+        <Text variant="caption" color="textSecondary">
+          {t(`inspections.form.${hasDraft ? 'draftSaved' : 'autosave'}`)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
 export function InspectionForm({
   job,
   onSubmitted,
@@ -81,32 +104,33 @@ export function InspectionForm({
       title={t('inspections.form.title')}
       footer={<FormFooter form={form} />}
     >
-      <Column gap="sm">
-        <Card>
-          <VehicleSummary vehicle={vehicle} />
-        </Card>
-        <Text variant="caption" color="textTertiary">
-          {t(`inspections.form.${form.hasDraft ? 'draftSaved' : 'autosave'}`)}
-        </Text>
-      </Column>
-      <MileageField
-        control={form.control}
-        name="mileage"
-        label={t('inspections.measuredMileage')}
-        hint={t(`inspections.form.correction.${form.correction.status}`, {
-          mileage: formatMileage(vehicle.mileageKm),
-          amount: formatSignedPrice(form.correction.amountKrw),
-        })}
-      />
-      <FormTextField
-        control={form.control}
-        name="notes"
-        rules={notesRules}
-        label={t('inspections.form.notes')}
-        placeholder={t('inspections.form.notesPlaceholder')}
-        hint={t('inspections.form.notesHint')}
-        multiline
-      />
+      <Card>
+        <VehicleSummary vehicle={vehicle} />
+        <Divider />
+        <DraftStatus hasDraft={form.hasDraft} />
+      </Card>
+      <Section isCompact title={t('inspections.job.findings')}>
+        <Column gap="lg">
+          <MileageField
+            control={form.control}
+            name="mileage"
+            label={t('inspections.measuredMileage')}
+            hint={t(`inspections.form.correction.${form.correction.status}`, {
+              mileage: formatMileage(vehicle.mileageKm),
+              amount: formatSignedPrice(form.correction.amountKrw),
+            })}
+          />
+          <FormTextField
+            control={form.control}
+            name="notes"
+            rules={notesRules}
+            label={t('inspections.form.notes')}
+            placeholder={t('inspections.form.notesPlaceholder')}
+            hint={t('inspections.form.notesHint')}
+            multiline
+          />
+        </Column>
+      </Section>
       <Section isCompact title={t('inspections.form.photos')}>
         <PhotoPickerGrid uploads={form.uploads} />
       </Section>

@@ -9,25 +9,18 @@ import {
 } from '../../services/api/generated';
 import { getRefusalCode } from '../../services/api/requestFailure';
 import { draftCleared } from '../../store/inspectionDraftsSlice';
-import { EmptyState, QueryView, Screen, Skeleton } from '../ui';
-
-const skeleton = (
-  <>
-    <Skeleton height={220} radius="cardLarge" />
-    <Skeleton height={136} radius="cardLarge" />
-    <Skeleton height={68} />
-  </>
-);
+import { EmptyState, QueryView, Screen } from '../ui';
 
 interface JobGateProps {
   jobId: string;
   title: string;
+  skeleton: ReactNode;
   /** Renders the whole screen. */
   children(job: AppraiserJobDetail, refetchJob: () => unknown): ReactNode;
 }
 
 /** Renders the screen of a job, or its loading, error or withdrawn state. */
-export function JobGate({ jobId, title, children }: JobGateProps) {
+export function JobGate({ jobId, title, skeleton, children }: JobGateProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();

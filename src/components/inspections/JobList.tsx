@@ -29,7 +29,7 @@ function JobRow({ job, isNext }: { job: AppraiserJob; isNext: boolean }) {
             >
               {formatDate(job.slotStart, 'time')}
             </Text>
-            <JobStatusBadge job={job} isScheduledHidden />
+            <JobStatusBadge job={job} isNext={isNext} isScheduledHidden />
           </Row>
           <Text variant="bodyStrong">{formatName(vehicle)}</Text>
         </Column>
@@ -38,7 +38,7 @@ function JobRow({ job, isNext }: { job: AppraiserJob; isNext: boolean }) {
         </View>
         <ChevronRight size={18} color={colors.textTertiary} />
       </Row>
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      <Text variant="caption" color="textSecondary">
         {localize(job.location?.address ?? job.districtName)}
         {job.finalOfferKrw !== null && ` · ${formatPrice(job.finalOfferKrw)}`}
       </Text>

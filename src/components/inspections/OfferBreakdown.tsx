@@ -1,18 +1,33 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LINE_REASON_NAMES } from '../../../server/src/input-rules/inspection';
+import { colors } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
-import type { ItemizedOffer, OfferLine } from '../../services/api/generated';
+import type {
+  Findings,
+  ItemizedOffer,
+  OfferLine,
+} from '../../services/api/generated';
 import { Column, Divider, Row, Text, ValueRow } from '../ui';
 
-export function OfferLineRow({ line }: { line: OfferLine }) {
+export function OfferLineRow({
+  line,
+  isEditable,
+}: {
+  line: OfferLine;
+  isEditable?: boolean;
+}) {
   const { localize, formatSignedPrice } = useFormat();
   return (
     <Column gap="none">
-      <Row align="baseline">
-        <Text style={styles.reason}>
-          {localize(LINE_REASON_NAMES[line.reason])}
-        </Text>
+      <Row align="flex-start">
+        <Row isFlexible>
+          <Text style={styles.reason}>
+            {localize(LINE_REASON_NAMES[line.reason])}
+          </Text>
+          {isEditable && <Pencil size={14} color={colors.accent} />}
+        </Row>
         <Text
           variant="bodyStrong"
           color={line.amountKrw < 0 ? 'negative' : 'positive'}
@@ -30,10 +45,23 @@ export function OfferLineRow({ line }: { line: OfferLine }) {
   );
 }
 
+interface OfferBreakdownProps {
+  inspection: { offer: ItemizedOffer; findings: Findings };
+  /** The mileage of the estimate. */
+  statedMileageKm: number;
+}
+
 /** The estimate, each adjustment with its reason, and their total. */
-export function OfferBreakdown({ offer }: { offer: ItemizedOffer }) {
+export function OfferBreakdown({
+  inspection: { offer, findings },
+  statedMileageKm,
+}: OfferBreakdownProps) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormat();
+  const { formatMileage, formatPrice } = useFormat();
+  const mileageDetail = t('inspections.mileageChange', {
+    stated: formatMileage(statedMileageKm),
+    measured: formatMileage(findings.mileageKm),
+  });
   return (
     <Column>
       <ValueRow
@@ -42,7 +70,13 @@ export function OfferBreakdown({ offer }: { offer: ItemizedOffer }) {
       />
       {offer.lines.map((line, index) => (
         <Column key={index} accessible>
-          <OfferLineRow line={line} />
+          <OfferLineRow
+            line={
+              line.reason === 'mileage'
+                ? { ...line, detail: mileageDetail }
+                : line
+            }
+          />
         </Column>
       ))}
       <Divider />
@@ -55,4 +89,4 @@ export function OfferBreakdown({ offer }: { offer: ItemizedOffer }) {
   );
 }
 
-const styles = StyleSheet.create({ reason: { flex: 1 } });
+const styles = StyleSheet.create({ reason: { flexShrink: 1 } });

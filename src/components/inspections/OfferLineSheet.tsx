@@ -115,33 +115,43 @@ export function OfferLineSheet({
       />
     </Row>
   );
-  // Asked in the footer, because iOS cannot present a second sheet over this one.
-  const discardQuestion = (
-    <>
-      <Text role="alert" variant="bodyStrong">
-        {t('inspections.discard.title')}
-      </Text>
-      <Row align="stretch">
-        <Button
-          label={t('inspections.discard.confirm')}
-          variant="destructive"
-          onPress={onClose}
-        />
-        <Button
-          label={t('common.discard.cancel')}
-          onPress={() => setIsDiscarding(false)}
-          style={styles.primary}
-        />
-      </Row>
-    </>
-  );
+
+  // The question replaces the fields in the same Sheet, because iOS cannot present a second one over it.
+  if (isDiscarding) {
+    const resumeEditing = () => setIsDiscarding(false);
+    return (
+      <Sheet
+        isVisible
+        title={t('inspections.discard.title')}
+        onClose={resumeEditing}
+        footer={
+          <>
+            <Button
+              label={t('inspections.discard.confirm')}
+              variant="destructive"
+              onPress={onClose}
+            />
+            <Button
+              label={t('common.discard.cancel')}
+              variant="secondary"
+              onPress={resumeEditing}
+            />
+          </>
+        }
+      >
+        <Text role="alert" color="textSecondary">
+          {t('common.discard.detail')}
+        </Text>
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet
       isVisible
       title={t(`inspections.line.${line ? 'edit' : 'create'}`)}
-      onClose={isDirty && !isDiscarding ? () => setIsDiscarding(true) : onClose}
-      footer={isDiscarding ? discardQuestion : actions}
+      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      footer={actions}
     >
       <SegmentedControl
         label={t('inspections.line.direction')}

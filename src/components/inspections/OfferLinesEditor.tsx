@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { colors, sizes, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { InspectionFormState } from '../../hooks/useInspectionForm';
 import type { ManualOfferLine } from '../../services/api/generated';
-import { Button, Card, Column, Touchable, ValueRow } from '../ui';
+import { Button, Card, Touchable, ValueRow } from '../ui';
 import { OfferLineRow } from './OfferBreakdown';
 import { OfferLineSheet } from './OfferLineSheet';
 
@@ -55,10 +54,7 @@ export function OfferLinesEditor({
           onPress={() => setOpenIndex(index)}
           style={styles.line}
         >
-          <Pencil size={15} color={colors.accent} />
-          <Column isFlexible>
-            <OfferLineRow line={line} />
-          </Column>
+          <OfferLineRow line={line} isEditable />
         </Touchable>
       ))}
       {lines.length < MAXIMUM_LINE_COUNT && (
@@ -85,9 +81,7 @@ export function OfferLinesEditor({
 
 const styles = StyleSheet.create({
   line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingTop: spacing.md,
     borderTopWidth: 1,

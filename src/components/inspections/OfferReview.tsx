@@ -79,7 +79,10 @@ export function OfferReview({ job, inspection }: OfferReviewProps) {
             vehicle={{ ...vehicle, mileageKm: findings.mileageKm }}
           />
           <Divider />
-          <OfferBreakdown offer={offer} />
+          <OfferBreakdown
+            inspection={inspection}
+            statedMileageKm={vehicle.mileageKm}
+          />
         </Card>
       </Column>
       <Section isCompact title={t('inspections.job.findings')}>

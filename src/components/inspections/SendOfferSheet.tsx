@@ -63,19 +63,19 @@ export function SendOfferSheet({ jobId, offer, onClose }: SendOfferSheetProps) {
     >
       {mustRetype && (
         <>
-          <FormNumberField
-            control={form.control}
-            name="amount"
-            rules={{ validate: validateAmount }}
-            label={t('inspections.offer.retype')}
-            unit={t('inspections.won')}
-          />
           <Notice
             tone="warning"
             title={deviationText}
             message={t('inspections.offer.deviation', {
               percent: LARGE_DEVIATION_PERCENT,
             })}
+          />
+          <FormNumberField
+            control={form.control}
+            name="amount"
+            rules={{ validate: validateAmount }}
+            label={t('inspections.offer.retype')}
+            unit={t('inspections.won')}
           />
         </>
       )}

@@ -5,7 +5,6 @@ import { useToast } from '../../hooks/useToast';
 import {
   useAcceptOfferMutation,
   useDeclineOfferMutation,
-  type ItemizedOffer,
   type SaleRequest,
 } from '../../services/api/generated';
 import { Card, ConfirmSheet, Divider, ValueRow } from '../ui';
@@ -15,14 +14,14 @@ export type Decision = 'accepted' | 'declined';
 
 interface DecisionSheetProps {
   request: SaleRequest;
-  offer: ItemizedOffer;
+  inspection: NonNullable<SaleRequest['inspection']>;
   decision: Decision;
   onClose(): void;
 }
 
 export function DecisionSheet({
   request,
-  offer,
+  inspection: { offer, findings },
   decision,
   onClose,
 }: DecisionSheetProps) {
@@ -61,7 +60,12 @@ export function DecisionSheet({
       onClose={onClose}
     >
       <Card>
-        <VehicleSummary vehicle={request.estimate.vehicle} />
+        <VehicleSummary
+          vehicle={{
+            ...request.estimate.vehicle,
+            mileageKm: findings.mileageKm,
+          }}
+        />
         <Divider />
         <ValueRow
           isEmphasized

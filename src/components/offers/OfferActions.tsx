@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ItemizedOffer, SaleRequest } from '../../services/api/generated';
+import type { SaleRequest } from '../../services/api/generated';
 import { Row, SubmitButton } from '../ui';
 import { DecisionSheet, type Decision } from './DecisionSheet';
 
 /** Accept and Decline. Rendered only while the offer is open, so its sheet closes when the offer expires. */
 export function OfferActions(props: {
   request: SaleRequest;
-  offer: ItemizedOffer;
+  inspection: NonNullable<SaleRequest['inspection']>;
 }) {
   const { t } = useTranslation();
   const [decision, setDecision] = useState<Decision | null>(null);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import type { ItemizedOffer, SaleRequest } from '../../services/api/generated';
+import type { SaleRequest } from '../../services/api/generated';
 import { OfferBreakdown } from '../inspections/OfferBreakdown';
 import { AccentGlow, Card, Column, Divider, HeroFigure, Text } from '../ui';
 import { VehicleSummary } from '../vehicles/VehicleSummary';
@@ -8,14 +8,16 @@ import { OfferCountdown } from './OfferCountdown';
 
 interface OfferCardProps {
   request: SaleRequest;
-  offer: ItemizedOffer;
+  inspection: NonNullable<SaleRequest['inspection']>;
   onDeadline(): unknown;
 }
 
 /** An offer that is open, declined or expired. */
-export function OfferCard({ request, offer, onDeadline }: OfferCardProps) {
+export function OfferCard({ request, inspection, onDeadline }: OfferCardProps) {
   const { t } = useTranslation();
   const { formatPrice, formatDate } = useFormat();
+  const { offer, findings } = inspection;
+  const { vehicle } = request.estimate;
   const isOpen = request.state === 'offered';
   const outcome = request.isOfferExpired ? 'expired' : 'declined';
 
@@ -31,7 +33,7 @@ export function OfferCard({ request, offer, onDeadline }: OfferCardProps) {
   return (
     <Card isLarge>
       {isOpen && <AccentGlow />}
-      <VehicleSummary vehicle={request.estimate.vehicle} />
+      <VehicleSummary vehicle={{ ...vehicle, mileageKm: findings.mileageKm }} />
       <Divider />
       <Column accessible gap="xs">
         <Text variant="overline" color={isOpen ? 'accent' : 'textSecondary'}>
@@ -55,7 +57,10 @@ export function OfferCard({ request, offer, onDeadline }: OfferCardProps) {
         />
       )}
       <Divider />
-      <OfferBreakdown offer={offer} />
+      <OfferBreakdown
+        inspection={inspection}
+        statedMileageKm={vehicle.mileageKm}
+      />
     </Card>
   );
 }

@@ -16,10 +16,12 @@ interface OfferDetailsProps {
 /** The body of Request Detail from `offered` on. */
 export function OfferDetails({
   request,
-  inspection: { offer, findings },
+  inspection,
   onDeadline,
 }: OfferDetailsProps) {
   const { t } = useTranslation();
+  const { offer, findings } = inspection;
+  const statedMileageKm = request.estimate.vehicle.mileageKm;
   const isSold = request.state === 'accepted' || request.state === 'paid';
   return (
     <>
@@ -28,18 +30,22 @@ export function OfferDetails({
           <PayoutCard request={request} amountKrw={offer.totalKrw} />
           <Section isCompact title={t('offers.breakdown')}>
             <Card>
-              <OfferBreakdown offer={offer} />
+              <OfferBreakdown
+                inspection={inspection}
+                statedMileageKm={statedMileageKm}
+              />
             </Card>
           </Section>
         </>
       ) : (
-        <OfferCard request={request} offer={offer} onDeadline={onDeadline} />
+        <OfferCard
+          request={request}
+          inspection={inspection}
+          onDeadline={onDeadline}
+        />
       )}
       <Section isCompact title={t('offers.findings')}>
-        <FindingsCard
-          findings={findings}
-          statedMileageKm={request.estimate.vehicle.mileageKm}
-        />
+        <FindingsCard findings={findings} statedMileageKm={statedMileageKm} />
         {request.appraiser && (
           <ContactCard party="appraiser" {...request.appraiser} />
         )}

@@ -23,11 +23,31 @@ export function SaleTimeline({ request }: { request: SaleRequest }) {
       };
     },
   );
-  const remainingSteps = listRemainingSteps(request.state).map(
-    (state, index): TimelineStep => ({
-      title: t(`saleRequests.nextSteps.${state}`),
-      status: index === 0 ? 'current' : 'upcoming',
-    }),
-  );
+
+  function describeCurrentStep(): string | undefined {
+    if (request.state === 'scheduled') {
+      return formatDate(request.slotStart, 'dayTime');
+    }
+    if (request.state === 'offered' && request.offerExpiresAt !== null) {
+      return t('offers.decideBy', {
+        time: formatDate(request.offerExpiresAt, 'dayTime'),
+      });
+    }
+    return request.needsPayoutAccount
+      ? t('offers.payout.noAccountDetail')
+      : undefined;
+  }
+
+  const remainingNames = listRemainingSteps(request.state);
+  const remainingSteps = (
+    request.slotProblem
+      ? (['newSlot', ...remainingNames] as const)
+      : remainingNames
+  ).map((name, index): TimelineStep => ({
+    title: t(`saleRequests.nextSteps.${name}`),
+    detail:
+      index === 0 && !request.slotProblem ? describeCurrentStep() : undefined,
+    status: index === 0 ? 'current' : 'upcoming',
+  }));
   return <Timeline steps={[...pastSteps, ...remainingSteps]} />;
 }

@@ -11,12 +11,15 @@ interface VisitCardProps {
   request: Pick<SaleRequest, 'slotStart' | 'address'>;
   /** True for a visit that is still to come. */
   isHighlighted: boolean;
+  /** True for a visit that did not or will not take place at `slotStart`. */
+  isCancelled?: boolean;
   children?: ReactNode;
 }
 
 export function VisitCard({
   request,
   isHighlighted,
+  isCancelled,
   children,
 }: VisitCardProps) {
   const { t } = useTranslation();
@@ -26,7 +29,7 @@ export function VisitCard({
       {isHighlighted && <AccentGlow direction="diagonal" />}
       <Column accessible gap="xs">
         <Text variant="overline" color="textSecondary">
-          {t('saleRequests.visit')}
+          {t(isCancelled ? 'saleRequests.previousVisit' : 'saleRequests.visit')}
         </Text>
         {isHighlighted ? (
           <Row canWrap align="baseline" justify="space-between">
@@ -36,7 +39,11 @@ export function VisitCard({
             </Text>
           </Row>
         ) : (
-          <Text variant="subtitle">
+          <Text
+            variant="subtitle"
+            color={isCancelled ? 'textSecondary' : 'text'}
+            style={isCancelled && styles.cancelled}
+          >
             {formatDate(request.slotStart, 'dayTime')}
           </Text>
         )}
@@ -55,4 +62,7 @@ export function VisitCard({
   );
 }
 
-const styles = StyleSheet.create({ pin: { paddingTop: 3 } });
+const styles = StyleSheet.create({
+  pin: { paddingTop: 3 },
+  cancelled: { textDecorationLine: 'line-through' },
+});

@@ -2,6 +2,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { InspectionForm } from '../../components/inspections/InspectionForm';
 import { JobGate } from '../../components/inspections/JobGate';
+import { InspectionFormSkeleton } from '../../components/inspections/JobSkeletons';
 import { EmptyState, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 
@@ -14,7 +15,7 @@ export function InspectionFormScreen({
   const title = t('inspections.form.title');
   const openJob = () => navigation.popTo('JobDetail', { jobId });
   return (
-    <JobGate jobId={jobId} title={title}>
+    <JobGate jobId={jobId} title={title} skeleton={<InspectionFormSkeleton />}>
       {job =>
         job.canInspect ? (
           <InspectionForm key={job.id} job={job} onSubmitted={openJob} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EstimateBreakdown } from '../../components/estimate/EstimateBreakdown';
 import { JobActions } from '../../components/inspections/JobActions';
 import { JobGate } from '../../components/inspections/JobGate';
+import { JobSkeleton } from '../../components/inspections/JobSkeletons';
 import { JobStatusBadge } from '../../components/inspections/JobStatusBadge';
 import { OfferReview } from '../../components/inspections/OfferReview';
 import { VisitDetails } from '../../components/inspections/VisitDetails';
@@ -20,6 +21,7 @@ export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>) {
     <JobGate
       jobId={route.params.jobId}
       title={t('inspections.job.title.scheduled')}
+      skeleton={<JobSkeleton />}
     >
       {(job, refetchJob) => (
         // The key scrolls back to the top, where a new status shows its result.

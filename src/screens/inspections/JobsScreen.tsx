@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 import { JobList, JobListsByDay } from '../../components/inspections/JobList';
+import { ScheduleSkeleton } from '../../components/inspections/JobSkeletons';
 import { JobsMap } from '../../components/inspections/JobsMap';
 import {
   Column,
@@ -10,20 +11,10 @@ import {
   QueryView,
   Screen,
   Section,
-  Skeleton,
 } from '../../components/ui';
 import { useScheduleQuery } from '../../hooks/useAppraiserJobs';
 import { useFormat } from '../../hooks/useFormat';
 import type { AppraiserSchedule } from '../../services/api/generated';
-
-const skeleton = (
-  <>
-    <Skeleton height={16} width={96} />
-    <Skeleton height={36} width="70%" />
-    <Skeleton height={220} radius="cardLarge" />
-    <Skeleton height={200} />
-  </>
-);
 
 export function JobsScreen() {
   const { t } = useTranslation();
@@ -93,7 +84,10 @@ export function JobsScreen() {
 
   return (
     <Screen onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={skeleton}>
+      {query.isError && !query.currentData && (
+        <PageHeading title={t('common.tabs.Jobs')} />
+      )}
+      <QueryView query={query} skeleton={<ScheduleSkeleton />}>
         {renderSchedule}
       </QueryView>
     </Screen>

@@ -60,9 +60,7 @@ export function SaleRequestDetailScreen({
       );
     }
     if (request.state === 'offered' && request.inspection) {
-      return (
-        <OfferActions request={request} offer={request.inspection.offer} />
-      );
+      return <OfferActions request={request} inspection={request.inspection} />;
     }
     if (request.needsPayoutAccount) {
       return (
@@ -112,7 +110,13 @@ export function SaleRequestDetailScreen({
           />
         ) : (
           <Column>
-            <VisitCard request={request} isHighlighted={isVisitUpcoming}>
+            <VisitCard
+              request={request}
+              isHighlighted={isVisitUpcoming}
+              isCancelled={
+                status === 'cancelled' || request.slotProblem !== null
+              }
+            >
               {isVisitUpcoming && request.canReschedule && (
                 <SubmitButton
                   label={t('saleRequests.reschedule.action')}

@@ -1,37 +1,24 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
+import { ClosedSaleCard } from '../../components/sale-requests/ClosedSaleCard';
 import { SaleProgressCard } from '../../components/sale-requests/SaleProgressCard';
-import { SaleStatusBadge } from '../../components/sale-requests/SaleStatusBadge';
+import { SaleListSkeleton } from '../../components/sale-requests/SaleRequestSkeleton';
 import {
   Column,
   EmptyState,
-  ListGroup,
-  ListRow,
   QueryView,
   Screen,
-  Skeleton,
   Text,
 } from '../../components/ui';
-import { useFormat } from '../../hooks/useFormat';
 import { useSaleRequestsQuery } from '../../hooks/useSaleRequests';
-import { useVehicleText } from '../../hooks/useVehicleText';
 import type { RootScreenProps } from '../../navigation/types';
 import type { SaleRequestSummary } from '../../services/api/generated';
-import { formatPlate } from '../../utils/formatPlate';
 
 export function SaleRequestsScreen({
   navigation,
 }: RootScreenProps<'SaleRequests'>) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const { formatName } = useVehicleText();
   const query = useSaleRequestsQuery();
-
-  function describeClosedRequest({ updatedAt, estimate }: SaleRequestSummary) {
-    const date = formatDate(updatedAt, 'date');
-    const { plate } = estimate.vehicle;
-    return plate ? `${formatPlate(plate)} · ${date}` : date;
-  }
 
   function renderRequests(requests: SaleRequestSummary[]) {
     if (requests.length === 0) {
@@ -62,40 +49,25 @@ export function SaleRequestsScreen({
           </Column>
         )}
         {closedRequests.length > 0 && (
-          <ListGroup title={t('saleRequests.closed')}>
+          <Column gap="sm">
+            <Text role="heading" variant="overline" color="textTertiary">
+              {t('saleRequests.closed')}
+            </Text>
             {closedRequests.map(request => (
-              <ListRow
-                key={request.id}
-                title={formatName(request.estimate.vehicle)}
-                detail={describeClosedRequest(request)}
-                trailing={<SaleStatusBadge request={request} />}
-                onPress={() =>
-                  navigation.navigate('SaleRequestDetail', {
-                    saleRequestId: request.id,
-                  })
-                }
-              />
+              <ClosedSaleCard key={request.id} request={request} />
             ))}
-          </ListGroup>
+          </Column>
         )}
       </>
     );
   }
-
-  const skeleton = (
-    <>
-      <Skeleton height={14} width={96} />
-      <Skeleton height={156} radius="cardLarge" />
-      <Skeleton height={128} />
-    </>
-  );
 
   return (
     <Screen
       title={t('saleRequests.title')}
       onRefresh={query.isUninitialized ? undefined : query.refetch}
     >
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<SaleListSkeleton />}>
         {renderRequests}
       </QueryView>
     </Screen>
