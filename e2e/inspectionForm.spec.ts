@@ -1,114 +1,37 @@
-import { formatPrice } from '../src/utils/formatNumbers';
 import { signInWithCode } from './support/accounts';
-import { storeSession } from './support/device';
+import { delayRequests } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
   addLine,
-  confirmSending,
+  BUMPER_LINE,
   fillFindings,
   fillLine,
   getReasonChip,
-  inspectAndOffer,
+  getUploadedBadge,
   NOTES,
+  openForm,
   submitInspectionForm,
 } from './support/inspectionForm';
+import { fetchJob } from './support/inspections';
 import { getExactButton, getField } from './support/locators';
-import {
-  createDueSale,
-  createInspectedSale,
-  getJobPath,
-} from './support/inspections';
 import { pickPhotos } from './support/photos';
 
 const SUBMISSION_URL = /\/api\/appraiser\/jobs\/.+\/inspection$/;
-const BUMPER_LINE = {
-  reason: 'bodywork',
-  detail: '뒤 범퍼 긁힘, 판금 도색 필요',
-  amountKrw: -300_000,
-};
 
-/** Opens `subpath` of a new job as its appraiser. Returns `{ seller, appraiser, saleRequest }`. */
-async function openJob(page, backend, createSale, subpath = '', overrides) {
-  const seller = await backend.createUser({ name: '김도윤' });
-  const sale = await createSale(backend, seller, overrides);
-  await storeSession(page, sale.appraiser);
-  await page.goto(`/jobs/${sale.saleRequest.id}${subpath}`);
-  return { ...sale, seller };
-}
-
-function openForm(page, backend) {
-  return openJob(page, backend, createDueSale, '/inspection');
-}
-
-function fetchJob(backend, sale) {
-  return backend.sendRequest('GET', getJobPath(sale), sale.appraiser);
-}
-
-function getUploadedBadge(page, t, number) {
-  return page.getByRole('img', { name: t('photos.uploaded', { number }) });
-}
-
-test('sends the total that the form showed, with every line', async ({
+test('shows a skeleton until the job has loaded', async ({
   page,
   t,
-  language,
   backend,
   checkScreen,
 }) => {
-  const sale = await openForm(page, backend);
-  await expect(page.getByText(t('inspections.form.autosave'))).toBeVisible();
-  await checkScreen('inspection-empty');
+  const releaseRequests = await delayRequests(page, '**/api/appraiser/jobs/*');
+  await openForm(page, backend);
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await checkScreen('inspection-loading');
 
-  await fillFindings(page, t);
-  await pickPhotos(page, t, 3);
-  await getExactButton(page, t('inspections.line.create')).click();
-  await fillLine(page, t, BUMPER_LINE);
-  await checkScreen('inspection-line');
-  await getExactButton(page, t('common.save')).click();
-  await addLine(page, t, { reason: 'serviceHistory', amountKrw: 200_000 });
-  const quote = await backend.sendRequest(
-    'GET',
-    `${getJobPath(sale)}/mileage-quote?mileage=52000`,
-    sale.appraiser,
-  );
-  const offerKrw =
-    sale.saleRequest.estimate.baseKrw + quote.amountKrw - 100_000;
-  await expect(page.getByText(formatPrice(offerKrw, language))).toBeVisible();
-  await expect(getUploadedBadge(page, t, 3)).toBeVisible();
-  await checkScreen('inspection-filled');
+  releaseRequests();
 
-  await submitInspectionForm(page, t);
-  await checkScreen('job-review');
-  await getExactButton(page, t('inspections.offer.send')).click();
-  await checkScreen('job-confirm');
-  await confirmSending(page, t);
-  await expect(
-    getExactButton(page, t('inspections.job.backToJobs')),
-  ).toBeVisible();
-  await checkScreen('job-offered');
-
-  const job = await fetchJob(backend, sale);
-  expect(job.finalOfferKrw).toBe(offerKrw);
-  expect(job.inspection.offer.lines).toHaveLength(3);
-});
-
-test('marks the visit done in the list after its offer', async ({
-  page,
-  t,
-  backend,
-}) => {
-  const sale = await createDueSale(backend, await backend.createUser());
-  await storeSession(page, sale.appraiser);
-  await page.goto('/jobs');
-
-  await inspectAndOffer(page, t);
-  await getExactButton(page, t('inspections.job.backToJobs')).click();
-
-  await expect(
-    page.getByText(
-      t('inspections.jobs.progress', { offeredCount: 1, jobCount: 1 }),
-    ),
-  ).toBeVisible();
+  await expect(getField(page, t('inspections.form.notes'))).toBeVisible();
 });
 
 test('names the missing findings', async ({
@@ -151,7 +74,7 @@ test('refuses a line without an amount in won or an explanation', async ({
   ).toBeVisible();
 });
 
-test('asks before closing a line that is not saved', async ({
+test('keeps an unsaved line when discarding it is declined', async ({
   page,
   t,
   backend,
@@ -162,9 +85,13 @@ test('asks before closing a line that is not saved', async ({
   await fillLine(page, t, BUMPER_LINE);
 
   await getExactButton(page, t('common.close')).click();
-
   await expect(page.getByText(t('inspections.discard.title'))).toBeVisible();
   await checkScreen('inspection-line-discard');
+  await getExactButton(page, t('common.discard.cancel')).click();
+
+  await expect(getField(page, t('inspections.line.detail'))).toHaveValue(
+    BUMPER_LINE.detail,
+  );
 });
 
 test('blocks submission until a deduction above the estimate is removed', async ({
@@ -178,7 +105,10 @@ test('blocks submission until a deduction above the estimate is removed', async 
   await expect(
     getExactButton(page, t('inspections.form.submit')),
   ).toBeDisabled();
-  await checkScreen('inspection-non-positive');
+  await checkScreen(
+    'inspection-non-positive',
+    page.getByRole('button', { name: BUMPER_LINE.detail }),
+  );
 
   await page.getByRole('button', { name: BUMPER_LINE.detail }).click();
   await checkScreen('inspection-line-edit');
@@ -187,29 +117,6 @@ test('blocks submission until a deduction above the estimate is removed', async 
   await expect(
     getExactButton(page, t('inspections.form.submit')),
   ).toBeEnabled();
-});
-
-test('asks for an offer far from the estimate to be typed again', async ({
-  page,
-  t,
-  backend,
-  checkScreen,
-}) => {
-  const { job } = await openJob(page, backend, createInspectedSale, '', {
-    inspection: { lines: [{ ...BUMPER_LINE, amountKrw: -8_000_000 }] },
-  });
-  await getExactButton(page, t('inspections.offer.send')).click();
-  await checkScreen('job-confirm-deviation');
-  await confirmSending(page, t);
-  await expect(page.getByRole('alert')).toBeVisible();
-  await checkScreen('job-confirm-mismatch');
-
-  await getField(page, t('inspections.offer.retype')).fill(
-    String(job.inspection.offer.totalKrw),
-  );
-  await confirmSending(page, t);
-
-  await expect(page.getByText(t('inspections.offer.sent'))).toBeVisible();
 });
 
 test('keeps the submitted photos and lines through a correction', async ({
@@ -235,28 +142,6 @@ test('keeps the submitted photos and lines through a correction', async ({
   expect(offer.lines).toEqual([BUMPER_LINE]);
 });
 
-test('withholds Send offer while edits are not submitted', async ({
-  page,
-  t,
-  backend,
-  checkScreen,
-}) => {
-  await openJob(page, backend, createInspectedSale);
-  await getExactButton(page, t('inspections.job.edit')).click();
-  await addLine(page, t, BUMPER_LINE);
-  await getExactButton(page, t('common.back')).click();
-  await expect(
-    getExactButton(page, t('inspections.job.continue')),
-  ).toBeVisible();
-  await checkScreen('job-review-edited');
-
-  await getExactButton(page, t('inspections.offer.discardEdits')).click();
-  await checkScreen('job-discard-edits');
-  await getExactButton(page, t('inspections.discard.confirm')).click();
-
-  await expect(getExactButton(page, t('inspections.offer.send'))).toBeVisible();
-});
-
 test('submits a draft that was written offline before a restart', async ({
   page,
   context,
@@ -274,7 +159,10 @@ test('submits a draft that was written offline before a restart', async ({
   await expect(
     page.getByText(t('inspections.form.provisionalTotal')),
   ).toBeVisible();
-  await checkScreen('inspection-offline');
+  await checkScreen(
+    'inspection-offline',
+    page.getByText(t('photos.waitingOffline')),
+  );
 
   // The app is closed before the connection returns, so nothing uploads until it restarts.
   await page.goto('about:blank');

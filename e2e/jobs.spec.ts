@@ -98,6 +98,9 @@ test('lists today’s visits and then the coming days', async ({
     /^17:00/,
     /^13:00/,
   ]);
+  await expect(getJobRow(page, '11:00')).toContainText(
+    t('inspections.status.next'),
+  );
   await checkScreen('jobs');
 });
 

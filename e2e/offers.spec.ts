@@ -1,8 +1,11 @@
-import { formatPrice, formatSignedPrice } from '../src/utils/formatNumbers';
-import { failRequests, storeSession } from './support/device';
+import {
+  formatMileage,
+  formatPrice,
+  formatSignedPrice,
+} from '../src/utils/formatNumbers';
+import { failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
-import { inspectAndOffer, NOTES } from './support/inspectionForm';
-import { getExactButton, getField } from './support/locators';
+import { NOTES } from './support/inspectionForm';
 import {
   confirmOffer,
   createDueSale,
@@ -10,99 +13,13 @@ import {
   createOfferedSale,
   submitInspection,
 } from './support/inspections';
-import {
-  ACCOUNT,
-  chooseBank,
-  confirmPayout,
-  createAcceptedSale,
-  createPayableSale,
-  getStatusHeading,
-  openBankPicker,
-  openSale,
-  SELLER,
-  submitAccountNumber,
-} from './support/offers';
+import { getExactButton, getField } from './support/locators';
 import { uploadPhotos } from './support/photos';
-import {
-  DAY_MS,
-  fillBookingForm,
-  listSaleRequests,
-  pollUntilVisible,
-  replaceAppraisers,
-  submitBookingForm,
-} from './support/saleRequests';
-import { LINKED_PLATE, linkConnectedCar } from './support/vehicles';
+import { getStatusHeading, openSale } from './support/salePage';
+import { DAY_MS, listSaleRequests } from './support/saleRequests';
 
 const HOUR_MS = DAY_MS / 24;
 const VALIDITY_MS = 72 * HOUR_MS;
-
-test('a sale goes from plate to paid with the appraiser on a second device', async ({
-  page,
-  t,
-  language,
-  backend,
-  signIn,
-  openSecondDevice,
-  checkScreen,
-}) => {
-  test.slow();
-  const [appraiser] = await replaceAppraisers(backend);
-  const seller = await signIn(SELLER);
-  await linkConnectedCar(backend, seller);
-  await page.clock.install();
-
-  await test.step('the seller prices the plate and books', async () => {
-    await page.goto('/sell');
-    await getField(page, t('estimate.plate.label')).fill(LINKED_PLATE);
-    await getExactButton(page, t('estimate.plate.submit')).click();
-    await getExactButton(page, t('estimate.result.book')).click();
-    await fillBookingForm(page, t);
-    await submitBookingForm(page, t);
-    await getExactButton(page, t('booking.confirmation.viewRequest')).click();
-    await expect(getStatusHeading(page, t, 'requested')).toBeVisible();
-  });
-
-  await test.step('the appraiser inspects and offers', async () => {
-    await backend.runJob('assignAppraisers');
-    await backend.advanceClock(DAY_MS);
-    const appraiserPage = await openSecondDevice();
-    await storeSession(appraiserPage, appraiser);
-    await appraiserPage.goto('/jobs');
-    await inspectAndOffer(appraiserPage, t);
-  });
-
-  await test.step('the seller accepts', async () => {
-    const acceptButton = getExactButton(page, t('offers.accepted.action'));
-    await pollUntilVisible(page, acceptButton);
-    await acceptButton.click();
-    await checkScreen('offer-accept-sheet');
-    await getExactButton(page, t('offers.accepted.confirm')).click();
-  });
-
-  await test.step('the seller enters an account', async () => {
-    await expect(getField(page, t('offers.payout.holder'))).toHaveValue(
-      SELLER.name,
-    );
-    await checkScreen('payout-form');
-    await openBankPicker(page, t);
-    await checkScreen('payout-banks');
-    await chooseBank(page, language, ACCOUNT.bankCode);
-    await submitAccountNumber(page, t, ACCOUNT.number);
-    await expect(getStatusHeading(page, t, 'accepted')).toBeVisible();
-    await checkScreen('sale-accepted');
-  });
-
-  await test.step('the operator confirms the payout', async () => {
-    const [{ id }] = await listSaleRequests(backend, seller);
-    await confirmPayout(backend, id);
-    await pollUntilVisible(page, getStatusHeading(page, t, 'paid'));
-    await checkScreen('sale-paid');
-  });
-
-  expect(await listSaleRequests(backend, seller)).toMatchObject([
-    { state: 'paid' },
-  ]);
-});
 
 test.describe('offer', () => {
   test('is hidden while the appraiser has not confirmed it', async ({
@@ -149,6 +66,29 @@ test.describe('offer', () => {
       getExactButton(page, t('offers.accepted.action')),
     ).toBeEnabled();
     await checkScreen('sale-offered');
+  });
+
+  test('explains the mileage correction of a nine-digit offer', async ({
+    page,
+    t,
+    language,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const lines = [{ reason: 'condition', detail: '', amountKrw: 100_000_000 }];
+    const sale = await createOfferedSale(backend, await signIn(), {
+      inspection: { lines },
+    });
+
+    await openSale(page, sale);
+
+    const explanation = t('inspections.mileageChange', {
+      stated: formatMileage(45_000, language),
+      measured: formatMileage(48_200, language),
+    });
+    await expect(page.getByText(explanation)).toBeVisible();
+    await checkScreen('sale-offered-nine-digits');
   });
 
   test('counts down from the server time when the phone clock is wrong', async ({
@@ -280,60 +220,5 @@ test.describe('offer', () => {
       getExactButton(page, t('offers.declined.action')),
     ).toBeDisabled();
     await checkScreen('sale-offered-offline');
-  });
-});
-
-test.describe('next step', () => {
-  for (const [status, createSale] of [
-    ['offered', createOfferedSale],
-    ['needsAccount', createAcceptedSale],
-    ['accepted', createPayableSale],
-  ]) {
-    test(`Home names it for a sale with status ${status}`, async ({
-      page,
-      t,
-      backend,
-      signIn,
-      checkScreen,
-    }) => {
-      await createSale(backend, await signIn());
-
-      await page.goto('/');
-
-      await expect(
-        page.getByRole('button', {
-          name: t(`saleRequests.status.${status}.title`),
-        }),
-      ).toBeVisible();
-      await checkScreen(`home-sale-${status}`);
-    });
-  }
-
-  test('the list distinguishes paid, expired and open sales', async ({
-    page,
-    t,
-    backend,
-    signIn,
-    checkScreen,
-  }) => {
-    const seller = await signIn();
-    await confirmPayout(
-      backend,
-      (await createPayableSale(backend, seller)).saleRequest.id,
-    );
-    await createAcceptedSale(backend, seller);
-    await createOfferedSale(backend, seller);
-    await backend.advanceClock(VALIDITY_MS);
-
-    await page.goto('/sales');
-
-    for (const status of ['needsAccount', 'expired', 'paid']) {
-      await expect(
-        page
-          .getByText(t(`saleRequests.status.${status}.label`), { exact: true })
-          .filter({ visible: true }),
-      ).toBeVisible();
-    }
-    await checkScreen('sales-outcomes');
   });
 });

@@ -9,12 +9,11 @@ import {
   confirmPayout,
   createAcceptedSale,
   createPayableSale,
-  getStatusHeading,
   openBankPicker,
-  openSale,
   SELLER,
   submitAccountNumber,
 } from './support/offers';
+import { getStatusHeading, openSale } from './support/salePage';
 
 test.describe('payout account', () => {
   test('shows an error beside each invalid field', async ({
@@ -46,9 +45,7 @@ test.describe('payout account', () => {
     await getExactButton(page, t('offers.payout.change')).click();
     await submitAccountNumber(page, t, '110-222-333444');
 
-    await expect(
-      page.getByText(`••••••••3444 ${ACCOUNT.holder}`),
-    ).toBeVisible();
+    await expect(page.getByText(`•••• 3444 · ${ACCOUNT.holder}`)).toBeVisible();
   });
 
   test('keeps the input after a failure', async ({

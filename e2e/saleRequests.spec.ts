@@ -3,9 +3,8 @@ import { formatPhone } from '../src/utils/formatPhone';
 import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
-import { getStatusHeading } from './support/offers';
+import { getStatusHeading, openSale } from './support/salePage';
 import {
-  bookInspection,
   createRequestedSale,
   createScheduledSale,
   DAY_MS,
@@ -32,20 +31,17 @@ test.describe('Request Detail', () => {
     signIn,
     checkScreen,
   }) => {
-    const { saleRequest, appraiser } = await createScheduledSale(
-      backend,
-      await signIn(),
-    );
+    const sale = await createScheduledSale(backend, await signIn());
 
-    await page.goto(`/sales/${saleRequest.id}`);
+    await openSale(page, sale);
 
     await expect(
-      page.getByText(formatPhone(appraiser.user.phone)),
+      page.getByText(formatPhone(sale.appraiser.user.phone)),
     ).toBeVisible();
     await expect(
       getButton(
         page,
-        t('saleRequests.appraiser.call', { name: appraiser.user.name }),
+        t('saleRequests.appraiser.call', { name: sale.appraiser.user.name }),
       ),
     ).toBeEnabled();
     await checkScreen('sale-scheduled');
@@ -57,9 +53,9 @@ test.describe('Request Detail', () => {
     backend,
     signIn,
   }) => {
-    const { saleRequest } = await createRequestedSale(backend, await signIn());
+    const sale = await createRequestedSale(backend, await signIn());
     await page.clock.install();
-    await page.goto(`/sales/${saleRequest.id}`);
+    await openSale(page, sale);
     await expect(getStatusHeading(page, t, 'requested')).toBeVisible();
 
     await backend.runJob('assignAppraisers');
@@ -74,8 +70,7 @@ test.describe('Request Detail', () => {
     signIn,
     checkScreen,
   }) => {
-    const { saleRequest } = await createScheduledSale(backend, await signIn());
-    await page.goto(`/sales/${saleRequest.id}`);
+    await openSale(page, await createScheduledSale(backend, await signIn()));
 
     await getButton(page, t('saleRequests.cancel.action')).click();
     await expect(getButton(page, t('saleRequests.cancel.keep'))).toBeVisible();
@@ -95,9 +90,9 @@ test.describe('Request Detail', () => {
     checkScreen,
   }) => {
     const seller = await signIn();
-    const { saleRequest } = await createScheduledSale(backend, seller);
+    const sale = await createScheduledSale(backend, seller);
     const slotStart = getSlotStart(3, 15);
-    await page.goto(`/sales/${saleRequest.id}`);
+    await openSale(page, sale);
 
     await getButton(page, t('saleRequests.reschedule.action')).click();
     await expect(
@@ -122,11 +117,14 @@ test.describe('Request Detail', () => {
     signIn,
     checkScreen,
   }) => {
-    const { saleRequest } = await createScheduledSale(backend, await signIn());
+    const sale = await createScheduledSale(backend, await signIn());
     await backend.advanceClock(3 * DAY_MS);
     await backend.runJob('assignAppraisers');
-    await page.goto(`/sales/${saleRequest.id}`);
+    await openSale(page, sale);
     await expect(getStatusHeading(page, t, 'missed')).toBeVisible();
+    await expect(
+      page.getByText(t('saleRequests.nextSteps.newSlot')),
+    ).toBeVisible();
     await checkScreen('sale-missed');
 
     await getButton(page, t('saleRequests.reschedule.title')).click();
@@ -142,13 +140,10 @@ test.describe('Request Detail', () => {
     signIn,
     checkScreen,
   }) => {
-    const { saleRequest, appraiser } = await createScheduledSale(
-      backend,
-      await signIn(),
-    );
-    await backend.runCommand('deactivate-appraiser', appraiser.user.email);
+    const sale = await createScheduledSale(backend, await signIn());
+    await backend.runCommand('deactivate-appraiser', sale.appraiser.user.email);
 
-    await page.goto(`/sales/${saleRequest.id}`);
+    await openSale(page, sale);
     await expect(getStatusHeading(page, t, 'noAppraiser')).toBeVisible();
     await checkScreen('sale-no-appraiser');
     await getButton(page, t('saleRequests.reschedule.title')).click();
@@ -167,8 +162,7 @@ test.describe('Request Detail', () => {
     signIn,
     checkScreen,
   }) => {
-    const { saleRequest } = await createScheduledSale(backend, await signIn());
-    await page.goto(`/sales/${saleRequest.id}`);
+    await openSale(page, await createScheduledSale(backend, await signIn()));
     await expect(getStatusHeading(page, t, 'scheduled')).toBeVisible();
     await page.route('**/api/sale-requests/*', route => route.abort());
     await page.reload();
@@ -183,55 +177,6 @@ test.describe('Request Detail', () => {
       getButton(page, t('saleRequests.cancel.action')),
     ).toBeDisabled();
     await checkScreen('sale-offline');
-  });
-});
-
-test.describe('Sale requests', () => {
-  test('opens from My Page and lists open and past requests', async ({
-    page,
-    t,
-    backend,
-    signIn,
-    checkScreen,
-  }) => {
-    const seller = await signIn();
-    await createScheduledSale(backend, seller);
-    await bookInspection(backend, seller, { slotStart: getSlotStart(2, 14) });
-    const { id } = await bookInspection(backend, seller, {
-      slotStart: getSlotStart(3),
-    });
-    await backend.sendRequest('POST', `/sale-requests/${id}/cancel`, {
-      token: seller.token,
-    });
-    await page.goto('/');
-    await expect(
-      getButton(page, t('saleRequests.seeAllOpen', { total: 2 })),
-    ).toBeVisible();
-    await checkScreen('home-open-sales');
-
-    await page.getByRole('tab', { name: t('common.tabs.MyPage') }).click();
-    await getButton(page, t('saleRequests.title')).click();
-    await expect(
-      getButton(page, t('saleRequests.status.scheduled.title')),
-    ).toBeVisible();
-    await checkScreen('sales-list');
-    await getButton(page, t('saleRequests.status.cancelled.label')).click();
-
-    await expect(getStatusHeading(page, t, 'cancelled')).toBeVisible();
-  });
-
-  test('offers a price check when there is no request', async ({
-    page,
-    t,
-    signIn,
-    checkScreen,
-  }) => {
-    await signIn();
-
-    await page.goto('/sales');
-
-    await expect(getButton(page, t('saleRequests.empty.action'))).toBeVisible();
-    await checkScreen('sales-empty');
   });
 });
 

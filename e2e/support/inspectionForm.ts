@@ -1,9 +1,40 @@
 import { expect } from '@playwright/test';
 import { LINE_REASON_NAMES } from '../../server/src/input-rules/inspection';
+import { storeSession } from './device';
+import { createDueSale } from './inspections';
 import { getExactButton, getField } from './locators';
 
 export const NOTES =
   '무사고 차량이고 실내가 깨끗해요. 뒤 범퍼에 긁힘이 있어요.';
+
+export const BUMPER_LINE = {
+  reason: 'bodywork',
+  detail: '뒤 범퍼 긁힘, 판금 도색 필요',
+  amountKrw: -300_000,
+};
+
+/** Opens `subpath` of a new job as its appraiser. Returns `{ seller, appraiser, saleRequest }`. */
+export async function openJob(
+  page,
+  backend,
+  createSale,
+  subpath = '',
+  overrides,
+) {
+  const seller = await backend.createUser({ name: '김도윤' });
+  const sale = await createSale(backend, seller, overrides);
+  await storeSession(page, sale.appraiser);
+  await page.goto(`/jobs/${sale.saleRequest.id}${subpath}`);
+  return { ...sale, seller };
+}
+
+export function openForm(page, backend) {
+  return openJob(page, backend, createDueSale, '/inspection');
+}
+
+export function getUploadedBadge(page, t, number) {
+  return page.getByRole('img', { name: t('photos.uploaded', { number }) });
+}
 
 export function getReasonChip(page, reason) {
   const { en, ko } = LINE_REASON_NAMES[reason];

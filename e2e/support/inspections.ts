@@ -57,3 +57,7 @@ export async function createOfferedSale(backend, account, overrides = {}) {
   const sale = await createInspectedSale(backend, account, overrides);
   return { ...sale, job: await confirmOffer(backend, sale, sale.job) };
 }
+
+export function fetchJob(backend, sale) {
+  return backend.sendRequest('GET', getJobPath(sale), sale.appraiser);
+}

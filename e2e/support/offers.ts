@@ -8,12 +8,6 @@ export const ACCOUNT = {
   holder: '김도윤',
 };
 
-export function getStatusHeading(page, t, status) {
-  return page.getByRole('heading', {
-    name: t(`saleRequests.status.${status}.title`),
-  });
-}
-
 /** An accepted sale without an account. Returns what `createOfferedSale` does. */
 export async function createAcceptedSale(backend, account, overrides = {}) {
   const sale = await createOfferedSale(backend, account, overrides);
@@ -68,7 +62,3 @@ export async function submitAccountNumber(page, t, number) {
 }
 
 export const SELLER = { name: ACCOUNT.holder };
-
-export function openSale(page, { saleRequest }, subpath = '') {
-  return page.goto(`/sales/${saleRequest.id}${subpath}`);
-}
