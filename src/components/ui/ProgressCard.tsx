@@ -60,7 +60,7 @@ export function ProgressCard({
       </Row>
       <Row gap="xs">
         <Row isFlexible canWrap justify="space-between" gap="xs">
-          <Text variant="label">{highlight}</Text>
+          <Text variant="bodyStrong">{highlight}</Text>
           <Text variant="caption" color="textSecondary">
             {note ??
               t('common.stepCount', {
