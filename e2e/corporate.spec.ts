@@ -57,6 +57,19 @@ test('sends an enquiry with a number from contacts and lists it', async ({
   await checkScreen('corporate-sent');
 });
 
+test('marks the call as the current step of a new enquiry', async ({
+  page,
+  t,
+  signIn,
+  backend,
+}) => {
+  await sendInquiry(backend, await signIn());
+  await page.goto('/my/corporate');
+  await expect(
+    page.getByRole('listitem', { name: t('common.timeline.current') }),
+  ).toHaveText(t('corporate.steps.call'));
+});
+
 test('names the invalid fields', async ({ page, t, signIn, checkScreen }) => {
   await signIn();
   await page.goto('/my/corporate/inquiry');

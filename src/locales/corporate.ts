@@ -2,11 +2,11 @@ const en = {
   title: 'Corporate services',
   summary: 'Buy or sell several cars',
   headline: 'Several cars,\none conversation',
-  detail: 'Buy or sell your company’s cars together.',
+  detail: 'Buy or sell cars for your company.',
   newInquiry: 'New enquiry',
   steps: {
     title: 'How it works',
-    send: 'Tell us how many cars',
+    send: 'Send an enquiry',
     call: 'We call you back',
     agree: 'Agree on price and dates',
   },
@@ -67,9 +67,9 @@ const ko: typeof en = {
   newInquiry: '상담 문의하기',
   steps: {
     title: '이렇게 진행돼요',
-    send: '차량 대수를 알려주세요',
-    call: '담당자가 전화드려요',
-    agree: '가격과 일정을 협의해요',
+    send: '문의 접수',
+    call: '담당자 전화 상담',
+    agree: '가격·일정 협의',
   },
   registration: {
     verify: '사업자 인증하기',

@@ -54,7 +54,7 @@ export function CorporateScreen({ navigation }: RootScreenProps<'Corporate'>) {
             )}
             <RegistrationCard registration={registration} />
             {inquiries.length > 0 && <InquiryList inquiries={inquiries} />}
-            <InquirySteps />
+            <InquirySteps latestInquiry={inquiries[0]} />
           </>
         )}
       </QueryView>
