@@ -184,7 +184,10 @@ test('keeps the form after a failed request', async ({
   await expect(getField(page, t('accounts.recipient.email.label'))).toHaveValue(
     email,
   );
-  await checkScreen('sign-in-failure');
+  await checkScreen(
+    'sign-in-failure',
+    getField(page, t('accounts.recipient.email.label')),
+  );
 });
 
 test('offers a retry after the 15-second timeout', async ({ page, t }) => {

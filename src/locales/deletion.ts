@@ -47,6 +47,7 @@ const en = {
     action: 'Yes, delete my data',
     cancel: 'Keep my account',
   },
+  refused: 'A deal is still open.',
   requested: 'We have your deletion request.',
   pending: {
     badge: 'Deletion pending',
@@ -111,6 +112,7 @@ const ko: typeof en = {
     action: '네, 삭제할게요',
     cancel: '계정 유지하기',
   },
+  refused: '끝나지 않은 거래가 있어요.',
   requested: '삭제 요청을 접수했어요.',
   pending: {
     badge: '삭제 대기 중',
@@ -119,7 +121,7 @@ const ko: typeof en = {
     requestedStep: '삭제 요청',
     waitingStep: '철회할 수 있는 기간',
     erasedStep: '계정과 데이터 삭제',
-    notice: '계정이 삭제될 예정이에요. 그 전까지 철회할 수 있어요.',
+    notice: '계정이 삭제될 예정이에요.\n그 전까지 철회할 수 있어요.',
     review: '삭제 일정 확인하기',
   },
   withdraw: '요청 철회하기',

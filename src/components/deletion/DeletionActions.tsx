@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 import {
@@ -16,7 +15,6 @@ export function RequestDeletionButton({ status }: { status: DeletionStatus }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const showToast = useToast();
-  const getFailureMessage = useFailureMessage();
   const [requestDeletion, { isLoading, error, reset }] =
     useRequestDeletionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -35,7 +33,7 @@ export function RequestDeletionButton({ status }: { status: DeletionStatus }) {
     } else if (getRefusalCode(result.error) === 'deletion_blocked') {
       // The screen refetches its status and lists the blocker.
       closeSheet();
-      showToast(getFailureMessage(result.error), 'negative');
+      showToast(t('deletion.refused'), 'negative');
     }
   }
 
