@@ -85,7 +85,7 @@ test('keeps an unsaved line when discarding it is declined', async ({
   await fillLine(page, t, BUMPER_LINE);
 
   await getExactButton(page, t('common.close')).click();
-  await expect(page.getByText(t('inspections.discard.title'))).toBeVisible();
+  await expect(page.getByText(t('common.discard.title'))).toBeVisible();
   await checkScreen('inspection-line-discard');
   await getExactButton(page, t('common.discard.cancel')).click();
 

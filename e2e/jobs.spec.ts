@@ -1,10 +1,5 @@
 import { createEstimate } from './support/vehicles';
-import {
-  delayRequests,
-  failRequests,
-  setDeviceState,
-  storeSession,
-} from './support/device';
+import { setDeviceState, storeSession } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getJobRow } from './support/inspectionForm';
 import { getExactButton } from './support/locators';
@@ -21,6 +16,7 @@ import {
   getSlotStart,
   replaceAppraisers,
 } from './support/saleRequests';
+import { checkLoadingAndErrorStates } from './support/screenStates';
 
 const SCHEDULE_URL = /\/api\/appraiser\/jobs$/;
 const JOB_URL = /\/api\/appraiser\/jobs\/[\w-]+$/;
@@ -177,15 +173,10 @@ test('shows the loading, error and empty states of the list', async ({
   checkScreen,
 }) => {
   await signIn({ role: 'appraiser' });
-  await failRequests(page, SCHEDULE_URL);
-  const releaseRequests = await delayRequests(page, SCHEDULE_URL);
-  await page.goto('/jobs');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await checkScreen('jobs-loading');
-
-  releaseRequests();
-  await expect(page.getByText(t('common.failure.title'))).toBeVisible();
-  await checkScreen('jobs-error');
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    { name: 'jobs', path: '/jobs', urlPattern: SCHEDULE_URL },
+  );
 
   await page.unroute(SCHEDULE_URL);
   await getExactButton(page, t('common.retry')).click();
@@ -200,16 +191,12 @@ test('shows the loading and error states of a job', async ({
   checkScreen,
 }) => {
   const sale = await createDueSale(backend, await backend.createUser());
-  await failRequests(page, JOB_URL);
-  const releaseRequests = await delayRequests(page, JOB_URL);
-  await openAsAppraiser(page, sale, `/jobs/${sale.saleRequest.id}`);
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await checkScreen('job-loading');
+  await storeSession(page, sale.appraiser);
 
-  releaseRequests();
-
-  await expect(page.getByText(t('common.failure.title'))).toBeVisible();
-  await checkScreen('job-error');
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    { name: 'job', path: `/jobs/${sale.saleRequest.id}`, urlPattern: JOB_URL },
+  );
 });
 
 test('opens today’s form offline without an earlier visit to the job', async ({

@@ -1,6 +1,5 @@
 import { formatDate } from '../src/utils/formatDates';
 import { formatPhone } from '../src/utils/formatPhone';
-import { delayRequests, failRequests } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { getStatusHeading, openSale } from './support/salePage';
@@ -13,6 +12,7 @@ import {
   listSaleRequests,
   pollUntilVisible,
 } from './support/saleRequests';
+import { checkLoadingAndErrorStates } from './support/screenStates';
 
 async function submitNewSlot(page, t, time) {
   await getSlot(page, time).click();
@@ -189,17 +189,14 @@ for (const screenName of ['sale', 'sales']) {
     checkScreen,
   }) => {
     const { saleRequest } = await createRequestedSale(backend, await signIn());
-    const urlPattern = /api\/sale-requests/;
-    await failRequests(page, urlPattern);
-    const releaseRequests = await delayRequests(page, urlPattern);
-    await page.goto(
-      screenName === 'sale' ? `/sales/${saleRequest.id}` : '/sales',
+    await checkLoadingAndErrorStates(
+      { page, t, checkScreen },
+      {
+        name: screenName,
+        path: screenName === 'sale' ? `/sales/${saleRequest.id}` : '/sales',
+        urlPattern: /api\/sale-requests/,
+      },
     );
-    await expect(page.getByRole('progressbar')).toBeVisible();
-    await checkScreen(`${screenName}-loading`);
-    releaseRequests();
-    await expect(page.getByText(t('common.failure.title'))).toBeVisible();
-    await checkScreen(`${screenName}-error`);
 
     await page.unrouteAll();
     await getButton(page, t('common.retry')).click();

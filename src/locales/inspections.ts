@@ -108,7 +108,7 @@ const en = {
     retype: 'Type the offer again to confirm',
     mismatch: 'Type exactly {{amount}} to send it.',
     sent: 'The seller has your offer.',
-    deadline: 'The seller has until {{deadline}}.',
+    deadline: 'Seller’s deadline: {{deadline}}',
   },
 };
 
@@ -219,7 +219,7 @@ const ko: typeof en = {
     retype: '매입가를 한 번 더 입력해 주세요',
     mismatch: '{{amount}}을 정확히 입력해 주세요.',
     sent: '판매자에게 매입가를 제안했어요.',
-    deadline: '판매자는 {{deadline}}까지 결정할 수 있어요.',
+    deadline: '판매자 응답 기한 {{deadline}}',
   },
 };
 

@@ -63,7 +63,7 @@ const en = {
     amountDue: 'You will receive',
     amountPaid: 'Sent on {{time}}',
     noAccount: 'No account yet',
-    noAccountDetail: 'We pay once you add one.',
+    noAccountDetail: 'We pay once you add an account.',
     add: 'Add payout account',
     change: 'Change account',
     bank: 'Bank',
@@ -71,7 +71,7 @@ const en = {
     bankRequired: 'Choose your bank.',
     number: 'Account number',
     numberHint: 'With or without hyphens.',
-    numberChangeHint: 'This replaces the account ending in {{digits}}.',
+    numberChangeHint: 'Enter it in full. The saved one ends in {{digits}}.',
     invalidNumber:
       'Enter an account number of {{minimum}} to {{maximum}} digits.',
     holder: 'Account holder',
@@ -162,7 +162,7 @@ const ko: typeof en = {
     bankRequired: '은행을 선택해 주세요.',
     number: '계좌번호',
     numberHint: '숫자만 입력해도 돼요.',
-    numberChangeHint: '끝자리 {{digits}} 계좌 대신 받을 번호를 입력해 주세요.',
+    numberChangeHint: '전체 번호를 입력해 주세요. (현재 끝자리 {{digits}})',
     invalidNumber:
       '계좌번호를 숫자 {{minimum}}~{{maximum}}자리로 입력해 주세요.',
     holder: '예금주',

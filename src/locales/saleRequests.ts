@@ -36,7 +36,7 @@ const en = {
     accepted: {
       label: 'Accepted',
       title: 'Your payout is next',
-      detail: 'We have your account. There is nothing more for you to do.',
+      detail: 'We will send it to the account below.',
     },
     needsAccount: {
       label: 'Account needed',

@@ -1,7 +1,4 @@
-import {
-  VehicleRowSkeleton,
-  VisitSkeleton,
-} from '../sale-requests/SaleRequestSkeleton';
+import { VisitSkeleton } from '../sale-requests/SaleRequestSkeleton';
 import {
   Card,
   Column,
@@ -11,6 +8,7 @@ import {
   Row,
   Skeleton,
 } from '../ui';
+import { VehicleSummarySkeleton } from '../vehicles/VehicleSummary';
 
 export function ScheduleSkeleton() {
   return (
@@ -22,11 +20,11 @@ export function ScheduleSkeleton() {
       <Column>
         <Skeleton height={220} radius="cardLarge" />
         <Card>
-          <VehicleRowSkeleton />
+          <VehicleSummarySkeleton />
           <Divider />
-          <VehicleRowSkeleton />
+          <VehicleSummarySkeleton />
           <Divider />
-          <VehicleRowSkeleton />
+          <VehicleSummarySkeleton />
         </Card>
       </Column>
     </Column>
@@ -56,7 +54,7 @@ export function InspectionFormSkeleton() {
   return (
     <Column gap="section">
       <Card>
-        <VehicleRowSkeleton />
+        <VehicleSummarySkeleton />
         <Divider />
         <Skeleton height={18} width="70%" />
       </Card>

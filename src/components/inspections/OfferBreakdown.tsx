@@ -26,7 +26,9 @@ export function OfferLineRow({
           <Text style={styles.reason}>
             {localize(LINE_REASON_NAMES[line.reason])}
           </Text>
-          {isEditable && <Pencil size={14} color={colors.accent} />}
+          {isEditable && (
+            <Pencil size={14} color={colors.accent} style={styles.icon} />
+          )}
         </Row>
         <Text
           variant="bodyStrong"
@@ -89,4 +91,7 @@ export function OfferBreakdown({
   );
 }
 
-const styles = StyleSheet.create({ reason: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  reason: { flexShrink: 1 },
+  icon: { flexShrink: 0 },
+});

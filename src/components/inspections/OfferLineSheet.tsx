@@ -122,12 +122,12 @@ export function OfferLineSheet({
     return (
       <Sheet
         isVisible
-        title={t('inspections.discard.title')}
+        title={t('common.discard.title')}
         onClose={resumeEditing}
         footer={
           <>
             <Button
-              label={t('inspections.discard.confirm')}
+              label={t('common.discard.confirm')}
               variant="destructive"
               onPress={onClose}
             />

@@ -36,7 +36,7 @@ export function ClosedSaleCard({ request }: { request: SaleRequestSummary }) {
           )}
           {request.finalOfferKrw !== null && (
             <Text
-              variant="subtitle"
+              variant="bodyStrong"
               color={request.state === 'paid' ? 'text' : 'textSecondary'}
               hasFigures
             >

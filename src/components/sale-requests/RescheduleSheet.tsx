@@ -8,7 +8,10 @@ import {
   type SaleRequest,
 } from '../../services/api/generated';
 import { FailureNotice, QueryView, Sheet, SubmitButton, Text } from '../ui';
-import { BookingBlockedState } from './BookingBlockedState';
+import {
+  BookingBlockedState,
+  getAvailabilityBlocker,
+} from './BookingBlockedState';
 import { SlotPicker, SlotPickerSkeleton } from './SlotPicker';
 
 /** Mounted only while open, so each opening fetches the slots and starts without a selection. */
@@ -39,7 +42,9 @@ export function RescheduleSheet({
     }
   }
 
-  const footer = slotsQuery.currentData?.hasAppraisers && (
+  const availability = slotsQuery.currentData;
+  const blocker = availability && getAvailabilityBlocker(availability);
+  const footer = availability && !blocker && (
     <>
       <FailureNotice error={error} />
       <SubmitButton
@@ -65,20 +70,20 @@ export function RescheduleSheet({
       onClose={onClose}
     >
       <QueryView query={slotsQuery} skeleton={<SlotPickerSkeleton />}>
-        {({ hasAppraisers, days }) =>
-          hasAppraisers ? (
+        {({ days }) =>
+          blocker ? (
+            <BookingBlockedState reason={blocker} />
+          ) : (
             <SlotPicker
               days={days}
               value={slotStart}
               currentSlotStart={request.slotStart}
               onChange={setSlotStart}
             />
-          ) : (
-            <BookingBlockedState reason="noAppraisers" />
           )
         }
       </QueryView>
-      {request.appraiser && (
+      {request.appraiser && !blocker && (
         <Text variant="caption" color="textSecondary">
           {t('saleRequests.reschedule.appraiserNote')}
         </Text>

@@ -1,4 +1,5 @@
 import { Card, Column, Divider, ListGroupSkeleton, Row, Skeleton } from '../ui';
+import { VehicleSummarySkeleton } from '../vehicles/VehicleSummary';
 
 /** The shape of a VisitCard. */
 export function VisitSkeleton() {
@@ -15,20 +16,6 @@ export function VisitSkeleton() {
   );
 }
 
-/** The shape of a car's three lines of text beside its artwork. */
-export function VehicleRowSkeleton() {
-  return (
-    <Row gap="md">
-      <Column isFlexible gap="sm">
-        <Skeleton height={18} width="70%" />
-        <Skeleton height={14} width="45%" />
-        <Skeleton height={20} width="55%" />
-      </Column>
-      <Skeleton height={48} width="36%" radius="control" />
-    </Row>
-  );
-}
-
 export function SaleRequestSkeleton() {
   return (
     <Column gap="section">
@@ -41,7 +28,7 @@ export function SaleRequestSkeleton() {
         <VisitSkeleton />
         <ListGroupSkeleton rowCount={1} />
         <Card>
-          <VehicleRowSkeleton />
+          <VehicleSummarySkeleton />
         </Card>
       </Column>
     </Column>
@@ -54,7 +41,7 @@ export function SaleListSkeleton() {
       <Column gap="sm">
         <Skeleton height={14} width={96} />
         <Card isLarge>
-          <VehicleRowSkeleton />
+          <VehicleSummarySkeleton />
           <Skeleton height={4} radius="full" />
           <Skeleton height={18} width="40%" />
         </Card>
@@ -62,7 +49,7 @@ export function SaleListSkeleton() {
       <Column gap="sm">
         <Skeleton height={14} width={96} />
         <Card>
-          <VehicleRowSkeleton />
+          <VehicleSummarySkeleton />
         </Card>
       </Column>
     </Column>
