@@ -18,7 +18,7 @@ const en = {
     below: 'Below',
     fair: 'Market range',
     above: 'Above',
-    range: 'Cars like this',
+    range: 'Market estimate',
   },
   specifications: {
     title: 'Specifications',
@@ -147,8 +147,7 @@ const ko: typeof en = {
   sensory: { overline: '오감 정보', title: '사진으로는 알 수 없는 것' },
   tread: {
     title: '타이어 마모 상태',
-    detail:
-      '새 타이어의 홈 깊이는 약 {{newMm}}mm이고, 법정 마모 한계는 {{legalMm}}mm예요',
+    detail: '새 타이어는 약 {{newMm}}mm, 법정 마모 한계는 {{legalMm}}mm예요',
     frontLeft: '운전석 앞',
     frontRight: '조수석 앞',
     rearLeft: '운전석 뒤',

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   gallery: {
     aspectRatio: GALLERY_ASPECT_RATIO,
     width: '100%',
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.skeleton,
   },
   bleed: { marginHorizontal: -spacing.page, marginTop: -spacing.md },
   checklist: { paddingTop: spacing.sm },

@@ -38,7 +38,7 @@ export function ListingSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 7 / 4, backgroundColor: colors.surfaceRaised },
+  picture: { aspectRatio: 7 / 4, backgroundColor: colors.skeleton },
   cardDetails: { padding: spacing.lg },
   row: {
     flexDirection: 'row',
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     width: '42%',
     aspectRatio: 4 / 3,
     borderRadius: radii.card - spacing.sm,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.skeleton,
   },
   rowDetails: { paddingVertical: spacing.xs },
 });

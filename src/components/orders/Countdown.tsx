@@ -7,6 +7,8 @@ import { formatCountdown } from '../../utils/formatDates';
 import { Row, Text } from '../ui';
 
 const WARNING_THRESHOLD_SECONDS = 5 * 60;
+// A larger badge does not fit beside the header's title on a 320-point screen.
+const MAXIMUM_BADGE_FONT_SCALE = 1.3;
 
 function useCountdown(deadlineMs: number) {
   const seconds = useSecondsUntil(deadlineMs);
@@ -28,7 +30,12 @@ export function CountdownBadge({ deadlineMs }: { deadlineMs: number }) {
       style={[styles.badge, { backgroundColor: background }]}
     >
       <Timer size={14} strokeWidth={2.5} color={colors[color]} />
-      <Text variant="label" color={color} hasFigures>
+      <Text
+        variant="label"
+        color={color}
+        hasFigures
+        maxFontSizeMultiplier={MAXIMUM_BADGE_FONT_SCALE}
+      >
         {time}
       </Text>
     </Row>

@@ -39,7 +39,9 @@ export function DepositDue({
         <PaymentNotice state={cardState} amountKrw={order.depositKrw} />
       )}
       <AmountCard
-        label={t('checkout.deposit.dueNow')}
+        label={t(
+          `checkout.deposit.${cardState === 'processing' ? 'title' : 'dueNow'}`,
+        )}
         amount={formatExactPrice(order.depositKrw)}
       >
         <CountdownBar deadlineMs={deadlineMs} durationMs={order.durationMs} />

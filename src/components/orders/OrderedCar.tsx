@@ -17,47 +17,45 @@ export function CarThumbnail({ listing }: Pick<OrderedCarProps, 'listing'>) {
   return <ListingPicture listing={listing} style={styles.thumbnail} />;
 }
 
-function CarDescription({ listing, priceKrw }: OrderedCarProps) {
+/** The thumbnail beside the name and price, without a surrounding card. */
+export function OrderedCarRow({ listing, priceKrw }: OrderedCarProps) {
   const { formatPrice } = useFormat();
   const { formatName } = useListingText();
   return (
-    <Column accessible gap="xs">
-      <Column gap="none">
-        <Text variant="subtitle">{formatName(listing)}</Text>
-        <ListingSpecs listing={listing} />
-      </Column>
-      <Text variant="subtitle" hasFigures>
-        {formatPrice(priceKrw)}
-      </Text>
-    </Column>
-  );
-}
-
-/** The thumbnail beside the name and price, without a surrounding card. */
-export function OrderedCarRow(props: OrderedCarProps) {
-  return (
     <Row gap="md">
       <View style={styles.thumbnailColumn}>
-        <CarThumbnail listing={props.listing} />
+        <CarThumbnail listing={listing} />
       </View>
-      <Column isFlexible>
-        <CarDescription {...props} />
+      <Column accessible isFlexible gap="none">
+        <Text variant="subtitle">{formatName(listing)}</Text>
+        <ListingSpecs listing={listing} />
+        <Text variant="subtitle" hasFigures style={styles.price}>
+          {formatPrice(priceKrw)}
+        </Text>
       </Column>
     </Row>
   );
 }
 
-export function OrderedCarHero(props: OrderedCarProps) {
+export function OrderedCarHero({ listing, priceKrw }: OrderedCarProps) {
+  const { formatPrice } = useFormat();
+  const { formatName, formatSpecs } = useListingText();
   return (
     <Card isLarge isFlush>
       <ListingPicture
-        listing={props.listing}
-        url={props.listing.photoUrl}
+        listing={listing}
+        url={listing.photoUrl}
         style={styles.hero}
       />
-      <View style={styles.heroDescription}>
-        <CarDescription {...props} />
-      </View>
+      <Column accessible gap="none" style={styles.heroDescription}>
+        <Text variant="subtitle">{formatName(listing)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatSpecs(listing)}
+        </Text>
+        <Text variant="title" hasFigures style={styles.price}>
+          {formatPrice(priceKrw)}
+        </Text>
+      </Column>
     </Card>
   );
 }
@@ -69,6 +67,7 @@ const styles = StyleSheet.create({
     aspectRatio: 4 / 3,
     borderRadius: radii.control,
   },
+  price: { marginTop: spacing.xs },
   hero: { width: '100%', aspectRatio: 16 / 9 },
   heroDescription: { padding: spacing.lg },
 });

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListingList } from '../../components/listings/ListingList';
 import { ListingSkeleton } from '../../components/listings/ListingSkeleton';
-import { EmptyState, QueryView, Screen, Text } from '../../components/ui';
+import {
+  Column,
+  EmptyState,
+  QueryView,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useFavoritesQuery } from '../../hooks/useFavorites';
 import { useListingText } from '../../hooks/useListingText';
@@ -21,8 +28,16 @@ export function FavoritesScreen() {
       {formatCount({ count: favorites.length, isCapped: false })}
     </Text>
   );
+  const skeleton = (
+    <Column gap="none">
+      <Column style={styles.count}>
+        <Skeleton height={28} width={72} />
+      </Column>
+      <ListingSkeleton />
+    </Column>
+  );
   const emptyState = (
-    <QueryView query={query} skeleton={<ListingSkeleton />}>
+    <QueryView query={query} skeleton={skeleton}>
       {() => (
         <EmptyState
           icon={Heart}
