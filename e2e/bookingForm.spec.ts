@@ -97,9 +97,13 @@ test.describe('form', () => {
     await submitBookingForm(page, t);
     await getButton(page, t('booking.confirmation.viewRequest')).click();
 
-    const lastPhoto = getButton(page, t('photos.photo', { number: 3 }));
-    await expect(lastPhoto).toBeVisible();
-    await checkScreen('sale-photos', lastPhoto);
+    await expect(
+      getButton(page, t('photos.photo', { number: 3 })),
+    ).toBeVisible();
+    await checkScreen(
+      'sale-photos',
+      getButton(page, t('photos.photo', { number: 1 })),
+    );
   });
 
   test('asks before discarding a typed address', async ({

@@ -1,7 +1,7 @@
-import { delayRequests, failRequests } from './support/device';
 import { disableConnectedCar, SANTA_FE } from './support/estimatePage';
 import { expect, test } from './support/fixtures';
 import { getButton, getHeading } from './support/locators';
+import { checkLoadingAndErrorStates } from './support/screenStates';
 import {
   expireLatestLink,
   LINKED_PLATE,
@@ -135,16 +135,15 @@ test('shows a skeleton, then an error', async ({
   checkScreen,
 }) => {
   await signIn();
-  await failRequests(page, '**/me/connected-car');
-  const releaseRequests = await delayRequests(page, '**/me/connected-car');
-  await page.goto('/connected-car');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await checkScreen('connected-car-loading');
 
-  releaseRequests();
-
-  await expect(getHeading(page, t('common.failure.title'))).toBeVisible();
-  await checkScreen('connected-car-error');
+  await checkLoadingAndErrorStates(
+    { page, t, checkScreen },
+    {
+      name: 'connected-car',
+      path: '/connected-car',
+      urlPattern: '**/me/connected-car',
+    },
+  );
 });
 
 test('offers the manual form without a connected-car adapter', async ({

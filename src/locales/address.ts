@@ -18,7 +18,7 @@ const en = {
   mapUnavailable: 'The map did not load. The address is enough.',
   search: {
     title: 'Choose a district',
-    placeholder: 'Gangnam, Bundang, Jeju',
+    placeholder: 'e.g. Gangnam, Jeju',
     nearby: 'Nearby',
     promptTitle: 'Where is it?',
     promptDetail: 'Type a district, city or province in Korean or English.',
@@ -52,7 +52,7 @@ const ko: typeof en = {
   mapUnavailable: '지도를 불러오지 못했어요. 주소만 입력해도 돼요.',
   search: {
     title: '지역 선택',
-    placeholder: '강남, 분당, 부산 중구',
+    placeholder: '예) 강남, 분당, 부산 중구',
     nearby: '가까운 지역',
     promptTitle: '어느 지역인가요?',
     promptDetail: '시·군·구 이름을 입력해 주세요. 초성으로도 찾을 수 있어요.',

@@ -49,7 +49,7 @@ const en = {
     keys: 'Every key, including spares',
     records: 'Service records, if you have them',
     viewRequest: 'View request',
-    goHome: 'Back to Home',
+    goHome: 'Home',
   },
 };
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { ManualEstimateForm } from '../../hooks/useManualEstimateForm';
 import type { Catalog, CatalogModel } from '../../services/api/generated';
@@ -31,21 +32,36 @@ const FIELDS_SKELETON = (
 
 function ChosenModelCard({
   model,
+  isExpanded,
   onPress,
 }: {
   model: CatalogModel;
+  /** Shows the artwork at full width, while the form below is short. */
+  isExpanded: boolean;
   onPress(): void;
 }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
-  return (
+  const caption = (
+    <>
+      <Text variant="title">{localize(model.name)}</Text>
+      <Text variant="label" color="accent">
+        {t('estimate.manual.change')}
+      </Text>
+    </>
+  );
+  return isExpanded ? (
+    <Card isLarge isFlush onPress={onPress}>
+      <ModelArtwork car={model} hasBackdrop />
+      <Row justify="space-between" canWrap style={styles.caption}>
+        {caption}
+      </Row>
+    </Card>
+  ) : (
     <Card isLarge onPress={onPress}>
       <Row>
         <Column isFlexible gap="xs">
-          <Text variant="title">{localize(model.name)}</Text>
-          <Text variant="label" color="accent">
-            {t('estimate.manual.change')}
-          </Text>
+          {caption}
         </Column>
         <View style={styles.artwork}>
           <ModelArtwork car={model} />
@@ -68,7 +84,11 @@ export function ManualEstimateSteps({
   }
   return (
     <>
-      <ChosenModelCard model={model} onPress={() => chooseModel()} />
+      <ChosenModelCard
+        model={model}
+        isExpanded={year === undefined}
+        onPress={() => chooseModel()}
+      />
       <YearPicker years={model.years} value={year} onChange={chooseYear} />
       {year !== undefined && (
         <QueryView query={trimsQuery} skeleton={FIELDS_SKELETON}>
@@ -86,5 +106,6 @@ export function ManualEstimateSteps({
 }
 
 const styles = StyleSheet.create({
+  caption: { padding: spacing.lg },
   artwork: { width: '54%' },
 });

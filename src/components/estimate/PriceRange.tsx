@@ -11,7 +11,7 @@ const BAND_STOPS = [
   { offset: 1, color: colors.accentDeep },
 ];
 
-/** The range as the largest figure, above a bar with its exact ends and the total at its midpoint. */
+/** The range as the largest figure, above a bar with the total at its midpoint. */
 export function PriceRange({ estimate }: { estimate: Estimate }) {
   const { t } = useTranslation();
   const { formatPrice, formatPriceRange } = useFormat();
@@ -26,25 +26,25 @@ export function PriceRange({ estimate }: { estimate: Estimate }) {
         accessible
         role="group"
         aria-label={t('estimate.result.range', { low, high })}
-        gap="none"
+        gap="sm"
       >
         <HeroFigure isCentered>{formatPriceRange(estimate)}</HeroFigure>
-        <View style={styles.bar}>
-          <View style={styles.band}>
-            <GradientFill stops={BAND_STOPS} direction="right" />
-          </View>
-          <View style={styles.midpoint}>
-            <Text variant="label" hasFigures>
-              {formatPrice(estimate.baseKrw)}
-            </Text>
-          </View>
-        </View>
-        <Row justify="space-between" canWrap>
+        <Row>
           <Text variant="label" color="textSecondary" hasFigures>
-            {low}
+            {t('estimate.result.lowerBound')}
           </Text>
+          <View style={styles.bar}>
+            <View style={styles.band}>
+              <GradientFill stops={BAND_STOPS} direction="right" />
+            </View>
+            <View style={styles.midpoint}>
+              <Text variant="label" hasFigures>
+                {formatPrice(estimate.baseKrw)}
+              </Text>
+            </View>
+          </View>
           <Text variant="label" color="textSecondary" hasFigures>
-            {high}
+            {t('estimate.result.upperBound')}
           </Text>
         </Row>
       </Column>
@@ -54,7 +54,7 @@ export function PriceRange({ estimate }: { estimate: Estimate }) {
 
 const styles = StyleSheet.create({
   bar: {
-    marginTop: spacing.sm,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
   },
