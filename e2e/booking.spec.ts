@@ -108,7 +108,7 @@ test.describe('journeys', () => {
     await getButton(page, t('estimate.result.book')).click();
     await fillBookingForm(page, t);
     await submitBookingForm(page, t);
-    await getButton(page, t('booking.confirmation.goHome')).click();
+    await getButton(page, t('booking.confirmation.goHomeShort')).click();
 
     await expect(
       getButton(page, t('saleRequests.status.requested.title')),

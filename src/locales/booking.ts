@@ -49,7 +49,8 @@ const en = {
     keys: 'Every key, including spares',
     records: 'Service records, if you have them',
     viewRequest: 'View request',
-    goHome: 'Home',
+    goHome: 'Back to Home',
+    goHomeShort: 'Home',
   },
 };
 
@@ -103,7 +104,8 @@ const ko: typeof en = {
     keys: '보조 키를 포함한 모든 키',
     records: '정비 내역서 (있는 경우)',
     viewRequest: '진행 상황 보기',
-    goHome: '홈으로',
+    goHome: '홈으로 돌아가기',
+    goHomeShort: '홈으로',
   },
 };
 

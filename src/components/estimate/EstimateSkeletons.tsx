@@ -17,10 +17,9 @@ export function EstimateSkeleton() {
         <Column align="center">
           <Skeleton height={14} width="28%" />
           <Skeleton height={44} width="88%" />
-          <Skeleton height={8} />
+          <Skeleton height={24} radius="full" />
         </Column>
-        <ValueRowSkeleton height={14} />
-        <Skeleton height={160} />
+        <Skeleton height={152} />
         <Divider />
         <ValueRowSkeleton height={22} />
         <Skeleton height={14} width="32%" />

@@ -41,7 +41,7 @@ function ManualEstimate({ params }: { params: ManualEstimateParams }) {
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [model?.model, params.reason]);
+  }, [model?.model, year, params.reason]);
 
   const footer = year !== undefined && (
     <>

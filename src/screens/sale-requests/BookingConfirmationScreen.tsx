@@ -47,7 +47,7 @@ export function BookingConfirmationScreen({
   const footer = (
     <Row align="stretch">
       <Button
-        label={t('booking.confirmation.goHome')}
+        label={t('booking.confirmation.goHomeShort')}
         variant="secondary"
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />
