@@ -33,7 +33,7 @@ const CASES = [
   {
     name: 'VerifyContact',
     params: { channel: 'email' },
-    text: t('accounts.profile.email.title'),
+    text: t('accounts.profile.email.replaceTitle'),
   },
   { name: 'AppSettings', text: t('settings.permissionStates.granted') },
   { name: 'Licenses', text: 'Pretendard' },
