@@ -74,7 +74,7 @@ export function PreferencesScreen({
     );
   }
 
-  const footer = (
+  const footer = query.currentData && (
     <>
       <FailureNotice error={saving.error} />
       <SubmitButton
