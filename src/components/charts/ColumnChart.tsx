@@ -67,9 +67,10 @@ function VerticalBar({
       animatedProps={animatedProps}
       rx={CORNER_RADIUS}
       fill={color}
-      fillOpacity={isPartial ? opacity * 0.7 : opacity}
+      fillOpacity={isPartial ? opacity * 0.5 : opacity}
       stroke={color}
       strokeOpacity={isPartial && fraction > 0 ? 1 : 0}
+      strokeWidth={1.5}
       strokeDasharray="3 2"
     />
   );

@@ -60,14 +60,14 @@ export function PriceBandReport({
     <>
       <Card isLarge>
         <Column accessible gap="none">
-          <Row canWrap justify="space-between" style={styles.heading}>
-            <Text variant="label" color="accent">
-              {t('marketPrice.typical', texts)}
-            </Text>
-            {isDataThin && (
+          {isDataThin && (
+            <Row style={styles.badge}>
               <Badge tone="warning" label={t('marketPrice.thinBadge')} />
-            )}
-          </Row>
+            </Row>
+          )}
+          <Text variant="label" color="accent">
+            {t('marketPrice.typical', texts)}
+          </Text>
           <HeroFigure>{texts.typical}</HeroFigure>
           <Row style={styles.bounds}>
             {(['low', 'high'] as const).map(bound => (
@@ -142,6 +142,6 @@ export function PriceBandReport({
 }
 
 const styles = StyleSheet.create({
-  heading: { rowGap: spacing.xs },
+  badge: { marginBottom: spacing.xs },
   bounds: { marginTop: spacing.xs },
 });
