@@ -57,7 +57,7 @@ const CASES = [
     text: 'Sunroof',
     sheetButtons: [/Premium/],
   },
-  { name: 'Estimate', params: { estimateId }, text: '₩23,750,000' },
+  { name: 'Estimate', params: { estimateId }, text: '₩23.75–26.25M' },
   { name: 'MyCars', text: '2022 Grandeur' },
   { name: 'ConnectedCar', text: '2022 Grandeur' },
   {
