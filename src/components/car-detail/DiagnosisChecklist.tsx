@@ -51,6 +51,7 @@ export function DiagnosisChecklist({
       keyExtractor={({ code }) => code}
       stickySectionHeadersEnabled
       initialNumToRender={16}
+      windowSize={5}
       indicatorStyle="white"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -6,7 +7,7 @@ import type { DiagnosisItem } from '../../services/api/generated';
 import { Badge, Row, Text } from '../ui';
 import { RESULT_APPEARANCES } from './DiagnosisScore';
 
-export function DiagnosisItemRow({
+export const DiagnosisItemRow = memo(function DiagnosisItemRowView({
   item: { name, result },
 }: {
   item: DiagnosisItem;
@@ -31,7 +32,7 @@ export function DiagnosisItemRow({
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
