@@ -33,8 +33,8 @@ const en = {
     offlineTitle: 'You are offline',
     offlineDetail: 'This will load as soon as you are connected again.',
     network: 'We could not reach Carchi. Check your connection and try again.',
-    timeout: 'This is taking too long. Try again.',
-    server: 'Something went wrong on our side. Try again.',
+    timeout: 'Carchi is taking too long to answer. Try again in a moment.',
+    server: 'Something went wrong on our side. Try again in a moment.',
   },
   memberGate: {
     title: 'Sign in to continue',
@@ -84,8 +84,8 @@ const ko: typeof en = {
     offlineDetail: '다시 연결되면 바로 불러올게요.',
     network:
       '서버에 연결하지 못했어요. 네트워크를 확인하고 다시 시도해 주세요.',
-    timeout: '응답이 늦어지고 있어요. 다시 시도해 주세요.',
-    server: '일시적인 오류가 발생했어요. 다시 시도해 주세요.',
+    timeout: '응답이 늦어지고 있어요. 잠시 후 다시 시도해 주세요.',
+    server: '일시적인 오류가 발생했어요. 잠시 후 다시 시도해 주세요.',
   },
   memberGate: {
     title: '로그인이 필요해요',

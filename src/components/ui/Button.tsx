@@ -11,8 +11,8 @@ const APPEARANCES = {
   destructive: { background: tones.negative.background, color: 'negative' },
   plain: { background: colors.transparent, color: 'accent' },
 } as const;
-// Dimming the accent would leave near-black text on dark blue.
-const DISABLED_PRIMARY_APPEARANCE = {
+// Dimming a filled button would leave its label illegible.
+const DISABLED_APPEARANCE = {
   background: colors.surfaceRaised,
   color: 'textTertiary',
 } as const;
@@ -35,9 +35,9 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
-  const isDisabledPrimary = variant === 'primary' && disabled && !isBusy;
-  const { background, color } = isDisabledPrimary
-    ? DISABLED_PRIMARY_APPEARANCE
+  const isGrayedOut = variant !== 'plain' && disabled && !isBusy;
+  const { background, color } = isGrayedOut
+    ? DISABLED_APPEARANCE
     : APPEARANCES[variant];
   return (
     <Touchable
@@ -50,7 +50,7 @@ export function Button({
         { backgroundColor: background },
         isCompact && styles.compact,
         isBusy && styles.busy,
-        isDisabledPrimary && styles.opaque,
+        isGrayedOut && styles.opaque,
         style,
       ]}
     >
