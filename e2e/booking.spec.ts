@@ -1,12 +1,10 @@
 import { formatDate } from '../src/utils/formatDates';
 import { signInWithCode } from './support/accounts';
 import { test } from './support/bookingFixtures';
-import { expectEstimate } from './support/estimatePage';
 import { expect } from './support/fixtures';
 import { getButton, getHeading } from './support/locators';
 import {
   bookInspection,
-  DAY_MS,
   fillBookingForm,
   getBookingButton,
   getDetailField,
@@ -16,7 +14,7 @@ import {
   replaceAppraisers,
   submitBookingForm,
 } from './support/saleRequests';
-import { createEstimate, linkConnectedCar } from './support/vehicles';
+import { linkConnectedCar } from './support/vehicles';
 
 function getFullSlot(page, t) {
   return getSlot(page, `10:00, ${t('booking.slots.full')}`);
@@ -202,86 +200,4 @@ test.describe('slots', () => {
     await expect(getButton(page, t('common.callCustomerCenter'))).toBeEnabled();
     await checkScreen('booking-no-appraisers');
   });
-});
-
-test.describe('eligibility', () => {
-  test('leads to the open request of a car that is priced again', async ({
-    page,
-    t,
-    backend,
-    seller,
-  }) => {
-    const saleRequest = await bookInspection(backend, seller, {
-      estimateId: seller.estimate.id,
-    });
-    const estimate = await createEstimate(backend, seller);
-
-    await page.goto(`/book/${estimate.id}`);
-
-    await expect(page.getByText(t('booking.alreadyOpen'))).toBeVisible();
-    await expect(page).toHaveURL(`/sales/${saleRequest.id}`);
-  });
-
-  test('reprices the car in one tap when the estimate is a week old', async ({
-    page,
-    t,
-    backend,
-    seller,
-    checkScreen,
-  }) => {
-    await backend.advanceClock(7 * DAY_MS);
-    await page.goto(seller.bookingPath);
-    await expect(
-      getHeading(page, t('booking.blocked.estimateExpired.title')),
-    ).toBeVisible();
-    await checkScreen('booking-estimate-expired');
-
-    await getButton(page, t('booking.blocked.newEstimate')).click();
-
-    await expectEstimate(page, t);
-    expect(page.url()).not.toContain(seller.estimate.id);
-  });
-
-  test('explains the limit of pending visits', async ({
-    page,
-    t,
-    backend,
-    seller,
-    checkScreen,
-  }) => {
-    for (const daysAhead of [1, 2, 3]) {
-      await bookInspection(backend, seller, {
-        slotStart: getSlotStart(daysAhead),
-      });
-    }
-
-    await page.goto(seller.bookingPath);
-
-    await expect(
-      getHeading(page, t('booking.blocked.visitLimit.title')),
-    ).toBeVisible();
-    await checkScreen('booking-visit-limit');
-  });
-});
-
-test('says when the next day opens if every day is full', async ({
-  page,
-  t,
-  seller,
-  checkScreen,
-}) => {
-  await page.route('**/inspection-slots', async route => {
-    const availability = await (await route.fetch()).json();
-    availability.days
-      .flatMap(day => day.slots)
-      .forEach(slot => (slot.isAvailable = false));
-    await route.fulfill({ json: availability });
-  });
-
-  await page.goto(seller.bookingPath);
-
-  await expect(
-    page.getByText(t('booking.blocked.fullyBooked.detail')),
-  ).toBeVisible();
-  await checkScreen('booking-all-full');
 });

@@ -52,6 +52,21 @@ test.describe('form', () => {
     ).toBeVisible();
   });
 
+  test('prompts for a district without a location', async ({
+    page,
+    t,
+    seller,
+    checkScreen,
+  }) => {
+    await setDeviceState(page, { permissions: { location: 'blocked' } });
+    await page.goto(seller.bookingPath);
+
+    await openDistrictSearch(page, t);
+
+    await expect(page.getByText(t('address.search.promptTitle'))).toBeVisible();
+    await checkScreen('district-prompt');
+  });
+
   test('books when the map fails', async ({ page, t, seller, checkScreen }) => {
     await setDeviceState(page, { isMapAvailable: false });
     await page.goto(seller.bookingPath);

@@ -66,6 +66,19 @@ test.describe('manual form', () => {
     await expect(yearField).toContainText('2019');
   });
 
+  test('says that a linked car has no market prices', async ({
+    page,
+    t,
+    checkScreen,
+  }) => {
+    await page.goto('/sell/manual?reason=notInCatalog');
+
+    await expect(
+      page.getByText(t('estimate.reason.notInCatalog')),
+    ).toBeVisible();
+    await checkScreen('manual-notInCatalog');
+  });
+
   test('shows a skeleton while the trims load', async ({
     page,
     t,

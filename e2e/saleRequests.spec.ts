@@ -11,6 +11,7 @@ import {
   getSlotStart,
   listSaleRequests,
   pollUntilVisible,
+  stubFullSlots,
 } from './support/saleRequests';
 import { checkLoadingAndErrorStates } from './support/screenStates';
 
@@ -152,6 +153,25 @@ test.describe('Request Detail', () => {
       page.getByText(t('booking.blocked.noAppraisers.title')),
     ).toBeVisible();
     await checkScreen('sale-reschedule-no-appraisers');
+  });
+
+  test('explains that no other slot is free', async ({
+    page,
+    t,
+    backend,
+    signIn,
+    checkScreen,
+  }) => {
+    const sale = await createScheduledSale(backend, await signIn());
+    await stubFullSlots(page);
+    await openSale(page, sale);
+
+    await getButton(page, t('saleRequests.reschedule.title')).click();
+
+    await expect(
+      page.getByText(t('booking.blocked.fullyBooked.title')),
+    ).toBeVisible();
+    await checkScreen('sale-reschedule-all-full');
   });
 
   test('stays readable offline with its actions disabled', async ({

@@ -150,3 +150,14 @@ export function pollUntilVisible(page, locator) {
     await expect(locator).toBeVisible({ timeout: 5000 });
   }).toPass({ timeout: 30_000 });
 }
+
+/** Reports every slot of the 14 days as taken. */
+export async function stubFullSlots(page) {
+  await page.route('**/inspection-slots', async route => {
+    const availability = await (await route.fetch()).json();
+    availability.days
+      .flatMap(day => day.slots)
+      .forEach(slot => (slot.isAvailable = false));
+    await route.fulfill({ json: availability });
+  });
+}
