@@ -166,7 +166,7 @@ test.describe('Request Detail', () => {
     await stubFullSlots(page);
     await openSale(page, sale);
 
-    await getButton(page, t('saleRequests.reschedule.title')).click();
+    await getButton(page, t('saleRequests.reschedule.action')).click();
 
     await expect(
       page.getByText(t('booking.blocked.fullyBooked.title')),

@@ -55,7 +55,7 @@ const en = {
     detail: 'The car goes back on sale, and another buyer can reserve it.',
     confirm: 'Yes, cancel it',
     keep: 'Keep my reservation',
-    done: 'Reservation cancelled',
+    done: 'Your reservation is cancelled.',
   },
   ended: {
     expired: 'Reservation expired',

@@ -66,7 +66,7 @@ const en = {
     choose: 'Affiliated card',
     note: 'Your card company verifies the payment. Carchi never sees your card number.',
     confirm: 'Pay {{amount}}',
-    done: 'Deposit paid',
+    done: 'Your deposit is paid.',
   },
   payment: {
     processing: {
@@ -118,7 +118,7 @@ const en = {
       'The car goes back on sale. If you have already sent the deposit, we refund it in full.',
     confirm: 'Yes, cancel the order',
     keep: 'Keep my order',
-    done: 'Order cancelled',
+    done: 'Your order is cancelled.',
   },
 };
 

@@ -18,7 +18,7 @@ const en = {
     budget: 'Maximum budget',
     noBudget: 'No limit',
     hashtags: 'What matters to you',
-    saved: 'Preferences saved',
+    saved: 'Your preferences are saved.',
   },
   clearViews: {
     action: 'Clear viewing history',

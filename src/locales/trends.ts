@@ -10,7 +10,7 @@ const en = {
   },
   sales: {
     name: 'Transactions',
-    total: 'Transactions',
+    total: 'Total traded',
     leader: 'Most traded',
     count_one: '{{value}} transaction',
     count_other: '{{value}} transactions',

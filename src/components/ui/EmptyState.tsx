@@ -32,7 +32,9 @@ export function EmptyState({
           {detail}
         </Text>
       </Column>
-      {action && <Button {...action} variant="secondary" />}
+      {action && (
+        <Button {...action} variant="secondary" style={styles.action} />
+      )}
     </Column>
   );
 }
@@ -44,4 +46,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   copy: { maxWidth: 300 },
+  action: { minWidth: 160 },
 });
