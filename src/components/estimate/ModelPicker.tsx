@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { Catalog, CatalogModel } from '../../services/api/generated';
+import { listBrandModels } from '../vehicles/listBrandModels';
 import { Card, Row, Section, SegmentedControl, Text } from '../ui';
 import { ModelArtwork } from '../vehicles/ModelArtwork';
 
@@ -20,14 +21,9 @@ export function ModelGrid({
   onChoose,
 }: ModelPickerProps) {
   const { t } = useTranslation();
-  const { localize } = useFormat();
+  const { language, localize } = useFormat();
   const [brand, setBrand] = useState(initialBrand);
-  // Hangul syllables are encoded in dictionary order, so neither language needs a collator.
-  const models = catalog.models
-    .filter(model => model.brand === brand)
-    .sort((first, second) =>
-      localize(first.name) < localize(second.name) ? -1 : 1,
-    );
+  const models = listBrandModels(catalog.models, brand, language);
   return (
     <>
       <SegmentedControl

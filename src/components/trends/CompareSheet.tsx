@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useGetCatalogQuery } from '../../services/api/generated';
+import { listBrandModels } from '../vehicles/listBrandModels';
 import {
   Chip,
   ChipGroup,
@@ -26,7 +27,7 @@ export function CompareSheet({
   ...sheetProps
 }: CompareSheetProps) {
   const { t } = useTranslation();
-  const { localize } = useFormat();
+  const { language, localize } = useFormat();
   const catalogQuery = useGetCatalogQuery();
   return (
     <Sheet {...sheetProps} title={t('trends.model.compareTitle')}>
@@ -38,11 +39,8 @@ export function CompareSheet({
                 {localize(brandName)}
               </Text>
               <ChipGroup>
-                {models
-                  .filter(
-                    entry =>
-                      entry.brand === brand && entry.model !== excludedModel,
-                  )
+                {listBrandModels(models, brand, language)
+                  .filter(entry => entry.model !== excludedModel)
                   .map(({ model, name }) => (
                     <Chip
                       key={model}

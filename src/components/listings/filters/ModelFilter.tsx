@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Catalog } from '../../../services/api/generated';
+import { listBrandModels } from '../../vehicles/listBrandModels';
 import type { ListingCriteria } from '../../../services/api/listingPagesApi';
 import { toggleItem } from '../../../services/api/listingCriteria';
 import {
@@ -31,13 +32,11 @@ export function ModelFilter({
   onChange,
 }: ModelFilterProps) {
   const { t } = useTranslation();
-  const { localize } = useFormat();
+  const { language, localize } = useFormat();
   const getModels = (brand: ListingCriteria['brand']) =>
     catalog.brands
       .filter(entry => !brand || entry.brand === brand)
-      .flatMap(entry =>
-        catalog.models.filter(model => model.brand === entry.brand),
-      );
+      .flatMap(entry => listBrandModels(catalog.models, entry.brand, language));
 
   function chooseBrand(brand: ListingCriteria['brand']) {
     const models = getModels(brand)
