@@ -123,7 +123,7 @@ const ko: typeof en = {
     detail: '차량이 다시 판매되고, 다른 고객이 예약할 수 있어요.',
     confirm: '예약 취소',
     keep: '예약 유지',
-    done: '예약을 취소했어요',
+    done: '예약을 취소했어요.',
   },
   ended: {
     expired: '예약 시간이 지났어요',

@@ -190,7 +190,7 @@ const ko: typeof en = {
     choose: '제휴 카드',
     note: '결제 인증은 카드사에서 진행해요. 카드 번호는 카치에 전달되지 않아요.',
     confirm: '{{amount}} 결제하기',
-    done: '계약금을 결제했어요',
+    done: '계약금을 결제했어요.',
   },
   payment: {
     processing: {
@@ -240,7 +240,7 @@ const ko: typeof en = {
     detail: '차량이 다시 판매돼요. 이미 보낸 계약금은 전액 환불해 드려요.',
     confirm: '주문 취소',
     keep: '주문 유지',
-    done: '주문을 취소했어요',
+    done: '주문을 취소했어요.',
   },
 };
 

@@ -25,7 +25,7 @@ const en = {
     title: 'Clear your viewing history?',
     detail: 'The cars you have viewed will no longer shape your picks.',
     confirm: 'Clear',
-    done: 'Viewing history cleared',
+    done: 'Your viewing history is cleared.',
   },
 };
 
@@ -48,14 +48,14 @@ const ko: typeof en = {
     budget: '최대 예산',
     noBudget: '상관없어요',
     hashtags: '관심 태그',
-    saved: '취향을 저장했어요',
+    saved: '취향을 저장했어요.',
   },
   clearViews: {
     action: '최근 본 기록 지우기',
     title: '최근 본 기록을 지울까요?',
     detail: '지금까지 본 차는 추천에 반영되지 않아요.',
     confirm: '지우기',
-    done: '최근 본 기록을 지웠어요',
+    done: '최근 본 기록을 지웠어요.',
   },
 };
 
